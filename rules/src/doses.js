@@ -1,0 +1,72 @@
+// removed = given + wasted + returned + open, worked out from a dispense's ledger rows alone.
+import Big from 'big.js';
+
+export const hasDose = (item) => Boolean(item.dose_per_unit);
+
+/** What whole stock units hold. An item with no stated content is accounted for in its own units. */
+export const contentOf = (quantity, item) => new Big(item.dose_per_unit ?? 1).times(quantity);
+
+/** The fewest stock units that hold a dose. */
+export const unitsForDose = (dose, item) =>
+  new Big(dose).div(contentOf(1, item)).round(0, Big.roundUp).toNumber();
+
+/** Rows that still count: neither reversed nor a reversal. */
+export function standingRows(rows) {
+  const reversed = new Set(rows.map((row) => row.reverses_id));
+  return rows.filter((row) => row.type !== 'reversal' && !(row.id && reversed.has(row.id)));
+}
+
+const sum = (amounts) => amounts.reduce((total, amount) => total.plus(amount), new Big(0));
+export const lesser = (a, b) => (a.lt(b) ? a : b);
+const orZero = (amount) => (amount.lt(0) ? new Big(0) : amount);
+
+function tally(rows, item) {
+  const ofType = (type) => rows.filter((row) => row.type === type);
+  const whole = (row) => contentOf(row.quantity, item);
+  const stated = (row) => (row.dose ? new Big(row.dose) : whole(row));
+  const removed = sum(ofType('dispense').map(whole));
+  const wasted = sum(ofType('waste').map(stated));
+  const returned = sum(ofType('return').map(whole));
+  const unsigned = sum(
+    ofType('return')
+      .filter((row) => row.unsigned)
+      .map(whole),
+  );
+  const intended = sum(ofType('dispense').map(stated));
+  return { removed, wasted, returned, unsigned, intended, out: removed.minus(wasted).minus(returned) };
+}
+
+/**
+ * The account of one dispense, in decimal strings. `out` is what was neither wasted nor returned,
+ * `spare` the part of it that was not to be given, and `open` what Home still shows: a return closes
+ * an open dose only once a second person has signed it, which its row says with `unsigned`.
+ * `lots` gives what is out of each lot, the last drawn first, with `quantity` in whole units.
+ */
+export function accountFor(rows, item) {
+  const standing = standingRows(rows);
+  const { removed, wasted, returned, unsigned, intended, out } = tally(standing, item);
+  const given = lesser(intended, out);
+  const drawn = standing.filter((row) => row.type === 'dispense').map((row) => row.stock_lot_id);
+  const lots = [...new Set(drawn)].reverse().map((id) => {
+    const left = tally(
+      standing.filter((row) => row.stock_lot_id === id),
+      item,
+    ).out;
+    return {
+      id,
+      out: left.toFixed(),
+      quantity: left.div(contentOf(1, item)).round(0, Big.roundDown).toNumber(),
+    };
+  });
+  return {
+    removed: removed.toFixed(),
+    given: given.toFixed(),
+    wasted: wasted.toFixed(),
+    returned: returned.toFixed(),
+    out: out.toFixed(),
+    spare: out.minus(given).toFixed(),
+    open: orZero(out.plus(unsigned).minus(intended)).toFixed(),
+    returnable: lots.reduce((total, lot) => total + lot.quantity, 0),
+    lots,
+  };
+}

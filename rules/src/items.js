@@ -1,0 +1,34 @@
+import { foldText, searchText } from './text.js';
+
+export const ITEM_KINDS = ['medicine', 'consumable', 'iv_base', 'iv_additive'];
+
+/** What past ledger rows mean depends on these, so they are fixed once stock has moved. */
+export const FIXED_ITEM_FIELDS = ['strength', 'form', 'unit', 'dose_per_unit', 'dose_unit'];
+
+const LOOK_ALIKE_LETTERS = 5;
+
+/** "Morphine 10 mg/mL", with the catalog's capitals. */
+export const itemTitle = (item) => [item.name, item.strength].filter(Boolean).join(' ');
+
+// The strength goes in twice so that "500mg" finds "500 mg".
+export const itemSearchText = (item) =>
+  searchText(item.name, item.strength, item.strength?.replace(/\s/g, ''), item.form, item.code);
+
+const stemOf = (item) =>
+  foldText(item.name)
+    .replace(/[\s\d.,()/-]/g, '')
+    .slice(0, LOOK_ALIKE_LETTERS);
+
+/** Other medicines whose names start like this one's, other strengths of it included. */
+export function lookAlikes(item, stocked) {
+  if (item.kind === 'consumable') return [];
+  const stem = stemOf(item);
+  return stocked.filter(
+    (other) => other.id !== item.id && other.kind !== 'consumable' && stemOf(other) === stem,
+  );
+}
+
+/** Restricted goods always go to a named patient, whatever their kind. */
+export const needsPatient = (item) => item.kind !== 'consumable' || item.restricted;
+
+export const needsLot = (item) => item.kind !== 'consumable';

@@ -1,0 +1,20 @@
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ς: 'σ' };
+const UNSPLIT = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** The form in which text is compared: no case, accents, apostrophes or extra spaces. */
+export const foldText = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|['’]/g, '')
+    .replace(UNSPLIT, (letter) => PLAIN_LETTERS[letter])
+    .replace(/\s+/g, ' ')
+    .trim();
+
+export const searchWords = (query) => foldText(query).split(/[ ,]/).filter(Boolean);
+
+/** True when folded text holds every word, in any order. */
+export const hasWords = (folded, words) => words.every((word) => folded.includes(word));
+
+export const searchText = (...parts) => foldText(parts.filter(Boolean).join(' '));
