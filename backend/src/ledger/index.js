@@ -1,0 +1,6 @@
+export { hashRow } from './hashChain.js';
+export { shelveLots } from './incomingLots.js';
+export { refreshOpenDoses } from './openDoses.js';
+export { post } from './post.js';
+export { lockShelf, lockShelves } from './shelves.js';
+export { attest } from './witnessGuard.js';

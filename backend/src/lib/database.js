@@ -1,0 +1,76 @@
+import pg from 'pg';
+
+const DEADLOCK = '40P01';
+const DEADLOCK_TRIES = 3;
+const MAX_PREPARED = 1000;
+
+const types = new pg.TypeOverrides();
+// A date stays text: as a Date it would shift with the server's time zone.
+types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+// A named statement is parsed once for each connection.
+const statementNames = new Map();
+
+function prepared({ text, values }) {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return { name: statementNames.get(text), text, values };
+}
+
+function queriesOn(client) {
+  const rows = async (statement) => (await client.query(prepared(statement))).rows;
+  return { rows, row: async (statement) => (await rows(statement))[0] };
+}
+
+async function inTransaction(pool, begin, work) {
+  const client = await pool.connect();
+  let broken;
+  try {
+    // Connections are pipelined, so BEGIN travels with the first statement of the work.
+    const [began, worked] = await Promise.allSettled([
+      client.query(begin),
+      (async () => work(queriesOn(client)))(),
+    ]);
+    if (began.reason ?? worked.reason) throw began.reason ?? worked.reason;
+    const { command } = await client.query('commit');
+    if (command !== 'COMMIT') throw new Error('The database rolled the transaction back.');
+    return worked.value;
+  } catch (error) {
+    await client.query('rollback').catch((failure) => (broken = failure));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}
+
+/**
+ * A pool of connections with `rows`, `row` and `transaction`. `options` are pg's. Inside a transaction,
+ * statements run in the order that they were called, even when they are awaited together.
+ */
+export function openDatabase(options, log) {
+  const pool = new pg.Pool({ max: 16, connectionTimeoutMillis: 5000, ...options, types, pipeline: true });
+  pool.on('error', (error) => log.warn(`An idle database connection was lost: ${error.message}`));
+  // A connection lost while in use fails its query. With no listener it would also end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  async function transaction(work) {
+    for (let tries = 1; ; tries += 1) {
+      try {
+        return await inTransaction(pool, 'begin', work);
+      } catch (error) {
+        if (error.code !== DEADLOCK || tries === DEADLOCK_TRIES) throw error;
+        log.warn('A transaction met a deadlock and is run again.');
+      }
+    }
+  }
+
+  return {
+    ...queriesOn(pool),
+    transaction,
+    /** Several reads that see the database at one instant, and block no writer. */
+    snapshot: (work) => inTransaction(pool, 'begin isolation level repeatable read read only', work),
+    close: () => pool.end(),
+  };
+}

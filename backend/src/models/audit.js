@@ -1,0 +1,25 @@
+import { itemOf, nameOf, sql, when } from './sql.js';
+
+/**
+ * Appends to the audit log, as `ctx.actor` at `ctx.now`. `action` is "subject.verb", as in "user.invited".
+ * `details` must hold no person's name or email. The event also shows in the activity of `wardIds`.
+ */
+export const recordEvent = ({ db, actor, now }, action, { subjectId, details = {}, wardIds = [] } = {}) =>
+  db.rows(sql`
+    with event as (
+      insert into audit_events (action, actor_id, subject_type, subject_id, details, created_at)
+      values (${action}, ${actor?.id}, ${action.split('.')[0]}, ${subjectId}, ${JSON.stringify(details)}, ${now})
+      returning n)
+    insert into ward_events (ward_id, event_n) select distinct unnest(${wardIds}::uuid[]), n from event`);
+
+export const EVENT = sql`
+  e.n as id, e.action, e.actor_id, ${nameOf('e.actor_id')} as actor_name, e.subject_type, e.subject_id, e.details, e.created_at,
+  case e.subject_type when 'user' then ${nameOf('e.subject_id')} end as subject_name,
+  case when e.subject_type in ('item', 'lot') then ${itemOf(`coalesce((e.details->>'item_id')::uuid, e.subject_id)`)} end as item`;
+
+export const findWardEvents = (db, wardId, { after, limit }) =>
+  db.rows(sql`
+    select ${EVENT}, json_build_array(e.n) as page_key
+    from ward_events w join audit_events e on e.n = w.event_n
+    where w.ward_id = ${wardId} ${when(after, sql`and w.event_n < ${after?.[0]}`)}
+    order by w.event_n desc limit ${limit}`);

@@ -1,0 +1,15 @@
+import { unseenNotices } from './notices.js';
+import { itemOf, sql } from './sql.js';
+import { waitsFor } from './witnessRequests.js';
+
+/** Every phone on Home asks for this every few seconds, so it is one statement of index look-ups. */
+export const findHomeSummary = (db, { wardId, actor, now }) =>
+  db.row(sql`
+    select
+      (select count(*) from witness_requests r where ${waitsFor(actor, now)}) as witness_requests,
+      (select count(*) from signatures where ward_id = ${wardId} and status = 'awaiting') as countersignatures,
+      (select count(*) from discrepancies where ward_id = ${wardId} and status = 'open') as discrepancies,
+      (select count(*) from open_doses where ward_id = ${wardId}) as open_doses,
+      (select json_build_object('open_dose', o.open_dose::text, 'occurred_at', o.occurred_at, 'item', ${itemOf('o.item_id')})
+        from open_doses o where o.ward_id = ${wardId} order by o.occurred_at limit 1) as oldest_open_dose,
+      ${unseenNotices(actor.id)} as notices`);

@@ -1,0 +1,58 @@
+import { lotKey } from '@twinlatch/rules';
+import { insertAll, sql } from './sql.js';
+
+/** Goods with no lot number are told apart by expiry. The leading space keeps those keys from any lot's. */
+export const storedLotKey = ({ lot, expiry }) => (lot ? lotKey(lot) : ` ${expiry ?? ''}`);
+
+const column = (rows, name) => rows.map((row) => row[name]);
+
+/** Finds or makes each `{ item_id, key, lot, expiry }`, and keeps it as it is until the transaction ends. */
+export async function ensureLots(db, lots) {
+  const [, found] = await Promise.all([
+    db.rows(
+      sql`${insertAll('lots', ['item_id', 'key', 'lot', 'expiry'], lots)} order by item_id, key on conflict do nothing`,
+    ),
+    db.rows(sql`
+      select l.* from unnest(${column(lots, 'item_id')}::uuid[], ${column(lots, 'key')}::text[]) w (item_id, key),
+        lateral (
+          select id, item_id, key, lot, expiry, held from lots where key = w.key and item_id = w.item_id for key share) l`),
+  ]);
+  return found;
+}
+
+/** Finds or makes each `{ compartment_id, ward_id, lot_id }`. The caller holds the compartments' locks. */
+export const ensureStockLots = (db, shares) =>
+  db.rows(sql`
+    with wanted as (
+      select w.*, (select id from stock_lots where lot_id = w.lot_id and compartment_id = w.compartment_id
+        order by quantity desc limit 1) as id
+      from (select distinct * from json_to_recordset(${JSON.stringify(shares)}) as (compartment_id uuid, ward_id uuid, lot_id uuid)) w),
+    added as (
+      insert into stock_lots (compartment_id, ward_id, lot_id)
+      select compartment_id, ward_id, lot_id from wanted where id is null returning id, compartment_id, lot_id)
+    select id, compartment_id, lot_id from wanted where id is not null union all select * from added`);
+
+export const lockLot = (db, id) =>
+  db.row(sql`select id, item_id, key, lot, expiry, held from lots where id = ${id} for update`);
+
+/** Whether any entry that has not been reversed names this lot. */
+export async function isLotInUse(db, id) {
+  const { used } = await db.row(sql`
+    select exists (
+      select from stock_lots s join transactions t on t.stock_lot_id = s.id
+      where s.lot_id = ${id} and t.type <> 'reversal' and not exists (select from transactions where reverses_id = t.id)) as used`);
+  return used;
+}
+
+export const updateLot = (db, { id, lot, expiry }) =>
+  db.rows(sql`update lots set lot = ${lot}, expiry = ${expiry} where id = ${id}`);
+
+export const findStockLots = (db, ids) =>
+  db.rows(sql`
+    select s.id, s.compartment_id, s.ward_id, s.lot_id, s.quantity, l.item_id, l.lot, l.key, l.expiry, l.held
+    from stock_lots s join lots l on l.id = s.lot_id where s.id = any(${ids})`);
+
+export const findStockLot = async (db, id) => (await findStockLots(db, [id]))[0];
+
+export const repointWardStock = (db, wardId, fromLotId, toLotId) =>
+  db.rows(sql`update stock_lots set lot_id = ${toLotId} where lot_id = ${fromLotId} and ward_id = ${wardId}`);

@@ -1,0 +1,29 @@
+import { compartmentRoutes } from './compartments.js';
+import { dispenseRoutes } from './dispenses.js';
+import { healthRoutes } from './health.js';
+import { itemRoutes } from './items.js';
+import { meRoutes } from './me.js';
+import { patientRoutes } from './patients.js';
+import { signatureRoutes } from './signatures.js';
+import { transactionRoutes } from './transactions.js';
+import { unitRoutes } from './units.js';
+import { userRoutes } from './users.js';
+import { wardRoutes } from './wards.js';
+import { witnessRequestRoutes } from './witnessRequests.js';
+
+// Express tries routes in order, so the busiest come first.
+const resources = [
+  ...transactionRoutes,
+  ...wardRoutes,
+  ...unitRoutes,
+  ...compartmentRoutes,
+  ...patientRoutes,
+  ...dispenseRoutes,
+  ...signatureRoutes,
+  ...itemRoutes,
+  ...meRoutes,
+  ...userRoutes,
+  ...healthRoutes,
+];
+
+export const routes = [...resources, ...witnessRequestRoutes(resources)];

@@ -1,0 +1,41 @@
+import { conflict, planReversal } from '@twinlatch/rules';
+import { lockShelves, post } from '../ledger/index.js';
+import { distinct } from '../lib/tidy.js';
+import { findDispenseRows } from '../models/dispenses.js';
+import { answerSignature, lockSignature } from '../models/signatures.js';
+import { findOperationEntries, findReversalsOf } from '../models/transactions.js';
+import { runOperation } from './operations.js';
+import { getOperation } from './transactions.js';
+
+async function reverse(op, id, reason) {
+  const rows = await findOperationEntries(op.db, id);
+  const signature = await lockSignature(op.db, id);
+  // Its discrepancy already stands for the same stock, and would take it off the books a second time.
+  if (signature?.status === 'disputed') {
+    throw conflict(
+      'entry_disputed',
+      'This entry was disputed. It is corrected by resolving its discrepancy.',
+    );
+  }
+  await lockShelves(
+    op,
+    rows.map((row) => row.compartment_id),
+  );
+
+  const related = await Promise.all([
+    findReversalsOf(
+      op.db,
+      rows.map((row) => row.id),
+    ),
+    findDispenseRows(op.db, distinct(rows.map((row) => row.dispense_id).filter(Boolean))),
+  ]);
+  const lines = planReversal(rows, related.flat(), { user: op.actor, now: op.now });
+  await post(
+    op,
+    lines.map((line) => ({ ...line, reason })),
+  );
+  await answerSignature(op.db, id, { status: 'void' }, op.now);
+}
+
+export const reverseOperation = (ctx, id, request) =>
+  runOperation(ctx, request, { work: (op) => reverse(op, id, request.reason), answer: getOperation });

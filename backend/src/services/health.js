@@ -1,0 +1,3 @@
+import { pingDatabase } from '../models/health.js';
+
+export const checkHealth = ({ db }) => pingDatabase(db);

@@ -1,0 +1,63 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createContexts } from '../../backend/src/context.js';
+import { createApp } from '../../backend/src/createApp.js';
+import { openDatabase } from '../../backend/src/lib/database.js';
+import { createLog } from '../../backend/src/lib/log.js';
+import { migrate } from '../../backend/src/lib/migrate.js';
+import { createDatabase, databaseUrl, dropDatabase } from '../../dev/lib/postgres.js';
+
+/** A clock that runs like the real one, and can be moved. */
+function movableClock() {
+  let offset = 0;
+  const clock = () => new Date(Date.now() + offset);
+  clock.set = (instant) => (offset = new Date(instant) - Date.now());
+  clock.advance = (milliseconds) => (offset += milliseconds);
+  clock.reset = () => (offset = 0);
+  return clock;
+}
+
+/** A migrated database of its own, with `drop`. */
+export async function throwawayDatabase() {
+  const name = `twinlatch_test_${randomBytes(6).toString('hex')}`;
+  await createDatabase(name);
+  const url = databaseUrl(name);
+  await migrate({ connectionString: url }, createLog('error'));
+  return { name, url, drop: () => dropDatabase(name) };
+}
+
+/** The real server on a free port and a throwaway database. Mail lands in `mail`. */
+export async function startServer({ settings: overrides, log = createLog('error') } = {}) {
+  const database = await throwawayDatabase();
+  const db = openDatabase({ connectionString: database.url, max: 10 }, log);
+  const http = createServer().listen(0, '127.0.0.1');
+  await once(http, 'listening');
+  const url = `http://127.0.0.1:${http.address().port}`;
+
+  const mail = [];
+  const settings = {
+    publicUrl: url,
+    appOrigins: [],
+    tokenSecret: randomBytes(32).toString('hex'),
+    pinPepper: randomBytes(32).toString('hex'),
+    rateLimitPerMinute: 1_000_000,
+    ...overrides,
+  };
+  const parts = {
+    db,
+    settings,
+    log,
+    clock: movableClock(),
+    mailer: { send: async (message) => mail.push(message) },
+  };
+  http.on('request', createApp(parts));
+
+  async function stop() {
+    http.close();
+    http.closeAllConnections();
+    await db.close();
+    await database.drop();
+  }
+  return { ...parts, url, database, mail, newContext: createContexts(parts), stop };
+}
