@@ -1,5 +1,6 @@
 export * from './amounts.js';
 export * from './calendar.js';
+export * from './controlled.js';
 export * from './corrections.js';
 export * from './differences.js';
 export * from './dispensing.js';
