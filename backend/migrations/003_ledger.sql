@@ -77,9 +77,11 @@ create table discrepancies (
   compartment_id uuid references compartments,
   item_id uuid references items,
   kind text not null check (
-    kind in ('count', 'access_count', 'skipped_lot', 'refused_entry', 'disputed', 'disowned', 'report')
+    kind in ('count', 'access_count', 'skipped_lot', 'refused_entry', 'late_entry', 'disputed', 'disowned', 'report')
   ),
   difference int not null,
+  -- What resolving would still apply: the difference, less what other records have since accounted for.
+  outstanding int not null,
   expected int,
   counted int,
   count_id uuid,
@@ -88,11 +90,14 @@ create table discrepancies (
   report text,
   details jsonb not null default '{}',
   raised_by uuid not null references users,
+  -- When the shelf was seen or the stock moved, which can be long before the server heard.
+  observed_at timestamptz not null,
   created_at timestamptz not null,
   status text not null default 'open' check (status in ('open', 'resolved')),
   note text,
   photo_path text,
   adjusted boolean,
+  resolution_id uuid references operations,
   resolved_by uuid references users,
   witness_id uuid references users,
   resolved_at timestamptz
