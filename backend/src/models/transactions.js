@@ -18,6 +18,7 @@ export const ENTRY = sql`
   ${ROW}, ${itemOf('t.item_id')} as item, ${nameOf('t.user_id')} as user_name, ${nameOf('t.witness_id')} as witness_name,
   l.lot, l.expiry, c.compartment_label, c.unit_id, c.unit_name, p.patient_name, p.patient_mrn,
   (select client_id from transactions where reverses_id = t.id) as reversed_by,
+  case when t.order_id is not null then (select number from orders where id = t.order_id) end as order_number,
   case when t.restricted then (
     select json_build_object('status', s.status, 'method', s.method, 'witness_id', s.witness_id,
       'witness_name', ${nameOf('s.witness_id')}, 'answered_at', s.answered_at, 'disowned', s.disowned_at is not null)

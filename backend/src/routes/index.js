@@ -3,9 +3,11 @@ import { dispenseRoutes } from './dispenses.js';
 import { healthRoutes } from './health.js';
 import { itemRoutes } from './items.js';
 import { meRoutes } from './me.js';
+import { orderRoutes } from './orders.js';
 import { patientRoutes } from './patients.js';
 import { signatureRoutes } from './signatures.js';
 import { transactionRoutes } from './transactions.js';
+import { transferRoutes } from './transfers.js';
 import { unitRoutes } from './units.js';
 import { userRoutes } from './users.js';
 import { wardRoutes } from './wards.js';
@@ -21,6 +23,8 @@ const resources = [
   ...dispenseRoutes,
   ...signatureRoutes,
   ...itemRoutes,
+  ...orderRoutes,
+  ...transferRoutes,
   ...meRoutes,
   ...userRoutes,
   ...healthRoutes,

@@ -2,8 +2,10 @@ import { conflict, planReversal } from '@twinlatch/rules';
 import { lockShelves, post } from '../ledger/index.js';
 import { distinct } from '../lib/tidy.js';
 import { findDispenseRows } from '../models/dispenses.js';
+import { lockOrder } from '../models/orders.js';
 import { answerSignature, lockSignature } from '../models/signatures.js';
 import { findOperationEntries, findReversalsOf } from '../models/transactions.js';
+import { settleReceipts } from './deliveries.js';
 import { runOperation } from './operations.js';
 import { getOperation } from './transactions.js';
 
@@ -17,6 +19,7 @@ async function reverse(op, id, reason) {
       'This entry was disputed. It is corrected by resolving its discrepancy.',
     );
   }
+  const order = rows[0].order_id && (await lockOrder(op.db, rows[0].order_id));
   await lockShelves(
     op,
     rows.map((row) => row.compartment_id),
@@ -34,6 +37,7 @@ async function reverse(op, id, reason) {
     op,
     lines.map((line) => ({ ...line, reason })),
   );
+  if (order) await settleReceipts(op, order, { kind: 'corrected', reason });
   await answerSignature(op.db, id, { status: 'void' }, op.now);
 }
 

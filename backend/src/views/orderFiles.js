@@ -1,0 +1,169 @@
+// An order as the pharmacy or supplier gets it.
+import {
+  formatMoment,
+  formatQuantity,
+  itemTitle,
+  orderStage,
+  quantityParts,
+  stillDue,
+} from '@twinlatch/rules';
+
+const COLOURS = {
+  teal: '#007A89',
+  navy: '#283593',
+  red: '#C62828',
+  grey: '#667172',
+  rule: '#D5D9DE',
+  band: '#F0F4F7',
+};
+
+const STAGES = {
+  draft: 'Draft: not approved, do not supply',
+  submitted: 'Waiting for approval: do not supply yet',
+  approved: 'Approved',
+  partial: 'Approved, partly received',
+  received: 'Received in full',
+  cancelled: 'Cancelled: do not supply',
+  closed: 'Closed: do not supply the rest',
+};
+
+const dueOn = (order, line) => (order.status === 'cancelled' ? 0 : stillDue(line));
+
+export const ORDER_COLUMNS = [
+  'Order',
+  'Ward',
+  'Status',
+  'Item code',
+  'Barcode',
+  'Item',
+  'Strength',
+  'Form',
+  'Restricted',
+  'Unit',
+  'Ordered',
+  'Received',
+  'Still due',
+];
+
+export const orderRows = (order, ward) =>
+  order.lines.map((line) => {
+    const { item } = line;
+    return [
+      order.number,
+      ward.name,
+      STAGES[orderStage(order)],
+      item.code,
+      line.barcodes[0]?.barcode,
+      item.name,
+      item.strength,
+      item.form,
+      item.restricted ? 'yes' : 'no',
+      quantityParts(line.qty, item).unit,
+      ...[line.qty, line.received_qty, dueOn(order, line)].map(
+        (quantity) => quantityParts(quantity, item).amount,
+      ),
+    ];
+  });
+
+function signedStep(order, kind, label, timeZone) {
+  // What was signed before a draft was sent back no longer stands.
+  const event =
+    (kind === 'created' || order.status !== 'draft') && order.timeline.findLast((step) => step.kind === kind);
+  return {
+    stack: [
+      { text: label, style: 'quiet' },
+      { text: event ? event.user_name : '–', bold: true, fontSize: 10 },
+      { text: event ? formatMoment(event.created_at, timeZone) : '', style: 'quiet' },
+    ],
+  };
+}
+
+function linesTable(order) {
+  const amounts = [['Ordered', (line) => line.qty]];
+  if (order.has_receipts)
+    amounts.push(['Received', (line) => line.received_qty], ['Still due', (line) => dueOn(order, line)]);
+  const heading = (text, alignment) => ({ text, alignment, bold: true, fillColor: COLOURS.band });
+  const row = (line, index) => [
+    { text: index + 1, style: 'quiet' },
+    [
+      { text: itemTitle(line.item), bold: true, fontSize: 10 },
+      { text: line.item.form, style: 'quiet' },
+      { text: line.item.restricted ? 'Restricted' : '', bold: true, color: COLOURS.navy },
+    ],
+    [line.item.code ?? '', { text: line.barcodes[0]?.barcode ?? '', style: 'quiet' }],
+    ...amounts.map(([, amountOf]) => ({
+      text: formatQuantity(amountOf(line), line.item),
+      alignment: 'right',
+      fontSize: 10,
+    })),
+  ];
+  return {
+    margin: [0, 16, 0, 0],
+    table: {
+      headerRows: 1,
+      dontBreakRows: true,
+      // Fixed widths, since a star column grows past the page to fit one long word.
+      widths: [18, 370 - 78 * amounts.length, 100, ...amounts.map(() => 70)],
+      body: [
+        [
+          heading('#'),
+          heading('Item'),
+          heading('Code and barcode'),
+          ...amounts.map(([name]) => heading(name, 'right')),
+        ],
+        ...order.lines.map(row),
+      ],
+    },
+    layout: {
+      vLineWidth: () => 0,
+      hLineWidth: () => 0.5,
+      hLineColor: COLOURS.rule,
+      paddingTop: () => 6,
+      paddingBottom: () => 6,
+    },
+  };
+}
+
+export const orderDocument = (order, ward, now) => ({
+  info: { title: `Order ${order.number}` },
+  pageSize: 'A4',
+  pageMargins: [40, 44, 40, 56],
+  styles: { quiet: { color: COLOURS.grey } },
+  content: [
+    { text: `Order ${order.number}`, bold: true, fontSize: 22 },
+    { text: `Deliver to ${ward.name}`, fontSize: 12, margin: [0, 2, 0, 4] },
+    {
+      text: STAGES[orderStage(order)],
+      bold: true,
+      fontSize: 12,
+      color: ['approved', 'received'].includes(order.status) ? COLOURS.teal : COLOURS.red,
+    },
+    {
+      margin: [0, 16, 0, 0],
+      columnGap: 12,
+      columns: [
+        signedStep(order, 'created', 'Raised by', ward.time_zone),
+        signedStep(order, 'submitted', 'Submitted by', ward.time_zone),
+        signedStep(order, 'approved', 'Approved by', ward.time_zone),
+      ],
+    },
+    order.note
+      ? [
+          { text: 'Note', style: 'quiet', margin: [0, 12, 0, 0] },
+          { text: order.note, fontSize: 10 },
+        ]
+      : [],
+    linesTable(order),
+  ],
+  footer: (page, pages) => ({
+    margin: [40, 16],
+    style: 'quiet',
+    columns: [
+      {
+        text: `Twinlatch · Order ${order.number} · printed ${formatMoment(now, ward.time_zone)} (${ward.time_zone})`,
+        width: '*',
+      },
+      { text: `Page ${page} of ${pages}`, width: 'auto' },
+    ],
+  }),
+});
