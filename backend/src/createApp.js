@@ -1,14 +1,16 @@
 import cors from 'cors';
 import express from 'express';
-import helmet from 'helmet';
 import { createContexts } from './context.js';
 import { authenticate } from './middleware/authenticate.js';
 import { answerFailure, unknownPath } from './middleware/failures.js';
+import { safeHeaders } from './middleware/headers.js';
 import { jsonBody } from './middleware/jsonBody.js';
-import { limitEachUser } from './middleware/rateLimit.js';
+import { limitEachCaller, limitEachUser } from './middleware/rateLimit.js';
 import { requestLog } from './middleware/requestLog.js';
 import { handlersFor } from './middleware/serve.js';
+import { webApp } from './middleware/webApp.js';
 import { routes } from './routes/index.js';
+import { signInPage } from './routes/signInPage.js';
 
 /** The server, from what an entry point hands in: `{ db, mailer, settings, log, clock? }`. */
 export function createApp(parts) {
@@ -19,7 +21,7 @@ export function createApp(parts) {
   app.set('etag', false);
 
   app.use(requestLog(log));
-  app.use(helmet());
+  app.use(safeHeaders);
   app.use(
     cors({
       origin: settings.appOrigins,
@@ -32,11 +34,14 @@ export function createApp(parts) {
     res.setHeader('Cache-Control', 'no-store');
     next();
   });
+  app.use(['/auth/session', '/auth/refresh'], limitEachCaller());
   app.use(jsonBody);
 
   const signedIn = [authenticate, limitEachUser(settings.rateLimitPerMinute)];
   for (const route of routes) app[route.method](route.path, ...handlersFor(route, signedIn));
 
+  app.use(signInPage(settings));
+  if (settings.webRoot) app.use(webApp(settings.webRoot));
   app.use(unknownPath);
   app.use(answerFailure(log));
   return app;

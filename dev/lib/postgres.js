@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { SetupError } from '../../backend/src/lib/command.js';
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/twinlatch_dev';
@@ -10,13 +11,22 @@ export function databaseUrl(name) {
   return url.href;
 }
 
+/** Turns a failure to connect into what to do about it. */
+export function explainAway(error) {
+  if (error instanceof SetupError) throw error;
+  throw new SetupError(
+    `PostgreSQL could not be used (${error.message || error.code}). Start it, or set DATABASE_URL to a server ` +
+      'where you may create databases, such as postgres://user:password@localhost:5432/twinlatch_dev',
+  );
+}
+
 /** Runs one statement on the server's maintenance database. */
 export async function administer(statement) {
   const client = new pg.Client({
     connectionString: databaseUrl('postgres'),
     connectionTimeoutMillis: 10_000,
   });
-  await client.connect();
+  await client.connect().catch(explainAway);
   try {
     return await client.query(statement);
   } finally {

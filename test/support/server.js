@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { WEB_ROOT } from '../../backend/src/config/webRoot.js';
 import { createContexts } from '../../backend/src/context.js';
 import { createApp } from '../../backend/src/createApp.js';
 import { openDatabase } from '../../backend/src/lib/database.js';
@@ -39,6 +40,7 @@ export async function startServer({ settings: overrides, log = createLog('error'
   const settings = {
     publicUrl: url,
     appOrigins: [],
+    webRoot: WEB_ROOT,
     tokenSecret: randomBytes(32).toString('hex'),
     pinPepper: randomBytes(32).toString('hex'),
     rateLimitPerMinute: 1_000_000,

@@ -1,9 +1,17 @@
-import { createSecretKey } from 'node:crypto';
+import { createHmac, createSecretKey, randomBytes, randomInt } from 'node:crypto';
+import { Refusal } from '@twinlatch/rules';
 import jwt from 'jsonwebtoken';
 
 export const ACCESS_TOKEN_SECONDS = 15 * 60;
 
 const seconds = (date) => Math.floor(date / 1000);
+
+export const tokenRefused = () =>
+  new Refusal('token_refused', 'Your session has ended. Sign in again.', { status: 401 });
+
+export const randomToken = () => randomBytes(32).toString('base64url');
+
+export const randomDigits = (length) => String(randomInt(10 ** length)).padStart(length, '0');
 
 export function createAccessTokens(secret) {
   // With a key object a check is forty times faster than with a string.
@@ -23,5 +31,8 @@ export function createAccessTokens(secret) {
         return null;
       }
     },
+
+    /** What is stored in place of a code, token or address. It is keyed, so short ones cannot be guessed from a dump. */
+    digest: (text) => createHmac('sha256', key).update(`digest:${text}`).digest('base64url'),
   };
 }

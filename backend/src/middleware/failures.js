@@ -57,13 +57,19 @@ export function unknownPath() {
   throw new Refusal('not_found', 'There is no such call.', { status: 404 });
 }
 
-export const answerFailure = (log) => (error, req, res, _next) => {
-  if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') return;
+/** What to tell the caller about any error. The server's own faults are logged. */
+export function reportFailure(log, error, req) {
   const refusal =
     refusalFor(error) ?? new Refusal('server_error', 'Something went wrong on the server.', { status: 500 });
   // Only the stack: a database error's other fields can quote a row.
   if (refusal.status >= 500)
     log.error(`${req.method} ${req.route?.path ?? '-'} failed`, { stack: error.stack });
+  return refusal;
+}
+
+export const answerFailure = (log) => (error, req, res, _next) => {
+  if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') return;
+  const refusal = reportFailure(log, error, req);
   if (res.headersSent) {
     res.destroy();
     return;

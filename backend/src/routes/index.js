@@ -1,3 +1,4 @@
+import { authRoutes } from './auth.js';
 import { compartmentRoutes } from './compartments.js';
 import { dispenseRoutes } from './dispenses.js';
 import { healthRoutes } from './health.js';
@@ -25,6 +26,7 @@ const resources = [
   ...itemRoutes,
   ...orderRoutes,
   ...transferRoutes,
+  ...authRoutes,
   ...meRoutes,
   ...userRoutes,
   ...healthRoutes,

@@ -1,0 +1,22 @@
+import { notFound } from '@twinlatch/rules';
+import express from 'express';
+import { createContexts } from '../../backend/src/context.js';
+import { answerFailure } from '../../backend/src/middleware/failures.js';
+import { findUserByEmail } from '../../backend/src/models/users.js';
+import { openSession } from '../../backend/src/services/sessions.js';
+
+/** What the dev server has under /dev, and the production server lacks. */
+export function devRoutes(parts) {
+  const { db, mailer, log } = parts;
+  const newContext = createContexts(parts);
+  const router = express.Router();
+
+  router.post('/session', express.json(), async (req, res) => {
+    const user = await findUserByEmail(db, String(req.body?.email).trim().toLowerCase());
+    if (!user) throw notFound('user');
+    res.json({ status: 'success', data: await openSession(newContext(), user.id, { locksWhenIdle: false }) });
+  });
+  router.get('/mail', (_req, res) => res.json({ status: 'success', data: mailer.messages }));
+
+  return router.use(answerFailure(log));
+}

@@ -1,0 +1,48 @@
+const TEAL = '#007A89';
+const APP_ID = process.env.APP_ID ?? 'app.twinlatch';
+
+export default {
+  name: 'Twinlatch',
+  slug: 'twinlatch',
+  description: 'Ward medicines, accounted for',
+  version: '1.0.0',
+  scheme: 'twinlatch',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  // Without an address, the web app calls the server that it was loaded from.
+  extra: { apiUrl: process.env.API_URL || undefined },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: TEAL,
+    },
+    allowBackup: false,
+    // Libraries ask for these, for features that the app does not use.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { favicon: './assets/favicon.png', output: 'single', themeColor: TEAL },
+  plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Twinlatch uses the camera to scan wristbands, packs and labels, and to photograph discrepancies.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: TEAL }],
+    'expo-localization',
+    'expo-web-browser',
+  ],
+};
