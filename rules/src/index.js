@@ -12,6 +12,7 @@ export * from './patients.js';
 export * from './receiving.js';
 export * from './refusal.js';
 export * from './roles.js';
+export * from './scan/ownCodes.js';
 export * from './scan/readScan.js';
 export * from './schemas/catalog.js';
 export * as fields from './schemas/fields.js';

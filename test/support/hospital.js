@@ -2,9 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
 import { shiftDay, wardDay } from '@twinlatch/rules';
-import { insertSession } from '../../backend/src/models/sessions.js';
 import { inviteUser } from '../../backend/src/services/users.js';
-import { apiClient } from '../../dev/lib/apiClient.js';
+import { actAs } from '../../dev/lib/actAs.js';
 import { startServer } from './server.js';
 
 const medicine = { kind: 'medicine', restricted: false };
@@ -42,22 +41,6 @@ export const GLOVES = {
 };
 
 const PINS = ['482915', '730264', '915738', '264801', '507193', '638420', '159374'];
-
-/** A signed-in person: the user's fields, an API client, their `pin`, and `witness` to put in a body. */
-async function signIn(server, user, pin) {
-  const { tokens } = server.newContext();
-  const session = await insertSession(server.db, user.id, server.clock());
-  const client = apiClient(server.url, () => tokens.sign(session, server.clock()));
-  if (pin) await client.post('/me/pin', { pin });
-  const record = (type) => (body) => client.operate('/transactions', { type, ...body });
-  const stock = {
-    dispense: record('dispense'),
-    restock: record('restock'),
-    waste: record('waste'),
-    giveBack: record('return'),
-  };
-  return { ...user, ...client, ...stock, session, pin, witness: { user_id: user.id, pin } };
-}
 
 async function openWard(hospital, { name = 'Ward 4', timeZone = 'Europe/Oslo' } = {}) {
   const { admin } = hospital;
@@ -132,21 +115,21 @@ export async function openHospital(options) {
   const server = await startServer(options);
   after(() => server.stop());
   const first = { name: 'Nora Lindqvist', email: 'admin@twinlatch.test', role: 'admin', ward_ids: [] };
-  const admin = await signIn(server, await inviteUser(server.newContext(), first), '846027');
+  const admin = await actAs(server, await inviteUser(server.newContext(), first), '846027');
   let hired = 0;
 
   async function hire(name, { role = 'nurse', wardIds = [], pin } = {}) {
     hired += 1;
     const chosen = pin === undefined ? PINS[hired % PINS.length] : pin;
     const email = `${name.split(' ')[0].replace(/\W/g, '').toLowerCase()}${hired}@twinlatch.test`;
-    return signIn(server, await admin.post('/users', { name, email, role, ward_ids: wardIds }), chosen);
+    return actAs(server, await admin.post('/users', { name, email, role, ward_ids: wardIds }), chosen);
   }
 
   const hospital = {
     ...server,
     admin,
     hire,
-    signIn: (user) => signIn(server, user),
+    signIn: (user) => actAs(server, user),
     openWard: (ward) => openWard(hospital, ward),
   };
   return hospital;
