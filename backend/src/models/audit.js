@@ -23,3 +23,23 @@ export const findWardEvents = (db, wardId, { after, limit }) =>
     from ward_events w join audit_events e on e.n = w.event_n
     where w.ward_id = ${wardId} ${when(after, sql`and w.event_n < ${after?.[0]}`)}
     order by w.event_n desc limit ${limit}`);
+
+/**
+ * The audit log, newest first. With `userId`, what that person did and what was done to them.
+ * A patient is named only to a reader in whose `wardIds` they are.
+ */
+export function findAuditEvents(db, { topic, userId, wardIds }, { after, limit }) {
+  const newest = (condition) => sql`(
+    select * from audit_events
+    where ${condition} ${when(topic, sql`and topic = ${topic}`)} ${when(after, sql`and n < ${after?.[0]}`)}
+    order by n desc limit ${limit})`;
+  const events = userId
+    ? sql`(${newest(sql`actor_id = ${userId}`)} union ${newest(sql`subject_id = ${userId}`)})`
+    : newest(sql`true`);
+  return db.rows(sql`
+    select ${EVENT}, json_build_array(e.n) as page_key, e.topic,
+      ${nameOf(`(e.details->>'witness_id')::uuid`)} as witness_name,
+      (select name from patients where id = e.subject_id and ward_id = any(${wardIds})) as patient_name,
+      (select name from wards where id = coalesce((e.details->>'ward_id')::uuid, e.subject_id)) as ward_name
+    from ${events} e order by e.n desc limit ${limit}`);
+}

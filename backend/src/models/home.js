@@ -1,6 +1,8 @@
+import { isAdmin } from '@twinlatch/rules';
 import { unseenNotices } from './notices.js';
 import { ordersToApprove } from './orders.js';
 import { itemOf, sql } from './sql.js';
+import { DELETION_REQUESTS } from './users.js';
 import { waitsFor } from './witnessRequests.js';
 
 /** Every phone on Home asks for this every few seconds, so it is one statement of index look-ups. */
@@ -14,4 +16,5 @@ export const findHomeSummary = (db, { wardId, actor, now }) =>
       (select json_build_object('open_dose', o.open_dose::text, 'occurred_at', o.occurred_at, 'item', ${itemOf('o.item_id')})
         from open_doses o where o.ward_id = ${wardId} order by o.occurred_at limit 1) as oldest_open_dose,
       ${ordersToApprove(wardId, actor)} as orders_to_approve,
+      ${isAdmin(actor) ? DELETION_REQUESTS : sql`0`} as deletion_requests,
       ${unseenNotices(actor.id)} as notices`);

@@ -31,10 +31,33 @@ export const lockUser = (db, id) => db.row(sql`select ${USER} from users where i
 export const lockAdmins = (db) =>
   db.rows(sql`select id from users where role = 'admin' and active order by id for no key update`);
 
-export const findUsers = (db, { q }, { after, limit }) =>
+/** Makes a deletion request, or with null withdraws it. Gives nothing if that changed nothing. */
+export const setDeletionRequest = (db, id, requestedAt) =>
+  db.row(sql`
+    update users set deletion_requested_at = ${requestedAt}
+    where id = ${id} and erased_at is null and (deletion_requested_at is null) = ${requestedAt !== null} returning id`);
+
+export const blankUser = (db, id, now) =>
+  db.row(sql`
+    with notices_gone as (delete from notices where user_id = ${id})
+    update users set name = null, email = null, search_text = '', active = false, ward_ids = '{}', past_ward_ids = '{}',
+      last_signed_in_at = null, deletion_requested_at = null, erased_at = ${now}
+    where id = ${id} returning ${USER}`);
+
+const HAS_STATUS = {
+  active: raw('active and last_signed_in_at is not null'),
+  invited: raw('active and last_signed_in_at is null'),
+  inactive: raw('not active'),
+  deletion_requested: raw('deletion_requested_at is not null'),
+};
+
+export const DELETION_REQUESTS = sql`(select count(*) from users where ${HAS_STATUS.deletion_requested})`;
+
+export const findUsers = (db, { q, status, ward_id: wardId }, { after, limit }) =>
   db.rows(sql`
     select ${USER}, json_build_array(search_text, id) as page_key from users
     where erased_at is null and ${holdsWords(`search_text || ' ' || email`, q)}
+      and ${HAS_STATUS[status] ?? raw('true')} ${when(wardId, sql`and ward_ids @> array[${wardId}::uuid]`)}
       ${when(after, sql`and (search_text, id) > (${after?.[0]}, ${after?.[1]})`)}
     order by search_text, id limit ${limit}`);
 

@@ -2,6 +2,7 @@ import { badField, conflict, isAdmin, notFound } from '@twinlatch/rules';
 import { readPage } from '../lib/paging.js';
 import { changedFields, distinct, trimmed } from '../lib/tidy.js';
 import { recordEvent } from '../models/audit.js';
+import { savePinHash } from '../models/pins.js';
 import { endSessionsOf } from '../models/sessions.js';
 import { findUser, findUsers, insertUser, lockAdmins, lockUser, updateUser } from '../models/users.js';
 import { findWards } from '../models/wards.js';
@@ -19,7 +20,7 @@ async function asStored(db, request) {
 }
 
 /** The account works whether or not the mail arrives, so a failure is reported and undoes nothing. */
-export async function mailInvitation({ mailer, settings, log }, user) {
+async function mailInvitation({ mailer, settings, log }, user) {
   try {
     await mailer.send(invitationMail(user, settings.publicUrl));
     return true;
@@ -48,7 +49,7 @@ export async function lockUserForChange(db, id) {
   const user = await lockUser(db, id);
   if (!user || user.erased_at) throw notFound('user');
   function checkAdminRemains(after) {
-    if (admins.every((admin) => admin.id === id) && !(after.active && isAdmin(after))) {
+    if (admins.length === 1 && admins[0].id === id && !(after.active && isAdmin(after))) {
       throw conflict('last_admin', 'This is the last active admin. Make someone else an admin first.');
     }
   }
@@ -78,6 +79,31 @@ export const changeUser = (ctx, id, request) =>
     });
     return changed;
   });
+
+/** Runs `act(tx, user)` on a locked user, logs it as `action`, and gives the user as they are afterwards. */
+const actOnUser = (ctx, id, action, act) =>
+  inTransaction(ctx, async (tx) => {
+    const { user } = await lockUserForChange(tx.db, id);
+    await act(tx, user);
+    await recordEvent(tx, action, { subjectId: id, wardIds: user.ward_ids });
+    return findUser(tx.db, id);
+  });
+
+export async function resendInvitation(ctx, id) {
+  const user = await actOnUser(ctx, id, 'user.invited_again', (_tx, { active }) => {
+    if (!active) throw conflict('user_inactive', 'This account is deactivated. Reactivate it first.');
+  });
+  return { ...user, invitation_sent: await mailInvitation(ctx, user) };
+}
+
+export const endSessions = (ctx, id) =>
+  actOnUser(ctx, id, 'user.sessions_ended', ({ db, now }) => endSessionsOf(db, id, now));
+
+/** The sessions end too: otherwise whoever holds the owner's phone could choose the next PIN. */
+export const clearPin = (ctx, id) =>
+  actOnUser(ctx, id, 'user.pin_cleared', ({ db, now }) =>
+    Promise.all([savePinHash(db, id, null), endSessionsOf(db, id, now)]),
+  );
 
 export const listUsers = ({ db }, query) => readPage(query, (page) => findUsers(db, query, page));
 

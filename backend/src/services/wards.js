@@ -1,10 +1,10 @@
 import { notFound } from '@twinlatch/rules';
 import { readPage } from '../lib/paging.js';
-import { trimmed } from '../lib/tidy.js';
+import { changedFields, trimmed } from '../lib/tidy.js';
 import { findWardEvents, recordEvent } from '../models/audit.js';
 import { findHomeSummary } from '../models/home.js';
 import { joinWard } from '../models/users.js';
-import { findWards, insertWard, updateWard } from '../models/wards.js';
+import { findWard, findWards, insertWard, updateWard } from '../models/wards.js';
 import { inTransaction } from './inTransaction.js';
 
 export const createWard = (ctx, request) =>
@@ -17,14 +17,13 @@ export const createWard = (ctx, request) =>
 
 export const changeWard = (ctx, id, request) =>
   inTransaction(ctx, async (tx) => {
-    const ward = await updateWard(tx.db, id, trimmed(request));
+    const ward = await findWard(tx.db, id);
     if (!ward) throw notFound('ward');
-    await recordEvent(tx, 'ward.changed', {
-      subjectId: id,
-      details: { fields: Object.keys(request) },
-      wardIds: [id],
-    });
-    return ward;
+    const changes = trimmed(request);
+    const fields = changedFields(ward, changes);
+    if (!fields.length) return ward;
+    await recordEvent(tx, 'ward.changed', { subjectId: id, details: { fields }, wardIds: [id] });
+    return updateWard(tx.db, id, changes);
   });
 
 /** The caller's wards, or the names of all, which anyone needs in order to move a patient. */
