@@ -3,14 +3,15 @@ import pdfmake from 'pdfmake';
 
 const fontFile = (weight) =>
   createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
-const normal = fontFile('400Regular');
-const bold = fontFile('700Bold');
 
-pdfmake.setFonts({ Inter: { normal, bold, italics: normal, bolditalics: bold } });
+/** Inter has Latin, Greek and Cyrillic letters, which the fonts built into PDF lack. */
+export const FONTS = { normal: fontFile('400Regular'), bold: fontFile('700Bold') };
+
+pdfmake.setFonts({ Inter: { ...FONTS, italics: FONTS.normal, bolditalics: FONTS.bold } });
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => path === normal || path === bold);
+pdfmake.setLocalAccessPolicy((path) => Object.values(FONTS).includes(path));
 
-/** Renders a pdfmake document in Inter, which has Latin, Greek and Cyrillic letters, and gives its bytes. */
+/** Renders a pdfmake document and gives its bytes. It blocks its thread, so call it through `offThread`. */
 export const renderPdf = (document) =>
   pdfmake
     .createPdf({ ...document, defaultStyle: { font: 'Inter', fontSize: 9, ...document.defaultStyle } })

@@ -1,0 +1,38 @@
+import { MINUTE, Refusal, SECOND } from '@twinlatch/rules';
+import { Piscina } from 'piscina';
+
+const HEAP_MEGABYTES = 192;
+const MAX_WAITING = 8;
+const TIME_LIMIT_MS = 2 * MINUTE;
+
+// One thread, at a low priority: files can wait for each other, and a dispense must wait for none of them.
+const pool = new Piscina({
+  filename: new URL('./offThreadWorker.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 10 * SECOND,
+  niceIncrement: 10,
+  resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: 8 },
+});
+
+/**
+ * Calls a module's exported function on another thread, and gives its result. Arguments and result are
+ * plain data or bytes, which arrive there as a Uint8Array. A Refusal thrown there is thrown here.
+ */
+export async function offThread(moduleUrl, name, ...args) {
+  if (pool.queueSize >= MAX_WAITING) {
+    throw new Refusal('too_many_requests', 'The server is busy with other files. Try again in a minute.', {
+      status: 429,
+    });
+  }
+  const { value, refusal } = await pool
+    .run({ href: moduleUrl.href, name, args }, { signal: AbortSignal.timeout(TIME_LIMIT_MS) })
+    .catch((error) => {
+      if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY' && error.name !== 'AbortError') throw error;
+      throw new Refusal('file_too_large', 'That is too much for one file. Do it in smaller parts.', {
+        status: 413,
+      });
+    });
+  if (refusal) throw new Refusal(refusal.code, refusal.message, refusal);
+  return value instanceof Uint8Array ? Buffer.from(value.buffer, value.byteOffset, value.length) : value;
+}
