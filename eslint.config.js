@@ -59,7 +59,7 @@ export default [
     languageOptions: {
       globals: Object.fromEntries(
         `__DEV__ AbortController cancelAnimationFrame clearInterval clearTimeout console fetch FormData requestAnimationFrame
-        require setInterval setTimeout TextDecoder TextEncoder URL URLSearchParams atob btoa`
+        performance require setInterval setTimeout TextDecoder TextEncoder URL URLSearchParams atob btoa`
           .split(/\s+/)
           .map((name) => [name, 'readonly']),
       ),

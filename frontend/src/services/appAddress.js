@@ -1,0 +1,5 @@
+import { createURL } from 'expo-linking';
+
+export const pageOrigin = () => null;
+
+export const signInRedirect = () => createURL('signed-in');

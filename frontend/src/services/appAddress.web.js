@@ -1,0 +1,3 @@
+export const pageOrigin = () => location.origin;
+
+export const signInRedirect = () => `${location.origin}/app/signed-in`;

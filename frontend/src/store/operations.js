@@ -1,0 +1,125 @@
+import { attempt, conflict, Refusal } from '@twinlatch/rules';
+import { currentTime } from '../services/clock';
+import { Unreachable } from '../services/errors';
+import { createLane, ignore, shared } from '../services/pacing';
+import { concerns } from './doubts';
+import { planEntry } from './queuedStock';
+import { activeWard } from './roster';
+
+const isRestrictedDispense = ({ path, body }) =>
+  path === '/transactions' && body.type === 'dispense' && Boolean(body.witness);
+
+/** Decides how each operation travels: straight to the server, or by way of the queue. */
+export function createOperations({ newId, roster, connection, reads, queue, doubts, apiFor }) {
+  // Two forms must not both be promised the last pack.
+  const oneAtATime = createLane();
+
+  function plan(user, request) {
+    const ward = activeWard(roster.store.getState());
+    if (!roster.isUsing(user.id) || !ward)
+      throw conflict('session_locked', 'The app was locked first. Nothing has been saved.');
+    const [units, patients] = [reads.kept('stock', ward.id), reads.kept('patients', ward.id)];
+    return planEntry(request, { user, ward, units, patients, earlier: queue.all(), now: currentTime() });
+  }
+
+  async function checkNoneInDoubt(user, id) {
+    const inTheWay = () =>
+      doubts.all().some((doubt) => doubt.id !== id && doubt.restricted && concerns(doubt, user.id));
+    if (!inTheWay()) return;
+    await doubts.settleAll(apiFor(user.id));
+    throw conflict(
+      'earlier_dispense_unseen',
+      'An earlier restricted dispense got no answer. Read what became of it first.',
+    );
+  }
+
+  function doubtAbout(user, request) {
+    const { body, label } = request;
+    const wardId = activeWard(roster.store.getState())?.id;
+    const compartments = (reads.kept('stock', wardId) ?? []).flatMap((unit) => unit.compartments);
+    return {
+      id: body.client_id,
+      userId: user.id,
+      userName: user.name,
+      wardId,
+      label,
+      restricted: isRestrictedDispense(request),
+      item: compartments.find(({ id }) => id === body.compartment_id)?.item,
+      quantity: body.quantity,
+    };
+  }
+
+  async function sendDirectly(user, request) {
+    const { method = 'post', path, body } = request;
+    const id = body.client_id;
+    if (!(await connection.check())) throw new Unreachable('offline');
+    if (isRestrictedDispense(request)) await checkNoneInDoubt(user, id);
+
+    const isRetry = Boolean(doubts.find(id));
+    if (!isRetry) await doubts.open(doubtAbout(user, request));
+    try {
+      const data = await apiFor(user.id)[method](path, body);
+      await doubts.remove(id).catch(ignore);
+      return { data };
+    } catch (error) {
+      if (!(error instanceof Refusal)) await doubts.change(id, { live: false });
+      else if (error.code === 'client_id_reused') await doubts.change(id, { live: false, saved: true });
+      // That a retry was refused says nothing of the first attempt, which may still be on its way.
+      else if (!isRetry || error.code === 'client_id_closed') await doubts.remove(id);
+      throw error;
+    }
+  }
+
+  async function route(user, request, wasSent) {
+    // What was done earlier goes first.
+    if (connection.isOnline() && !queue.isClear()) await queue.drain();
+    if (!request.queueable || wasSent) return sendDirectly(user, request);
+    return oneAtATime(() => {
+      if (!connection.isOnline() || !queue.isClear()) return queue.add(plan(user, request));
+      // The kept stock may be behind, so while the server can be asked, only the server refuses.
+      const { value: entry } = attempt(() => plan(user, request));
+      return entry ? queue.sendNow(entry) : sendDirectly(user, request);
+    });
+  }
+
+  /** One form's operations. Its client_id lasts until something is saved under it. */
+  return function openForm(user) {
+    const inOrder = createLane();
+    let id = newId();
+    let wasSent = false;
+
+    function moveOn() {
+      doubts.release(id);
+      id = newId();
+      wasSent = false;
+    }
+
+    async function submit(request) {
+      try {
+        const result = await route(user, { ...request, body: { ...request.body, client_id: id } }, wasSent);
+        moveOn();
+        if (!result.queued) reads.refresh();
+        return result;
+      } catch (error) {
+        wasSent ||= Boolean(doubts.find(id));
+        if (['client_id_closed', 'client_id_reused'].includes(error.code)) moveOn();
+        if (error.code === 'client_id_closed') return submit(request);
+        // The refusal may be over something that has changed since it was read.
+        if (error.status === 409) reads.refresh();
+        throw error;
+      }
+    }
+
+    // A second tap on the same button joins the first.
+    const sendOnce = shared((json) => inOrder(() => submit(JSON.parse(json))));
+    return {
+      send: (request) =>
+        request.repeatable ? inOrder(() => submit(request)) : sendOnce(JSON.stringify(request)),
+      close: () =>
+        inOrder(async () => {
+          if (doubts.release(id) && connection.isOnline())
+            await doubts.settleAbandoned(apiFor(user.id)).catch(ignore);
+        }),
+    };
+  };
+}
