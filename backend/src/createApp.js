@@ -7,6 +7,7 @@ import { safeHeaders } from './middleware/headers.js';
 import { jsonBody } from './middleware/jsonBody.js';
 import { limitEachCaller, limitEachUser } from './middleware/rateLimit.js';
 import { requestLog } from './middleware/requestLog.js';
+import { requireTls } from './middleware/requireTls.js';
 import { handlersFor } from './middleware/serve.js';
 import { webApp } from './middleware/webApp.js';
 import { routes } from './routes/index.js';
@@ -19,9 +20,11 @@ export function createApp(parts) {
   const app = express();
   app.set('case sensitive routing', true);
   app.set('etag', false);
+  app.set('trust proxy', settings.trustedProxies ?? []);
 
   app.use(requestLog(log));
   app.use(safeHeaders);
+  if (settings.publicUrl.startsWith('https:')) app.use(requireTls);
   app.use(
     cors({
       origin: settings.appOrigins,
