@@ -12,6 +12,7 @@ create table counts (
 );
 create index on counts (ward_id, n);
 create index on counts (unit_id, n);
+create index on counts (unit_id, n) where handover;
 create trigger append_only before update or delete or truncate on counts
   for each statement execute function refuse_change();
 

@@ -1,4 +1,4 @@
-import { attempt, checkIncomingLot } from '@twinlatch/rules';
+import { attempt, checkIncomingLot, needsLot } from '@twinlatch/rules';
 import { ensureLots, ensureStockLots, isLotInUse, lockLot, storedLotKey, updateLot } from '../models/lots.js';
 
 const identity = (lot) => lot.item_id + lot.key;
@@ -7,8 +7,10 @@ async function agreeOnExpiry(db, incoming, known) {
   const { refusal } = attempt(() => checkIncomingLot(incoming.item, incoming, known));
   if (!refusal) return;
   await lockLot(db, known.id);
-  if (await isLotInUse(db, known.id)) throw refusal;
-  // Every entry with the other date was reversed, so that date was the mistake.
+  // A medicine's lot has no date only if a refused offline dispense was the first to name it.
+  const undated = !known.expiry && needsLot(incoming.item);
+  if (!undated && (await isLotInUse(db, known.id))) throw refusal;
+  // Otherwise every entry with the other date was reversed, so that date was the mistake.
   known.expiry = incoming.expiry;
   await updateLot(db, known);
 }

@@ -1,6 +1,7 @@
 export { hashRow } from './hashChain.js';
 export { shelveLots } from './incomingLots.js';
 export { refreshOpenDoses } from './openDoses.js';
+export { allowForPastMovement } from './pastMovements.js';
 export { post } from './post.js';
 export { lockShelf, lockShelves } from './shelves.js';
 export { attest } from './witnessGuard.js';

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { conflict, needsWitnessFirst, tooLittle, UNLOCK_MS } from '@twinlatch/rules';
-import { distinct } from '../lib/tidy.js';
+import { distinct, groupBy } from '../lib/tidy.js';
 import { findStockLots } from '../models/lots.js';
 import { appendRows, ROW_FIELDS } from '../models/transactions.js';
 import { hashRow } from './hashChain.js';
 import { refreshOpenDoses } from './openDoses.js';
+import { allowForPastMovement } from './pastMovements.js';
 import { attest } from './witnessGuard.js';
 
 const BLANK_ROW = Object.fromEntries(ROW_FIELDS.map((field) => [field, null]));
@@ -38,6 +39,16 @@ function signingOf(op, row) {
   return row.restricted ? 'later' : undefined;
 }
 
+/** An entry that is recorded for whoever queued it stays theirs, so they cannot be its witness as well. */
+function signersOf(op, { queued_by: authorId }) {
+  if (!authorId) return { user_id: op.actor.id, witness_id: op.witnessId, queued: op.queued };
+  return {
+    user_id: authorId,
+    witness_id: op.witnessId === authorId ? op.actor.id : op.witnessId,
+    queued: true,
+  };
+}
+
 function nextRow(op, { shelf, lot }, line) {
   checkRoom(shelf, lot, line);
   const restricted = Boolean(line.restricted) || shelf.item.restricted;
@@ -51,13 +62,11 @@ function nextRow(op, { shelf, lot }, line) {
     item_id: lot.item_id ?? shelf.item_id,
     seq: shelf.seq + 1,
     balance: shelf.quantity + line.delta,
-    user_id: op.actor.id,
-    witness_id: op.witnessId,
+    ...signersOf(op, line),
     reason: line.reason?.trim() || null,
     restricted,
     not_given: Boolean(line.not_given),
     late: op.late || (!op.fresh && (restricted || !op.queued)),
-    queued: op.queued,
     occurred_at: line.occurred_at ? new Date(line.occurred_at) : op.occurredAt,
     created_at: op.now,
   };
@@ -105,5 +114,10 @@ export async function post(op, lines) {
     appendRows(op.db, { rows, lotChanges, ends }),
     refreshOpenDoses(op.db, distinct(dosed.map((row) => row.dispense_id))),
   ]);
+
+  // What resolves a discrepancy was on record already, as that discrepancy.
+  const news = rows.filter((row) => !row.discrepancy_id);
+  for (const moved of groupBy(news, (row) => row.compartment_id).values())
+    await allowForPastMovement(op, { ...moved[0], delta: moved.reduce((sum, row) => sum + row.delta, 0) });
   return rows;
 }

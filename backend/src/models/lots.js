@@ -54,5 +54,19 @@ export const findStockLots = (db, ids) =>
 
 export const findStockLot = async (db, id) => (await findStockLots(db, [id]))[0];
 
+/** The last two lots, by expiry, that a compartment has held of its item: enough to tell one from several. */
+export const findFormerStockLots = (db, compartment) =>
+  db.rows(sql`
+    select s.id from lots l join stock_lots s on s.lot_id = l.id and s.compartment_id = ${compartment.id}
+    where l.item_id = ${compartment.item_id} order by l.expiry desc nulls last limit 2`);
+
+/** The ids of a compartment's stocked lots that had not yet come in at `moment`. */
+export async function findLotsStockedAfter(db, compartmentId, moment) {
+  const lots = await db.rows(sql`
+    select id from stock_lots s where compartment_id = ${compartmentId} and stocked
+      and (select min(occurred_at) from transactions where stock_lot_id = s.id) > ${moment}`);
+  return column(lots, 'id');
+}
+
 export const repointWardStock = (db, wardId, fromLotId, toLotId) =>
   db.rows(sql`update stock_lots set lot_id = ${toLotId} where lot_id = ${fromLotId} and ward_id = ${wardId}`);

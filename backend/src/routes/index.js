@@ -1,11 +1,15 @@
 import { authRoutes } from './auth.js';
 import { compartmentRoutes } from './compartments.js';
+import { countRoutes } from './counts.js';
+import { discrepancyRoutes } from './discrepancies.js';
 import { dispenseRoutes } from './dispenses.js';
 import { healthRoutes } from './health.js';
+import { insightRoutes } from './insights.js';
 import { itemRoutes } from './items.js';
 import { meRoutes } from './me.js';
 import { orderRoutes } from './orders.js';
 import { patientRoutes } from './patients.js';
+import { photoRoutes } from './photos.js';
 import { signatureRoutes } from './signatures.js';
 import { transactionRoutes } from './transactions.js';
 import { transferRoutes } from './transfers.js';
@@ -26,6 +30,10 @@ const resources = [
   ...itemRoutes,
   ...orderRoutes,
   ...transferRoutes,
+  ...countRoutes,
+  ...discrepancyRoutes,
+  ...photoRoutes,
+  ...insightRoutes,
   ...authRoutes,
   ...meRoutes,
   ...userRoutes,

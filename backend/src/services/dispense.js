@@ -8,11 +8,12 @@ import {
 import { lockShelf, post } from '../ledger/index.js';
 import { explainedDifference, openDiscrepancies } from '../models/discrepancies.js';
 import { findPatient } from '../models/patients.js';
+import { openShortages } from './shortages.js';
 
 const about = (op, shelf) => ({ compartment_id: shelf.id, item_id: shelf.item_id, operation_id: op.id });
 
 const reportSkipped = (op, shelf, lots, reason) =>
-  openDiscrepancies(
+  openShortages(
     op,
     lots.map((lot) => ({
       ...about(op, shelf),

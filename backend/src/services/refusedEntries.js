@@ -1,6 +1,7 @@
 import { Refusal } from '@twinlatch/rules';
-import { findCompartment } from '../models/compartments.js';
-import { findRefusedEntry, openDiscrepancies } from '../models/discrepancies.js';
+import { allowForPastMovement } from '../ledger/index.js';
+import { findCompartment, lockAndReadCompartments } from '../models/compartments.js';
+import { findRaisedBy, openDiscrepancies } from '../models/discrepancies.js';
 import { findDispenseRows } from '../models/dispenses.js';
 import { insertNotice } from '../models/notices.js';
 
@@ -23,13 +24,17 @@ async function placeOf(db, request) {
  */
 export async function raiseRefusedEntry(op, { witness: _witness, ...request }, refusal) {
   const { compartment_id, item_id } = await placeOf(op.db, request);
+  const difference = DIRECTIONS[request.type] * request.quantity;
+  await lockAndReadCompartments(op.db, [compartment_id]);
+  await allowForPastMovement(op, { compartment_id, delta: difference, occurred_at: op.occurredAt });
   const [{ id }] = await openDiscrepancies(op, [
     {
       kind: 'refused_entry',
       compartment_id,
       item_id,
       operation_id: op.id,
-      difference: DIRECTIONS[request.type] * request.quantity,
+      difference,
+      observed_at: op.occurredAt,
       report: refusal.message,
       details: {
         request: { ...request, occurred_at: op.occurredAt },
@@ -42,6 +47,6 @@ export async function raiseRefusedEntry(op, { witness: _witness, ...request }, r
 }
 
 export async function storedRefusal(db, operationId) {
-  const { id, report, details } = await findRefusedEntry(db, operationId);
+  const { id, report, details } = await findRaisedBy(db, operationId, 'refused_entry');
   return new Refusal(details.code, report, { status: details.status, details: { discrepancy_id: id } });
 }

@@ -19,6 +19,7 @@ import { findOperationEntries } from '../models/transactions.js';
 import { findUser } from '../models/users.js';
 import { inTransaction } from './inTransaction.js';
 import { checkOwnPin } from './pins.js';
+import { openShortages } from './shortages.js';
 
 export const listAwaiting = ({ db, wardId }, query) =>
   readPage(query, (page) => findAwaiting(db, wardId, page));
@@ -65,11 +66,14 @@ export const dispute = (ctx, id, note) =>
   inTransaction(ctx, async (tx) => {
     const signature = await answer(tx, id, 'disputed');
     const differenceOf = (lines) => lines.reduce((sum, line) => sum - (line.delta ?? 0), 0);
-    if (signature)
-      await openDiscrepancies(
-        tx,
-        questionStatement(signature, { kind: 'disputed', report: note, differenceOf }),
+    if (signature) {
+      const raised = questionStatement(signature, { kind: 'disputed', report: note, differenceOf });
+      await lockAndReadCompartments(
+        tx.db,
+        raised.map((shortage) => shortage.compartment_id),
       );
+      await openShortages(tx, raised, signature.created_at);
+    }
     return findSignature(tx.db, id);
   });
 
