@@ -17,6 +17,7 @@ export function standingRows(rows) {
 }
 
 const sum = (amounts) => amounts.reduce((total, amount) => total.plus(amount), new Big(0));
+export const sumDoses = (amounts) => sum(amounts).toFixed();
 export const lesser = (a, b) => (a.lt(b) ? a : b);
 const orZero = (amount) => (amount.lt(0) ? new Big(0) : amount);
 
@@ -33,7 +34,8 @@ function tally(rows, item) {
       .map(whole),
   );
   const intended = sum(ofType('dispense').map(stated));
-  return { removed, wasted, returned, unsigned, intended, out: removed.minus(wasted).minus(returned) };
+  const out = removed.minus(wasted).minus(returned);
+  return { removed, wasted, returned, unsigned, intended, out, given: lesser(intended, out) };
 }
 
 /**
@@ -44,18 +46,16 @@ function tally(rows, item) {
  */
 export function accountFor(rows, item) {
   const standing = standingRows(rows);
-  const { removed, wasted, returned, unsigned, intended, out } = tally(standing, item);
-  const given = lesser(intended, out);
+  const { removed, wasted, returned, unsigned, intended, out, given } = tally(standing, item);
   const drawn = standing.filter((row) => row.type === 'dispense').map((row) => row.stock_lot_id);
   const lots = [...new Set(drawn)].reverse().map((id) => {
-    const left = tally(
-      standing.filter((row) => row.stock_lot_id === id),
-      item,
-    ).out;
+    const ofLot = standing.filter((row) => row.stock_lot_id === id);
+    const lot = tally(ofLot, item);
     return {
       id,
-      out: left.toFixed(),
-      quantity: left.div(contentOf(1, item)).round(0, Big.roundDown).toNumber(),
+      out: lot.out.toFixed(),
+      given: lot.given.toFixed(),
+      quantity: lot.out.div(contentOf(1, item)).round(0, Big.roundDown).toNumber(),
     };
   });
   return {
@@ -68,5 +68,20 @@ export function accountFor(rows, item) {
     open: orZero(out.plus(unsigned).minus(intended)).toFixed(),
     returnable: lots.reduce((total, lot) => total + lot.quantity, 0),
     lots,
+  };
+}
+
+/**
+ * What one of a dispense's rows added to its `given` and `wasted`, so that a register's columns add up
+ * and no later entry changes an earlier line. A dose that was then not given takes away from `given`.
+ */
+export function doseEffect(row, rows, item) {
+  const position = rows.findIndex((other) => other.id === row.id);
+  const [before, after] = [position, position + 1].map((end) =>
+    tally(standingRows(rows.slice(0, end)), item),
+  );
+  return {
+    given: after.given.minus(before.given).toFixed(),
+    wasted: after.wasted.minus(before.wasted).toFixed(),
   };
 }

@@ -1,6 +1,7 @@
 // Plans for medicine that did not reach a patient. `rows` are all the ledger rows of one dispense.
 import Big from 'big.js';
 import { formatDose, formatQuantity } from './amounts.js';
+import { MINUTE } from './calendar.js';
 import { accountFor, contentOf, hasDose, lesser, unitsForDose } from './doses.js';
 import { drawFrom, tooLittle } from './lots.js';
 import { badField, conflict } from './refusal.js';
@@ -9,15 +10,19 @@ import { badField, conflict } from './refusal.js';
 export const formatAccounted = (amount, item) =>
   hasDose(item) ? formatDose(amount, item.dose_unit) : formatQuantity(amount, item);
 
-function standingAccount(rows, item) {
+function standingAccount(rows, { late, occurred_at: occurredAt }, item) {
   const account = accountFor(rows, item);
   if (!account.lots.length)
     throw conflict('dispense_reversed', 'That dispense was reversed, so nothing is out.');
+  // A late entry's time is typed to the minute, and a dispense's is not.
+  if (late && new Date(rows[0].occurred_at) - new Date(occurredAt) >= MINUTE)
+    throw badField('occurred_at', 'time_before_dispense', 'That time is before the dispense itself.');
   return account;
 }
 
-export function planReturn(rows, { quantity }, item) {
-  const { lots, returnable } = standingAccount(rows, item);
+export function planReturn(rows, request, item) {
+  const { quantity } = request;
+  const { lots, returnable } = standingAccount(rows, request, item);
   if (quantity > returnable) {
     const message = returnable
       ? `Only ${formatQuantity(returnable, item)} ${returnable === 1 ? 'is' : 'are'} still out from that dispense.`
@@ -49,24 +54,38 @@ function amountToWaste(account, { dose, quantity, not_given: notGiven }, item) {
   throw badField(dose ? 'dose' : 'quantity', code, message, { status: 409, details: { most } });
 }
 
+/**
+ * What is out, in the order in which it is wasted: what was spare before what was to be given, and of each
+ * the rest of an opened unit before a sealed one. A unit that is returned later then goes to its own lot.
+ */
+function portionsOf(lots, item) {
+  const openedFirst = (amountOf) => {
+    const opened = (lot) => amountOf(lot).mod(contentOf(1, item));
+    const sealed = (lot) => amountOf(lot).minus(opened(lot));
+    return [opened, sealed].flatMap((part) => lots.map((lot) => ({ id: lot.id, amount: part(lot) })));
+  };
+  return [(lot) => new Big(lot.out).minus(lot.given), (lot) => new Big(lot.given)].flatMap(openedFirst);
+}
+
 /** Waste after a dispense. The stock has already left, so these lines lower nothing. */
 export function planDoseWaste(rows, request, item) {
-  const account = standingAccount(rows, item);
+  const account = standingAccount(rows, request, item);
   let left = amountToWaste(account, request, item);
   const notGiven = left.gt(account.spare);
-  return account.lots.flatMap((lot) => {
-    const share = lesser(left, new Big(lot.out));
+  const shares = new Map();
+  for (const { id, amount } of portionsOf(account.lots, item)) {
+    const share = lesser(left, amount);
     left = left.minus(share);
-    if (share.eq(0)) return [];
-    return {
-      type: 'waste',
-      stock_lot_id: lot.id,
-      quantity: unitsForDose(share, item),
-      delta: 0,
-      dose: hasDose(item) ? share.toFixed() : null,
-      not_given: notGiven,
-    };
-  });
+    if (share.gt(0)) shares.set(id, share.plus(shares.get(id) ?? 0));
+  }
+  return [...shares].map(([id, share]) => ({
+    type: 'waste',
+    stock_lot_id: id,
+    quantity: unitsForDose(share, item),
+    delta: 0,
+    dose: hasDose(item) ? share.toFixed() : null,
+    not_given: notGiven,
+  }));
 }
 
 /** Waste from the shelf. Expired, held and damaged lots can always be wasted. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { conflict, needsWitnessFirst, tooLittle, UNLOCK_MS } from '@twinlatch/rules';
+import { conflict, decimal, needsWitnessFirst, tooLittle, UNLOCK_MS } from '@twinlatch/rules';
 import { distinct, groupBy } from '../lib/tidy.js';
 import { findStockLots } from '../models/lots.js';
 import { appendRows, ROW_FIELDS } from '../models/transactions.js';
@@ -51,7 +51,8 @@ function signersOf(op, { queued_by: authorId }) {
 
 function nextRow(op, { shelf, lot }, line) {
   checkRoom(shelf, lot, line);
-  const restricted = Boolean(line.restricted) || shelf.item.restricted;
+  const itemId = lot.item_id ?? shelf.item_id;
+  const restricted = Boolean(line.restricted) || (itemId === shelf.item_id && shelf.item.restricted);
   const row = {
     ...BLANK_ROW,
     ...line,
@@ -59,10 +60,12 @@ function nextRow(op, { shelf, lot }, line) {
     client_id: op.id,
     ward_id: shelf.ward_id,
     compartment_id: shelf.id,
-    item_id: lot.item_id ?? shelf.item_id,
+    item_id: itemId,
     seq: shelf.seq + 1,
     balance: shelf.quantity + line.delta,
     ...signersOf(op, line),
+    // The hash must cover the dose as the database will spell it.
+    dose: line.dose ? decimal(line.dose) : null,
     reason: line.reason?.trim() || null,
     restricted,
     not_given: Boolean(line.not_given),

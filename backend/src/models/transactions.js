@@ -19,7 +19,9 @@ export const ENTRY = sql`
   l.lot, l.expiry, c.compartment_label, c.unit_id, c.unit_name, p.patient_name, p.patient_mrn,
   (select client_id from transactions where reverses_id = t.id) as reversed_by,
   case when t.order_id is not null then (select number from orders where id = t.order_id) end as order_number,
-  case when t.restricted then (
+  case when t.reverses_id is not null then (
+    select json_build_object('client_id', client_id, 'type', type, 'seq', seq) from transactions where id = t.reverses_id) end as reverses,
+  case when t.restricted or t.witness_id is not null then (
     select json_build_object('status', s.status, 'method', s.method, 'witness_id', s.witness_id,
       'witness_name', ${nameOf('s.witness_id')}, 'answered_at', s.answered_at, 'disowned', s.disowned_at is not null)
     from signatures s where s.id = t.client_id) end as signature`;

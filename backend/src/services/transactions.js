@@ -23,7 +23,8 @@ export async function recordTransaction(ctx, request) {
       answer: getOperation,
     });
   } catch (error) {
-    if (!(error instanceof Refusal && wasQueued(request))) throw error;
+    // Nothing witnessed waits in a queue, so a wrong PIN is simply tried again.
+    if (!(error instanceof Refusal && wasQueued(request)) || request.witness) throw error;
     const work = (op) => raiseRefusedEntry(op, request, error);
     return runOperation(ctx, { ...request, witness: null }, { work, answer: getOperation });
   }
