@@ -35,6 +35,8 @@ export function createApp(parts) {
   app.use((req, res, next) => {
     req.ctx = newContext({ path: req.path });
     res.setHeader('Cache-Control', 'no-store');
+    // The app sets its clock by this, so it comes from the clock that the rules go by.
+    res.setHeader('Date', req.ctx.now.toUTCString());
     next();
   });
   app.use(['/auth/session', '/auth/refresh'], limitEachCaller());

@@ -1,3 +1,4 @@
+import { CLIENT_ID } from '@twinlatch/rules';
 import { fromByteArray } from 'base64-js';
 import { getRandomValues } from 'expo-crypto';
 import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
@@ -15,7 +16,7 @@ export const createHostedSignIn = (address) => async () => {
   const [verifier, state, redirect] = [randomText(), randomText(), signInRedirect()];
   const query = new URLSearchParams({
     response_type: 'code',
-    client_id: 'twinlatch-app',
+    client_id: CLIENT_ID,
     redirect_uri: redirect,
     state,
     code_challenge: urlSafe(await cipher.digest(verifier)),

@@ -138,6 +138,8 @@ export function createSession({ services, roster, connection }) {
       await credentials.sendAs(userId, post('/auth/sign-out'));
       if (roster.person(userId)?.leaving) await drop(userId);
     } else if (person?.lockOwed) {
+      // To the server, locking someone who has no PIN is ending their session, which would strand their entries.
+      if (!person.user.has_pin && hasEntries(userId)) return;
       await credentials.sendAs(userId, post('/auth/lock'));
       if (roster.person(userId) === person) await roster.update(userId, { lockOwed: false });
     }
