@@ -16,15 +16,21 @@ export function standingRows(rows) {
   return rows.filter((row) => row.type !== 'reversal' && !(row.id && reversed.has(row.id)));
 }
 
-const sum = (amounts) => amounts.reduce((total, amount) => total.plus(amount), new Big(0));
+export const sum = (amounts) => amounts.reduce((total, amount) => total.plus(amount), new Big(0));
 export const sumDoses = (amounts) => sum(amounts).toFixed();
 export const lesser = (a, b) => (a.lt(b) ? a : b);
 const orZero = (amount) => (amount.lt(0) ? new Big(0) : amount);
 
+/** What a row is about: its dose, or else the whole content of its units. */
+export const amountOf = (row, item) => (row.dose ? new Big(row.dose) : contentOf(row.quantity, item));
+
+/** Waste out of an IV bag. It comes off the dose that was to be given, and leaves the spare part open. */
+export const isBagWaste = (row) => row.type === 'waste' && Boolean(row.iv_id) && row.not_given;
+
 function tally(rows, item) {
   const ofType = (type) => rows.filter((row) => row.type === type);
   const whole = (row) => contentOf(row.quantity, item);
-  const stated = (row) => (row.dose ? new Big(row.dose) : whole(row));
+  const stated = (row) => amountOf(row, item);
   const removed = sum(ofType('dispense').map(whole));
   const wasted = sum(ofType('waste').map(stated));
   const returned = sum(ofType('return').map(whole));
@@ -33,7 +39,7 @@ function tally(rows, item) {
       .filter((row) => row.unsigned)
       .map(whole),
   );
-  const intended = sum(ofType('dispense').map(stated));
+  const intended = sum(ofType('dispense').map(stated)).minus(sum(rows.filter(isBagWaste).map(stated)));
   const out = removed.minus(wasted).minus(returned);
   return { removed, wasted, returned, unsigned, intended, out, given: lesser(intended, out) };
 }

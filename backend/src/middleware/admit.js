@@ -17,6 +17,10 @@ async function enterWard(route, { db, actor }, request) {
   if (!source) return null;
   const wardId = await wardOfRecord(db, source.record, request[source.part][source.field]);
   if (!wardId) throw notFound(source.record);
+  if (source.or && !actor.ward_ids.includes(wardId)) {
+    const otherId = await wardOfRecord(db, source.or, request[source.part][source.field]);
+    if (actor.ward_ids.includes(otherId)) return otherId;
+  }
   if (!(route.forPastMembers?.(request) && actor.past_ward_ids.includes(wardId))) checkMember(actor, wardId);
   return wardId;
 }

@@ -1,3 +1,4 @@
+import { urgentBags } from './bags.js';
 import { isAdmin } from '@twinlatch/rules';
 import { lastHandovers } from './counts.js';
 import { unseenNotices } from './notices.js';
@@ -19,4 +20,5 @@ export const findHomeSummary = (db, { wardId, actor, now }) =>
       ${lastHandovers(wardId)} as handovers,
       ${ordersToApprove(wardId, actor)} as orders_to_approve,
       ${isAdmin(actor) ? DELETION_REQUESTS : sql`0`} as deletion_requests,
+      ${urgentBags(wardId, now)} as bags,
       ${unseenNotices(actor.id)} as notices`);

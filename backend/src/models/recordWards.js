@@ -15,6 +15,12 @@ export const WARD_RECORDS = {
   count: { table: 'counts' },
   photo: { table: 'photos' },
   bag: { table: 'iv_preparations' },
+  // Where a bag's patient is, or was when it was stopped.
+  bedside: {
+    table: 'iv_preparations b',
+    ward: 'case when ended_at is null then (select ward_id from patients where id = b.patient_id) else stopped_ward_id end',
+    moves: true,
+  },
   order: { table: 'orders' },
 };
 

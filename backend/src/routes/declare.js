@@ -25,8 +25,11 @@ export const route = {
 export const ANYONE = null;
 export const NO_WARD = [];
 
-/** The ward of the `record` whose id the request holds at `place`, as in `wardOf('unit', 'body.unit_id')`. */
-export function wardOf(record, place = 'params.id', { optional = false } = {}) {
+/**
+ * The ward of the `record` whose id the request holds at `place`, as in `wardOf('unit', 'body.unit_id')`.
+ * `or` names a second kind of record with the same id, whose ward's members are let in too.
+ */
+export function wardOf(record, place = 'params.id', { optional = false, or } = {}) {
   const [part, field] = place.split('.');
-  return { record, part, field, optional };
+  return { record, part, field, optional, or };
 }

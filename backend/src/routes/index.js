@@ -6,11 +6,13 @@ import { dispenseRoutes } from './dispenses.js';
 import { healthRoutes } from './health.js';
 import { insightRoutes } from './insights.js';
 import { itemRoutes } from './items.js';
+import { ivRoutes } from './iv.js';
 import { meRoutes } from './me.js';
 import { orderRoutes } from './orders.js';
 import { patientRoutes } from './patients.js';
 import { photoRoutes } from './photos.js';
 import { signatureRoutes } from './signatures.js';
+import { traceRoutes } from './trace.js';
 import { transactionRoutes } from './transactions.js';
 import { transferRoutes } from './transfers.js';
 import { unitRoutes } from './units.js';
@@ -28,6 +30,8 @@ const resources = [
   ...dispenseRoutes,
   ...signatureRoutes,
   ...itemRoutes,
+  ...ivRoutes,
+  ...traceRoutes,
   ...orderRoutes,
   ...transferRoutes,
   ...countRoutes,

@@ -1,10 +1,12 @@
 import { conflict, planReversal } from '@twinlatch/rules';
 import { lockShelves, post } from '../ledger/index.js';
 import { distinct } from '../lib/tidy.js';
+import { lockBag } from '../models/bags.js';
 import { findDispenseRows } from '../models/dispenses.js';
 import { lockOrder } from '../models/orders.js';
 import { answerSignature, lockSignature } from '../models/signatures.js';
 import { findOperationEntries, findReversalsOf } from '../models/transactions.js';
+import { checkBagsKept, followReversal } from './bagDispenses.js';
 import { settleReceipts } from './deliveries.js';
 import { runOperation } from './operations.js';
 import { getOperation } from './transactions.js';
@@ -20,6 +22,7 @@ async function reverse(op, id, reason) {
     );
   }
   const order = rows[0].order_id && (await lockOrder(op.db, rows[0].order_id));
+  const bag = rows[0].iv_id && (await lockBag(op.db, rows[0].iv_id));
   await lockShelves(
     op,
     rows.map((row) => row.compartment_id),
@@ -37,6 +40,8 @@ async function reverse(op, id, reason) {
     op,
     lines.map((line) => ({ ...line, reason })),
   );
+  if (bag) await followReversal(op, bag, id, reason);
+  else if (rows[0].type === 'dispense') await checkBagsKept(op, rows[0].dispense_id, 'reversal');
   if (order) await settleReceipts(op, order, { kind: 'corrected', reason });
   await answerSignature(op.db, id, { status: 'void' }, op.now);
 }

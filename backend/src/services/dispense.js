@@ -25,14 +25,14 @@ const reportSkipped = (op, shelf, lots, reason) =>
   );
 
 /** A patient never waits for bookkeeping: a count that differs opens a discrepancy and refuses nothing. */
-async function reconcileCount(op, shelf, counted) {
+export async function reconcileCount(op, shelf, counted) {
   const expected = shelf.quantity;
   const difference = unexplainedDifference({
     counted,
     expected,
     explained: await explainedDifference(op.db, shelf.id),
   });
-  op.hints.count_differs = difference !== 0;
+  op.hints.count_differs ||= difference !== 0;
   if (difference)
     await openDiscrepancies(op, [
       { ...about(op, shelf), kind: 'access_count', difference, expected, counted },
