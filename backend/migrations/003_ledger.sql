@@ -77,7 +77,9 @@ create table discrepancies (
   compartment_id uuid references compartments,
   item_id uuid references items,
   kind text not null check (
-    kind in ('count', 'access_count', 'skipped_lot', 'refused_entry', 'late_entry', 'disputed', 'disowned', 'report')
+    kind in (
+      'count', 'access_count', 'skipped_lot', 'refused_entry', 'late_entry', 'disputed', 'disowned', 'report', 'reopened'
+    )
   ),
   difference int not null,
   -- What resolving would still apply: the difference, less what other records have since accounted for.

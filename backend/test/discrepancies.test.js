@@ -76,6 +76,16 @@ test('of several lots one must be chosen, and a larger shortage runs on into the
   assert.deepEqual(await lotsOf(shelf), { A: 1 });
 });
 
+test('reversing an adjustment opens its difference again, so that it can go to the right lot', async () => {
+  const [shelf, open] = await miscounted(PARACETAMOL, TWO_LOTS, 6);
+  const { resolution_id: entryId } = await resolve(open, { stock_lot_id: shelf.lots[0].id });
+  await pharmacist.operate(`/transactions/${entryId}/reverse`, { reason: 'Wrong lot' });
+  const [reopened] = await openOn(shelf);
+  assert.deepEqual([reopened.kind, reopened.difference, reopened.details.follows], ['reopened', -1, open.id]);
+  await resolve(reopened, { stock_lot_id: shelf.lots[1].id });
+  assert.deepEqual(await lotsOf(shelf), { A: 2, B: 4 });
+});
+
 test('a surplus where no lot is stocked goes to the lot on the pack, the only lot there has been, or none', async () => {
   const [unused, first] = await miscounted(PARACETAMOL, 0, 3);
   await assert.rejects(resolve(first), { code: 'lot_required' });

@@ -2,7 +2,7 @@
 // to hold. Each rule here keeps one missing pack from being put into that sum twice.
 
 /** Kinds that come from looking at the whole compartment, and so cannot say which pack or entry is meant. */
-export const COUNTED_KINDS = ['count', 'access_count', 'report', 'late_entry'];
+export const COUNTED_KINDS = ['count', 'access_count', 'report', 'late_entry', 'reopened'];
 
 const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
 

@@ -2,6 +2,7 @@ import { conflict, planReversal } from '@twinlatch/rules';
 import { lockShelves, post } from '../ledger/index.js';
 import { distinct } from '../lib/tidy.js';
 import { lockBag } from '../models/bags.js';
+import { openDiscrepancies } from '../models/discrepancies.js';
 import { findDispenseRows } from '../models/dispenses.js';
 import { lockOrder } from '../models/orders.js';
 import { answerSignature, lockSignature } from '../models/signatures.js';
@@ -10,6 +11,16 @@ import { checkBagsKept, followReversal } from './bagDispenses.js';
 import { settleReceipts } from './deliveries.js';
 import { runOperation } from './operations.js';
 import { getOperation } from './transactions.js';
+
+/** With its adjustment undone, a difference is unaccounted for again. */
+function reopenDifference(op, adjustments, reason) {
+  const [{ compartment_id, item_id, discrepancy_id: follows }] = adjustments;
+  const difference = adjustments.reduce((sum, row) => sum + row.delta, 0);
+  const about = { compartment_id, item_id, operation_id: op.id };
+  return openDiscrepancies(op, [
+    { ...about, kind: 'reopened', difference, report: reason, details: { follows } },
+  ]);
+}
 
 async function reverse(op, id, reason) {
   const rows = await findOperationEntries(op.db, id);
@@ -44,6 +55,7 @@ async function reverse(op, id, reason) {
   else if (rows[0].type === 'dispense') await checkBagsKept(op, rows[0].dispense_id, 'reversal');
   if (order) await settleReceipts(op, order, { kind: 'corrected', reason });
   await answerSignature(op.db, id, { status: 'void' }, op.now);
+  if (rows.every((row) => row.type === 'count_adjust')) await reopenDifference(op, rows, reason);
 }
 
 export const reverseOperation = (ctx, id, request) =>
