@@ -9,8 +9,8 @@ export default {
   scheme: 'twinlatch',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  // Without an address, the web app calls the server that it was loaded from.
-  extra: { apiUrl: process.env.API_URL || undefined },
+  // A browser prefers the second address. With neither, it calls the server that the page came from.
+  extra: { apiUrl: process.env.API_URL, webApiUrl: process.env.WEB_API_URL },
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,

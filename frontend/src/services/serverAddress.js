@@ -15,6 +15,7 @@ export function checkAddress(address, { origin, release }) {
 
 export function serverAddress() {
   const origin = pageOrigin();
-  const configured = Constants.expoConfig?.extra?.apiUrl?.replace(/\/+$/, '');
+  const { apiUrl, webApiUrl } = Constants.expoConfig?.extra ?? {};
+  const configured = ((origin && webApiUrl) || apiUrl)?.replace(/\/+$/, '');
   return checkAddress(configured || origin, { origin, release: !__DEV__ });
 }

@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The server's address is compiled into the web bundle, and the cache would otherwise keep an earlier one.
+config.cacheVersion += [process.env.API_URL, process.env.WEB_API_URL].join('');
+
+module.exports = config;
