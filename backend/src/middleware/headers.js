@@ -21,6 +21,7 @@ const sourceOf = (uri) => (uri.startsWith('http') ? new URL(uri).origin : new UR
 export const signInPolicy = (redirectUris) =>
   helmet.contentSecurityPolicy(
     policy({
+      scriptSrc: SELF,
       styleSrc: SELF,
       fontSrc: SELF,
       imgSrc: SELF,

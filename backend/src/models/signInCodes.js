@@ -1,4 +1,4 @@
-import { sql } from './sql.js';
+import { sql, when } from './sql.js';
 
 /** Makes requests and tries for one email address take turns until the transaction ends, on any server. */
 export const lockMailedCodes = (db, emailHash) =>
@@ -31,8 +31,10 @@ export const tryMailedCodes = (db, { email, emailHash, challenge, codeHash }, { 
       select id from users where id = c.user_id and email = ${email} and active and c.code_hash = ${codeHash}
     ) as user_id`);
 
-export const deleteMailedCodesFor = (db, emailHash) =>
-  db.rows(sql`delete from mailed_codes where email_hash = ${emailHash}`);
+/** All codes for an email address, or with `challenge` those of one sign-in. */
+export const deleteMailedCodesFor = (db, emailHash, challenge) =>
+  db.rows(sql`
+    delete from mailed_codes where email_hash = ${emailHash} ${when(challenge, sql`and code_challenge = ${challenge}`)}`);
 
 export const insertAuthorizationCode = (db, { hash, userId, redirectUri, codeChallenge }, now) =>
   db.rows(sql`

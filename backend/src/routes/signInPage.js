@@ -12,6 +12,7 @@ const PAGE = '/auth/authorize';
 
 const ASSETS = {
   'page.css': '../views/assets/page.css',
+  'page.js': '../views/assets/page.js',
   'logo.svg': '../views/assets/logo.svg',
   'regular.ttf': '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
   'bold.ttf': '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
@@ -47,7 +48,7 @@ function showFailure(error, req, res, _next) {
     .send(authorization ? formPage(authorization, { ...form, refusal }) : problemPage(refusal));
 }
 
-/** The hosted sign-in page: plain forms, with no script and no cookie to outlast a user on a shared phone. */
+/** The hosted sign-in page: plain forms, with no cookie to outlast a user on a shared phone. */
 export function signInPage(settings) {
   const router = express.Router({ caseSensitive: true });
   const opened = [signInPolicy(redirectUris(settings)), checkLink];

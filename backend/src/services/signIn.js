@@ -85,7 +85,7 @@ export async function enterCode(ctx, authorization, { email, code: typed }) {
     const tried = await codes.tryMailedCodes(db, guess, limits);
     const right = tried.find((row) => row.user_id);
     if (!right) return { refusal: wrongCode(tried) };
-    await codes.deleteMailedCodesFor(db, guess.emailHash);
+    await codes.deleteMailedCodesFor(db, guess.emailHash, guess.challenge);
     return { userId: right.user_id };
   });
   if (refusal) throw refusal;

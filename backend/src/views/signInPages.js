@@ -12,6 +12,7 @@ const page = (title, content) =>
           <title>${title} · Twinlatch</title>
           <link rel="icon" href="/auth/logo.svg" />
           <link rel="stylesheet" href="/auth/page.css" />
+          <script src="/auth/page.js" defer></script>
         </head>
         <body>
           <header>
@@ -65,7 +66,7 @@ export const codePage = (authorization, { email, code, refusal, resent }) =>
   page('Check your email', [
     html`<p>
       If <strong>${email}</strong> has an account, ${resent ? 'a new' : 'a'} code of ${CODE_LENGTH} digits is
-      on its way. It works for ${CODE_LIFE_MS / MINUTE} minutes.
+      on its way. It works for ${CODE_LIFE_MS / MINUTE}&nbsp;minutes.
     </p>`,
     form(authorization, { step: 'code', email }, [
       field(

@@ -166,6 +166,10 @@ button:active,
 .plain:active {
   opacity: 0.8;
 }
+[aria-busy] button {
+  opacity: 0.6;
+  cursor: progress;
+}
 .others {
   display: flex;
   flex-wrap: wrap;
