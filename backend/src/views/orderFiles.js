@@ -89,7 +89,7 @@ function linesTable(order) {
       { text: itemTitle(line.item), bold: true, fontSize: 10 },
       { text: line.item.form, style: 'quiet' },
       { text: line.item.restricted ? 'Restricted' : '', bold: true, color: COLOURS.navy },
-    ],
+    ].filter((part) => part.text),
     [line.item.code ?? '', { text: line.barcodes[0]?.barcode ?? '', style: 'quiet' }],
     ...amounts.map(([, amountOf]) => ({
       text: formatQuantity(amountOf(line), line.item),
@@ -103,7 +103,7 @@ function linesTable(order) {
       headerRows: 1,
       dontBreakRows: true,
       // Fixed widths, since a star column grows past the page to fit one long word.
-      widths: [18, 370 - 78 * amounts.length, 100, ...amounts.map(() => 70)],
+      widths: [18, 373 - 78 * amounts.length, 100, ...amounts.map(() => 70)],
       body: [
         [
           heading('#'),
