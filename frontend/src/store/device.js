@@ -50,7 +50,7 @@ export function createDevice(services) {
 
   /** Sends what is owed to the server, and reads what the ward would need if the line dropped now. */
   async function catchUp() {
-    const work = [report(), queue.drain().then(report)];
+    const work = [report(), queue.drain().then(report), session.eraseLapsedPins()];
     if (sessionStatus(state()) === 'signedIn' && connection.isOnline()) {
       const source = { api: apiFor(state().activeId), queue, wardId: activeWard(state())?.id };
       const subjects = source.wardId ? KEPT_SUBJECTS : [];

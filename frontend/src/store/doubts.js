@@ -12,7 +12,7 @@ export const concerns = (doubt, userId) =>
 
 /**
  * Operations that cannot be queued and got no answer. Only what names one is kept: never its body or a PIN.
- * It is `live` during its first attempt, and has `saved` once the server has said.
+ * Each has `saved` once the server has said.
  */
 export function createDoubts({ vault, reads }) {
   const records = createRecords('doubt', { vault, makeRoom: reads.makeRoom });
@@ -38,7 +38,7 @@ export function createDoubts({ vault, reads }) {
     all: records.all,
     find: records.find,
     remove: records.remove,
-    change,
+    mark: records.mark,
     release: (id) => inForms.delete(id),
     settleAll: (api) => settle(api, unsettled()),
     settleAbandoned: shared((api) =>
@@ -63,7 +63,6 @@ export function createDoubts({ vault, reads }) {
 
     async load() {
       await records.load();
-      records.store.setState({ list: records.all().map((doubt) => ({ ...doubt, live: false })) });
       for (const { id, at, saved } of records.all()) {
         if (saved !== undefined && currentTime() - new Date(at) > OUTCOME_LIFE_MS) await records.remove(id);
       }

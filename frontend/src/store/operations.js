@@ -62,8 +62,8 @@ export function createOperations({ newId, roster, connection, reads, queue, doub
       await doubts.remove(id).catch(ignore);
       return { data };
     } catch (error) {
-      if (!(error instanceof Refusal)) await doubts.change(id, { live: false });
-      else if (error.code === 'client_id_reused') await doubts.change(id, { live: false, saved: true });
+      if (!(error instanceof Refusal)) doubts.mark(id, { live: false });
+      else if (error.code === 'client_id_reused') doubts.mark(id, { live: false, saved: true });
       // That a retry was refused says nothing of the first attempt, which may still be on its way.
       else if (!isRetry || error.code === 'client_id_closed') await doubts.remove(id);
       throw error;
@@ -75,7 +75,8 @@ export function createOperations({ newId, roster, connection, reads, queue, doub
     if (connection.isOnline() && !queue.isClear()) await queue.drain();
     if (!request.queueable || wasSent) return sendDirectly(user, request);
     return oneAtATime(() => {
-      if (!connection.isOnline() || !queue.isClear()) return queue.add(plan(user, request));
+      const mustWait = !connection.isOnline() || !queue.isClear() || queue.holds(request.body.dispense_id);
+      if (mustWait) return queue.add(plan(user, request));
       // The kept stock may be behind, so while the server can be asked, only the server refuses.
       const { value: entry } = attempt(() => plan(user, request));
       return entry ? queue.sendNow(entry) : sendDirectly(user, request);

@@ -14,7 +14,7 @@ const isVerdict = (error) => error instanceof Refusal && ![401, 423].includes(er
 
 /**
  * Entries that the server has yet to confirm, each from `planEntry`, sent in order and under its author's name.
- * One that is `tried` may already be saved. One that is `live` is on its first attempt, with its form waiting.
+ * One that is `tried` may already be saved.
  * One with a `refusal` was turned down without becoming a discrepancy, and waits for a person.
  */
 export function createQueue({ vault, reads, connection, session }) {
@@ -91,7 +91,7 @@ export function createQueue({ vault, reads, connection, session }) {
         await records.remove(entry.id);
         throw error;
       }
-      await records.put({ ...entry, live: false });
+      records.mark(entry.id, { live: false });
       if (running) later.schedule();
       return { queued: true, id: entry.id };
     }
@@ -105,6 +105,7 @@ export function createQueue({ vault, reads, connection, session }) {
     discardDamaged: records.discardDamaged,
     drain,
     hasDueFrom: (userId) => due().some(({ about }) => about.user_id === userId),
+    holds: (id) => Boolean(records.find(id)),
     isClear: () => due().every((entry) => entry.live),
 
     /** Sends an entry as it happens. It is on disk first, so it is still there if no answer comes. */
@@ -154,10 +155,7 @@ export function createQueue({ vault, reads, connection, session }) {
         await records.remove(id);
       }),
 
-    async load() {
-      await records.load();
-      records.store.setState({ list: records.all().map((entry) => ({ ...entry, live: false })) });
-    },
+    load: records.load,
     start: () => (running = true),
     stop() {
       running = false;

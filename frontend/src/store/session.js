@@ -179,11 +179,12 @@ export function createSession({ services, roster, connection }) {
     actions,
     send,
     credentials,
+    eraseLapsedPins: () => Promise.all(Object.keys(state().people).map(pins.canCheck)),
 
     /** Reads the roster back, without anyone whose tokens are gone. */
     async load() {
       const { people = {}, activeId, locked = false } = (await roster.read()) ?? {};
-      await Promise.all(Object.keys(people).flatMap((id) => [credentials.load(id), pins.canCheck(id)]));
+      await Promise.all(Object.keys(people).map(credentials.load));
       const kept = Object.entries(people).filter(([id]) => credentials.has(id));
       return {
         people: Object.fromEntries(kept),
