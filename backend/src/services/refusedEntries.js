@@ -11,7 +11,7 @@ export const wasQueued = (request) =>
   request.queued === true && Object.keys(DIRECTIONS).includes(request.type);
 
 async function placeOf(db, request) {
-  if (request.dispense_id) return (await findDispenseRows(db, [request.dispense_id]))[0];
+  if (!request.compartment_id) return (await findDispenseRows(db, [request.dispense_id]))[0];
   return {
     compartment_id: request.compartment_id,
     item_id: (await findCompartment(db, request.compartment_id)).item_id,

@@ -1,4 +1,4 @@
-import { planDoseWaste, planReturn, planStockWaste } from '@twinlatch/rules';
+import { notFound, planDoseWaste, planReturn, planStockWaste } from '@twinlatch/rules';
 import { lockShelf, post } from '../ledger/index.js';
 import { findDispenseRows } from '../models/dispenses.js';
 import { findStockLot } from '../models/lots.js';
@@ -7,6 +7,7 @@ import { checkBagsKept } from './bagDispenses.js';
 /** Posts the lines that `plan` gives against a dispense, read again once its compartment is locked. */
 async function postAgainstDispense(op, request, plan) {
   const [first] = await findDispenseRows(op.db, [request.dispense_id]);
+  if (!first) throw notFound('dispense');
   await lockShelf(op, first.compartment_id);
   const rows = await findDispenseRows(op.db, [request.dispense_id]);
 

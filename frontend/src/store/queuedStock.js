@@ -125,7 +125,7 @@ export function planEntry(
 
   return {
     id: body.client_id,
-    body,
+    body: { ...body, compartment_id: compartment.id },
     label,
     // A recall follows the lot into whichever compartment it is put.
     rows: rows.map((row) => ({ ...row, held: knownLot(row)?.held })),

@@ -45,7 +45,12 @@ export const dispenseSchema = transaction({
   skip_reason: f.filled(reason()),
 });
 
-const returnSchema = transaction({ dispense_id: f.required(f.id()), quantity: f.required(f.quantity()) });
+const returnSchema = transaction({
+  dispense_id: f.required(f.id()),
+  quantity: f.required(f.quantity()),
+  // Where a queued return's discrepancy belongs, should its dispense have been refused too.
+  compartment_id: f.id(),
+});
 
 const stockWasteSchema = transaction({
   stock_lot_id: f.required(f.id()),
