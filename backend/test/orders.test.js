@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { openHospital, ORAL_MORPHINE, PARACETAMOL } from '../../test/support/hospital.js';
 import { approvedOrder, arrival, draftOrder } from '../../test/support/orders.js';
 import { sql } from '../src/models/sql.js';
-import { orderDocument } from '../src/views/orderFiles.js';
+import { orderDocument } from '../src/views/orderPdf.js';
 
 const hospital = await openHospital();
 const ward = await hospital.openWard();

@@ -1,8 +1,8 @@
 import { checkOrderable, planOrderEdit, planOrderStep, suggestOrder, wardDay } from '@twinlatch/rules';
 import { csvChunks } from '../lib/csv.js';
 import { Download } from '../lib/download.js';
+import { offThread } from '../lib/offThread.js';
 import { readPage } from '../lib/paging.js';
-import { renderPdf } from '../lib/pdf.js';
 import { findWardCompartments } from '../models/compartments.js';
 import {
   findOpenOrderLines,
@@ -16,9 +16,11 @@ import {
   updateOrder,
 } from '../models/orders.js';
 import { findWard } from '../models/wards.js';
-import { ORDER_COLUMNS, orderDocument, orderRows } from '../views/orderFiles.js';
+import { ORDER_COLUMNS, orderRows } from '../views/orderTable.js';
 import { inTransaction } from './inTransaction.js';
 import { runOperation } from './operations.js';
+
+const ORDER_PDF = new URL('../views/orderPdf.js', import.meta.url);
 
 /** Read at one instant, or a delivery that is being saved would count both as stock and as due. */
 export async function getSuggestedOrder({ db, wardId, now }) {
@@ -77,7 +79,7 @@ export async function exportOrder({ db, wardId, now }, id, format) {
   const [order, ward] = await Promise.all([findOrder(db, id), findWard(db, wardId)]);
   const content =
     format === 'pdf'
-      ? await renderPdf(orderDocument(order, ward, now))
+      ? await offThread(ORDER_PDF, 'renderOrder', order, ward, now)
       : csvChunks(ORDER_COLUMNS, [orderRows(order, ward)]);
   return new Download(`Order ${order.number}.${format}`, content);
 }

@@ -1,12 +1,6 @@
-// An order as the pharmacy or supplier gets it.
-import {
-  formatMoment,
-  formatQuantity,
-  itemTitle,
-  orderStage,
-  quantityParts,
-  stillDue,
-} from '@twinlatch/rules';
+import { formatMoment, formatQuantity, itemTitle } from '@twinlatch/rules';
+import { renderPdf } from '../lib/pdf.js';
+import { dueOn, supplyStatus } from './orderTable.js';
 
 const COLOURS = {
   teal: '#007A89',
@@ -16,54 +10,6 @@ const COLOURS = {
   rule: '#D5D9DE',
   band: '#F0F4F7',
 };
-
-const STAGES = {
-  draft: 'Draft: not approved, do not supply',
-  submitted: 'Waiting for approval: do not supply yet',
-  approved: 'Approved',
-  partial: 'Approved, partly received',
-  received: 'Received in full',
-  cancelled: 'Cancelled: do not supply',
-  closed: 'Closed: do not supply the rest',
-};
-
-const dueOn = (order, line) => (order.status === 'cancelled' ? 0 : stillDue(line));
-
-export const ORDER_COLUMNS = [
-  'Order',
-  'Ward',
-  'Status',
-  'Item code',
-  'Barcode',
-  'Item',
-  'Strength',
-  'Form',
-  'Restricted',
-  'Unit',
-  'Ordered',
-  'Received',
-  'Still due',
-];
-
-export const orderRows = (order, ward) =>
-  order.lines.map((line) => {
-    const { item } = line;
-    return [
-      order.number,
-      ward.name,
-      STAGES[orderStage(order)],
-      item.code,
-      line.barcodes[0]?.barcode,
-      item.name,
-      item.strength,
-      item.form,
-      item.restricted ? 'yes' : 'no',
-      quantityParts(line.qty, item).unit,
-      ...[line.qty, line.received_qty, dueOn(order, line)].map(
-        (quantity) => quantityParts(quantity, item).amount,
-      ),
-    ];
-  });
 
 function signedStep(order, kind, label, timeZone) {
   // What was signed before a draft was sent back no longer stands.
@@ -133,7 +79,7 @@ export const orderDocument = (order, ward, now) => ({
     { text: `Order ${order.number}`, bold: true, fontSize: 22 },
     { text: `Deliver to ${ward.name}`, fontSize: 12, margin: [0, 2, 0, 4] },
     {
-      text: STAGES[orderStage(order)],
+      text: supplyStatus(order),
       bold: true,
       fontSize: 12,
       color: ['approved', 'received'].includes(order.status) ? COLOURS.teal : COLOURS.red,
@@ -167,3 +113,5 @@ export const orderDocument = (order, ward, now) => ({
     ],
   }),
 });
+
+export const renderOrder = (order, ward, now) => renderPdf(orderDocument(order, ward, now));
