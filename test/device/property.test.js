@@ -84,7 +84,8 @@ async function play(phone, shelf, steps) {
     await actions[kind](quantity);
   }
 
-  await phone.reconnect();
+  // A spoilt request may still be on its way, so the first round can be cut short.
+  for (let round = 0; round < 3; round += 1) await phone.reconnect();
   await pickUp(people[0]);
   await phone.settle();
   await phone.device.doubts.settleAll(phone.api());

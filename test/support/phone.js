@@ -62,7 +62,7 @@ export async function switchOnPhone(hospital) {
     phone.sent.push(request);
     if (request.path !== '/auth/session') return carry(request);
     const data = await openSession(hospital.newContext(), signingIn.id);
-    return { status: 200, headers: {}, body: { status: 'success', data } };
+    return { status: 200, headers: {}, body: JSON.parse(JSON.stringify({ status: 'success', data })) };
   }
 
   async function boot() {

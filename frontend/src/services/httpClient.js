@@ -27,7 +27,7 @@ function fileOf({ status, headers, body }) {
 
 /**
  * Gives a function that sends a request and tells our server's word from everything else: a Wi-Fi portal's
- * page or a proxy's error is neither a success nor a refusal. `onContact(reached)` hears how each one went.
+ * page or a proxy's error is neither a success nor a refusal. `onContact(reached, sentAt)` hears of each.
  */
 export const createExchange = (transport, onContact) => async (request) => {
   const sentAt = performance.now();
@@ -35,13 +35,13 @@ export const createExchange = (transport, onContact) => async (request) => {
   try {
     answer = await transport(request);
   } catch (error) {
-    if (error instanceof Unreachable) onContact(false);
+    if (error instanceof Unreachable) onContact(false, sentAt);
     throw error;
   }
   const { status, headers } = answer;
   const envelope = (request.binary && fileOf(answer)) || envelopeOf(answer);
   if (envelope) correctClock(headers.date, performance.now() - sentAt);
-  onContact(Boolean(envelope) && status !== 503);
+  onContact(Boolean(envelope) && status !== 503, sentAt);
 
   if (status >= 500 || status === 429) throw new Unreachable('server');
   if (!envelope) throw new Unreachable('offline');

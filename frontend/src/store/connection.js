@@ -14,9 +14,13 @@ export function createConnection(transport) {
   const later = createBackOff(probe);
   const isOnline = () => store.getState().online;
   let cameBackAt = -Infinity;
+  let lastAnsweredSentAt = -Infinity;
   let watching = false;
 
-  function noteContact(online) {
+  function noteContact(online, sentAt = performance.now()) {
+    // A request from before the line came back can fail long after later ones were answered.
+    if (!online && sentAt < lastAnsweredSentAt) return;
+    if (online) lastAnsweredSentAt = Math.max(lastAnsweredSentAt, sentAt);
     if (online) later.cancel();
     if (online && !isOnline()) cameBackAt = performance.now();
     // A line that drops again at once goes on backing off.

@@ -7,62 +7,56 @@ const sessionEnded = () =>
 
 /** Each person's tokens, and requests under their name. `onEnded(userId)` hears of a session that is over. */
 export function createCredentials({ secrets, exchange, onEnded }) {
+  /** One `{ userId, access, refresh }` for each sign-in. What was begun under one never touches the next. */
   const held = new Map();
+  const isCurrent = (pass) => Boolean(pass) && held.get(pass.userId) === pass;
 
-  async function keep(userId, { access_token: access, refresh_token: refresh }) {
-    held.set(userId, { access, refresh });
-    await secrets.setItem(nameOf(userId), JSON.stringify({ access, refresh }));
+  async function keep(pass, { access_token: access, refresh_token: refresh }) {
+    Object.assign(pass, { access, refresh });
+    await secrets.setItem(nameOf(pass.userId), JSON.stringify({ access, refresh }));
   }
 
-  async function end(userId, tokens) {
-    // The person may have signed in afresh while the old tokens were being refused.
-    if (held.get(userId) === tokens) await onEnded(userId);
-  }
-
-  const renew = shared(async (userId) => {
-    const tokens = held.get(userId);
+  const renew = shared(async (pass) => {
     try {
       const { data } = await exchange({
         method: 'post',
         path: '/auth/refresh',
-        body: { refresh_token: tokens.refresh },
+        body: { refresh_token: pass.refresh },
       });
-      if (held.get(userId) === tokens) await keep(userId, data);
+      if (isCurrent(pass)) await keep(pass, data);
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      await end(userId, tokens);
+      if (error.status !== 401) throw error;
+      if (isCurrent(pass)) await onEnded(pass.userId);
     }
   });
 
   /** A refused token gets one refresh. */
-  async function sendAs(userId, request, renewed = false) {
-    const tokens = held.get(userId);
-    if (!tokens) throw sessionEnded();
+  async function send(pass, request, renewed) {
+    if (!isCurrent(pass)) throw sessionEnded();
+    const token = pass.access;
     try {
-      return await exchange({ ...request, token: tokens.access });
+      return await exchange({ ...request, token });
     } catch (error) {
-      if (error.status !== 401) throw error;
-      if (renewed) {
-        await end(userId, tokens);
-        throw error;
-      }
-      if (held.get(userId) === tokens) await renew(userId);
-      return sendAs(userId, request, true);
+      if (error.status !== 401 || !isCurrent(pass)) throw error;
+      if (renewed) await onEnded(pass.userId);
+      else if (pass.access === token) await renew(pass);
+      return send(pass, request, true);
     }
   }
 
   return {
-    sendAs,
+    sendAs: (userId, request) => send(held.get(userId), request, false),
     has: (userId) => held.has(userId),
     async load(userId) {
       const stored = await secrets.getItem(nameOf(userId));
-      if (stored) held.set(userId, JSON.parse(stored));
+      if (stored) held.set(userId, { userId, ...JSON.parse(stored) });
     },
     /** Takes the tokens of a new sign-in, and closes the session that they replace. */
     replace(userId, tokens) {
       const token = held.get(userId)?.access;
       if (token) exchange({ method: 'post', path: '/auth/sign-out', body: {}, token }).catch(ignore);
-      return keep(userId, tokens);
+      held.set(userId, { userId });
+      return keep(held.get(userId), tokens);
     },
     forget(userId) {
       held.delete(userId);

@@ -1,6 +1,7 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { SECOND } from '@twinlatch/rules';
 import { currentTime } from '../services/clock';
+import { Unreachable } from '../services/errors';
 import { createLane, ignore } from '../services/pacing';
 
 const KEPT = 'kept';
@@ -17,7 +18,7 @@ const defaultOptions = {
   queries: {
     networkMode: 'always',
     retry: false,
-    refetchInterval: (query) => (query.state.error?.reason === 'server' ? 15 * SECOND : false),
+    refetchInterval: (query) => (query.state.error instanceof Unreachable ? 10 * SECOND : false),
   },
   // A mutation's variables can hold a PIN.
   mutations: { networkMode: 'always', gcTime: 0 },
