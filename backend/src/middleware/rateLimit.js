@@ -9,6 +9,9 @@ const limitEach = (keyGenerator, limit) =>
     windowMs: MINUTE,
     limit,
     keyGenerator,
+    // The legacy headers would overwrite Date.
+    legacyHeaders: false,
+    standardHeaders: true,
     handler: (_req, _res, next) => next(tooManyRequests()),
   });
 

@@ -1,4 +1,5 @@
-import { Refusal } from '@twinlatch/rules';
+import { MINUTE, Refusal } from '@twinlatch/rules';
+import { currentTime } from '../services/clock';
 import { ignore, shared } from '../services/pacing';
 
 const nameOf = (userId) => `twinlatch.tokens.${userId}`;
@@ -31,21 +32,22 @@ export function createCredentials({ secrets, exchange, onEnded }) {
   });
 
   /** A refused token gets one refresh. */
-  async function send(pass, request, renewed) {
+  async function send(pass, request, renewedAt) {
     if (!isCurrent(pass)) throw sessionEnded();
     const token = pass.access;
     try {
       return await exchange({ ...request, token });
     } catch (error) {
       if (error.status !== 401 || !isCurrent(pass)) throw error;
-      if (renewed) await onEnded(pass.userId);
+      // If the phone slept in between, the new token has merely expired too.
+      if (renewedAt && currentTime() - renewedAt < MINUTE) await onEnded(pass.userId);
       else if (pass.access === token) await renew(pass);
-      return send(pass, request, true);
+      return send(pass, request, currentTime());
     }
   }
 
   return {
-    sendAs: (userId, request) => send(held.get(userId), request, false),
+    sendAs: (userId, request) => send(held.get(userId), request),
     has: (userId) => held.has(userId),
     async load(userId) {
       const stored = await secrets.getItem(nameOf(userId));
