@@ -91,3 +91,6 @@ export function doseEffect(row, rows, item) {
     wasted: after.wasted.minus(before.wasted).toFixed(),
   };
 }
+
+/** The total of the doses that these rows state. */
+export const sumOfDoses = (rows) => sum(rows.map((row) => row.dose ?? 0)).toFixed();

@@ -24,6 +24,7 @@ export * from './refusal.js';
 export * from './resolving.js';
 export * from './roles.js';
 export * from './scan/ownCodes.js';
+export * from './scan/matching.js';
 export * from './scan/readScan.js';
 export * from './schemas/admin.js';
 export * from './schemas/catalog.js';

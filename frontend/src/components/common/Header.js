@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../theme';
+import { Column, Inline, Stack } from './Layout';
+import { RoundButton } from './RoundButton';
+import { Text } from './Text';
+
+/** Back, title and round `actions`, in a Header or (with `onSolid`) in a Hero. */
+export function TitleBar({ title, subtitle, onBack, actions = [], onSolid }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const ink = onSolid ? 'onSolid' : undefined;
+  return (
+    <Inline gap={onSolid ? 'md' : 'xs'} style={[styles.bar, onBack && !onSolid && styles.outdent]}>
+      {onBack && (
+        <RoundButton kind={ink ?? 'plain'} icon="arrow-back" label={t('common.back')} onPress={onBack} />
+      )}
+      <Stack grow gap="none">
+        <Text variant="title" tone={ink} role="heading" aria-level={1}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" tone={ink}>
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {actions.filter(Boolean).map((action) => (
+        <RoundButton key={action.label} kind={ink} {...action} />
+      ))}
+    </Inline>
+  );
+}
+
+function Steps({ step, of }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Inline accessible role="img" aria-label={t('common.step', { step, of })} gap="xs">
+      {Array.from({ length: of }, (_, index) => (
+        <View key={index} style={[styles.step, index < step && styles.reached]} />
+      ))}
+    </Inline>
+  );
+}
+
+export function Header({ progress, ...titleBar }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top }, !progress && styles.ruled]}>
+      <Column style={styles.padding}>
+        <TitleBar {...titleBar} />
+      </Column>
+      {progress && <Steps {...progress} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, size }) => ({
+  header: { backgroundColor: colors.surface },
+  ruled: { borderBottomWidth: size.line, borderColor: colors.line },
+  padding: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  bar: { minHeight: size.touch },
+  outdent: { marginLeft: -space.md },
+  step: { flex: 1, height: space.xs, backgroundColor: colors.line },
+  reached: { backgroundColor: colors.accent },
+}));

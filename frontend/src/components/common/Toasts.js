@@ -1,0 +1,66 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { buzzRefused, buzzSaved } from '../../services/haptics';
+import { makeStyles, useLook } from '../../theme';
+import { failureText } from '../../utils/failureText';
+import { Icon } from './Icon';
+import { Inline } from './Layout';
+import { Text } from './Text';
+
+function show(text, props, visibilityTime) {
+  // A sheet that closes in the same moment takes its own host with it, so wait until it has gone.
+  setTimeout(() => Toast.show({ type: 'line', text1: text, props, visibilityTime }), 50);
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export const toast = {
+  done(text) {
+    buzzSaved();
+    show(text, { tone: 'success', icon: 'checkmark-circle' }, 2500);
+  },
+  note: (text) => show(text, { tone: 'neutral', icon: 'information-circle' }, 4000),
+  /** Takes an error, or the words themselves. */
+  failed(error) {
+    buzzRefused();
+    show(
+      typeof error === 'string' ? error : failureText(error),
+      { tone: 'danger', icon: 'alert-circle' },
+      6000,
+    );
+  },
+};
+
+function ToastLine({ text, tone, icon }) {
+  const { tones } = useLook();
+  const styles = useStyles();
+  return (
+    <Inline role="alert" style={[styles.toast, { backgroundColor: tones[tone].solid }]}>
+      <Icon name={icon} tone="onSolid" />
+      <Text variant="label" tone="onSolid">
+        {text}
+      </Text>
+    </Inline>
+  );
+}
+
+const config = {
+  line: ({ isVisible, text1, props }) => (isVisible ? <ToastLine text={text1} {...props} /> : null),
+};
+
+/** Where toasts appear. A native modal covers the app's host, so each sheet has one too. */
+export function ToastHost() {
+  const { space } = useLook();
+  const { top } = useSafeAreaInsets();
+  return <Toast type="line" config={config} topOffset={top + space.sm} />;
+}
+
+const useStyles = makeStyles(({ space, radius, size }) => ({
+  toast: {
+    width: '92%',
+    maxWidth: size.keypad,
+    minHeight: size.touch,
+    padding: space.md,
+    borderRadius: radius.control,
+  },
+}));

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useMatches } from '../../hooks/search';
+import { QueryList, Stack } from '../common';
+import { Scanner } from './Scanner';
+
+/**
+ * Scan or search, over a list. A flow that keeps one Chooser mounted from step to step keeps the camera running.
+ * `resolve(text)` gives `{ problem }`, or `{ choice }`; `renderRow(row, choose)` calls `choose` with its own choice.
+ */
+export function Chooser({
+  query,
+  rows,
+  textOf,
+  prompt,
+  searchLabel,
+  resolve,
+  renderRow,
+  onChoose,
+  empty,
+  noMatch,
+  header,
+  camera,
+}) {
+  const [typed, setTyped] = useState('');
+  const matches = useMatches(rows, textOf, typed);
+
+  function choose(choice) {
+    setTyped('');
+    onChoose(choice);
+  }
+
+  async function onScan(text, how) {
+    const { choice, problem } = await resolve(text);
+    if (choice) return choose(choice);
+    // Enter after a search neither picks a row nor complains. Only what looks like a code does.
+    if (how.typed && !/\d{5}/.test(text)) return null;
+    if (how.typed && rows?.some((row) => textOf(row).includes(text.trim().toLowerCase()))) return null;
+    setTyped('');
+    return problem;
+  }
+
+  const scanner = (
+    <Stack>
+      {header}
+      <Scanner
+        camera={camera}
+        prompt={prompt}
+        onScan={onScan}
+        search={{ label: searchLabel, value: typed, onChange: setTyped }}
+      />
+    </Stack>
+  );
+  return (
+    <QueryList
+      query={query}
+      rows={matches}
+      header={scanner}
+      empty={typed ? noMatch : empty}
+      renderRow={(row) => renderRow(row, choose)}
+    />
+  );
+}

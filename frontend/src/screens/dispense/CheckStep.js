@@ -1,0 +1,132 @@
+import { formatQuantity, itemTitle } from '@twinlatch/rules';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  Choices,
+  LateEntryField,
+  NeedsConnection,
+  Notice,
+  Panel,
+  QuantityField,
+  Screen,
+  Stack,
+} from '../../components/common';
+import { DoseFields } from '../../components/dispense/DoseFields';
+import { LotAdvice } from '../../components/dispense/LotAdvice';
+import { LastDispenseNote, LookAlikeNote } from '../../components/dispense/SafetyNotes';
+import { useDoseForm } from '../../components/dispense/useDoseForm';
+import { PatientPanel } from '../../components/patients/PatientIdentity';
+import { ItemHeading, placeName } from '../../components/stock/ItemIdentity';
+import { useSaving } from '../../components/witness/useSaving';
+import { useOnline } from '../../hooks/connection';
+import { dotted } from '../../utils/wording';
+
+/** `places` are the compartments that the pack can have come from, the likeliest first. */
+export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'dispense' });
+  const online = useOnline();
+  const countField = useRef(null);
+  const countDiffers = useRef(false);
+  const [placeId, setPlaceId] = useState(places[0].id);
+  const [tried, setTried] = useState(false);
+  const [recounting, setRecounting] = useState(false);
+
+  const compartment = places.find((place) => place.id === placeId) ?? places[0];
+  const { item } = compartment;
+  const form = useDoseForm({ compartment, patient, scannedLot });
+  const witnessed = item.restricted || form.lateEntry.late;
+  const saving = useSaving({
+    onSaved: (result, { receipt }) => onSaved({ ...receipt(), result, countDiffers: countDiffers.current }),
+  });
+
+  function beforeWitness(preview) {
+    countDiffers.current = preview.count_differs;
+    if (!preview.count_differs || recounting) return true;
+    setRecounting(true);
+    setTried(false);
+    form.change({ count: '' });
+    countField.current?.focus();
+    return false;
+  }
+
+  function save() {
+    setTried(true);
+    if (form.takesCount && !form.typed.count && form.body.quantity) countField.current?.focus();
+    if (!form.complete) return;
+    const { body, plan, rest } = form;
+    const label = t('label', { item: itemTitle(item), quantity: formatQuantity(body.quantity, item) });
+    // The stock as it was before this dispense, which is what a queued one's receipt is worked out from.
+    const receipt = () => ({ compartment, body, plan, rest });
+    saving.save({
+      path: '/transactions',
+      body,
+      label,
+      witnessed,
+      queueable: !witnessed,
+      beforeWitness,
+      receipt,
+    });
+  }
+
+  const action = witnessed
+    ? { icon: 'people', label: t('toWitness'), disabled: !online }
+    : { icon: 'checkmark', label: t('save') };
+  return (
+    <Screen
+      {...screen}
+      title={t('checkTitle')}
+      footer={<ActionButton grow {...action} busy={saving.busy} onPress={save} />}
+    >
+      <NeedsConnection what={t('what')} when={witnessed}>
+        <PatientPanel patient={patient} />
+        <Panel>
+          <Stack gap="sm">
+            <ItemHeading item={item} caption={dotted(item.form, placeName(compartment))} />
+            {places.length > 1 && (
+              <Choices
+                label={t('place')}
+                options={places.map((place) => ({ value: place.id, label: placeName(place) }))}
+                value={compartment.id}
+                onChange={setPlaceId}
+              />
+            )}
+            <LotAdvice form={form} compartment={compartment} />
+            <LastDispenseNote patient={patient} item={item} />
+            <LookAlikeNote item={item} />
+          </Stack>
+          <DoseFields form={form} item={item} showErrors={tried} />
+        </Panel>
+        {form.takesCount && (
+          <Panel>
+            {recounting && (
+              <Notice alert tone="warning">
+                {t('recount')}
+              </Notice>
+            )}
+            <QuantityField
+              plain
+              allowZero
+              inputRef={countField}
+              label={t('count', { label: compartment.label })}
+              caption={t('countCaption')}
+              item={item}
+              value={form.typed.count}
+              onChange={(count) => form.change({ count })}
+              onSubmit={save}
+              showErrors={tried}
+            />
+          </Panel>
+        )}
+        {form.lateEntry.late ? (
+          <Panel>
+            <LateEntryField entry={form.lateEntry} showErrors={tried} />
+          </Panel>
+        ) : (
+          <ActionButton kind="plain" label={t('lateLink')} onPress={() => form.lateEntry.setLate(true)} />
+        )}
+      </NeedsConnection>
+      {saving.witnessStep}
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { isAdmin, isManager } from '@twinlatch/rules';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  ActionTiles,
+  Loaded,
+  Message,
+  Notice,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Staleness,
+  toast,
+} from '../../components/common';
+import { Banners } from '../../components/home/Banners';
+import { CountTiles } from '../../components/home/CountTiles';
+import { FirstSteps } from '../../components/home/FirstSteps';
+import { HomeHero } from '../../components/home/HomeHero';
+import { WardChoices } from '../../components/home/WardChoices';
+import { useHome, useLatestEntries } from '../../hooks/home';
+import { useSessionActions, useUser, useWard } from '../../hooks/session';
+import { useStock } from '../../hooks/stock';
+
+function WardAtAGlance() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const home = useHome();
+  const stock = useStock().data;
+  const latest = useLatestEntries();
+  const open = (screen) => () => navigation.navigate(screen);
+
+  if (isManager(user) && stock && latest.data?.length === 0) return <FirstSteps stock={stock} />;
+  return (
+    <>
+      <ActionButton icon="scan" label={t('home.dispense')} onPress={open('Dispense')} />
+      <Staleness query={home} />
+      {home.data && <Banners home={home.data} />}
+      {!home.data && home.isError && <Notice tone="warning">{t('home.notLoaded')}</Notice>}
+      <CountTiles home={home.data} compartments={stock?.compartments} />
+      <ActionTiles
+        actions={[
+          { icon: 'arrow-undo', label: t('home.returnWaste'), onPress: open('ReturnWaste') },
+          { icon: 'water', label: t('home.startIv'), onPress: open('Administer') },
+          { icon: 'clipboard', label: t('home.count'), onPress: open('Count') },
+        ]}
+      />
+      <Section title={t('home.recent')} action={{ label: t('common.viewAll'), onPress: open('Activity') }}>
+        <Loaded compact query={latest}>
+          {(entries) =>
+            entries.length ? (
+              <RowGroup>
+                {entries.map((entry) => (
+                  <Row key={entry.id} title={entry.item.name} />
+                ))}
+              </RowGroup>
+            ) : (
+              <Message compact icon="time" title={t('home.noActivityTitle')} message={t('home.noActivity')} />
+            )
+          }
+        </Loaded>
+      </Section>
+    </>
+  );
+}
+
+function WithoutWard() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'home.wards' });
+  const user = useUser();
+  const { refreshUser } = useSessionActions();
+  if (user.wards.length)
+    return (
+      <Section title={t('title')}>
+        <WardChoices />
+      </Section>
+    );
+  if (isAdmin(user)) return <FirstSteps />;
+  const action = {
+    kind: 'soft',
+    icon: 'refresh',
+    label: t('checkAgain'),
+    onPress: () => refreshUser().catch(toast.failed),
+  };
+  return <Message icon="business" title={t('noneTitle')} message={t('noneMessage')} action={action} />;
+}
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const ward = useWard();
+
+  const [cameWithoutPin] = useState(!user.has_pin);
+  useEffect(() => {
+    if (cameWithoutPin) navigation.navigate('SetPin');
+  }, [cameWithoutPin, navigation]);
+
+  return (
+    <Screen hero={<HomeHero />}>
+      {!user.has_pin && (
+        <Notice
+          tone="restricted"
+          icon="keypad"
+          title={t('home.pin.banner')}
+          onPress={() => navigation.navigate('SetPin')}
+        >
+          {t('home.pin.why')}
+        </Notice>
+      )}
+      {ward ? <WardAtAGlance /> : <WithoutWard />}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { LookContext, looks } from '.';
+
+const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+
+function paperLook({ dark, colors, tones, fonts }) {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
+    colors: {
+      ...base.colors,
+      primary: tones.action.ink,
+      error: tones.danger.ink,
+      background: colors.page,
+      surface: colors.surface,
+      surfaceVariant: colors.inset,
+      onSurface: colors.text,
+      outline: colors.fieldLine,
+      outlineVariant: colors.line,
+    },
+  };
+}
+
+/** Follows the device's light or dark setting. A font that fails to load leaves the system's in its place. */
+export function LookProvider({ children }) {
+  const look = useColorScheme() === 'dark' ? looks.dark : looks.light;
+  const paper = useMemo(() => paperLook(look), [look]);
+  const [loaded, failure] = useFonts(FONT_FILES);
+  return (
+    <LookContext value={look}>
+      <PaperProvider theme={paper}>{loaded || failure ? children : null}</PaperProvider>
+    </LookContext>
+  );
+}

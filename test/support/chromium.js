@@ -1,0 +1,59 @@
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+import { fakeCamera } from './camera.js';
+import { phoneOn } from './hands.js';
+
+// The browser's own line for a refusal or a lost connection, which the app then deals with.
+const FAILED_REQUEST = /^Failed to load resource/;
+
+function findChromium() {
+  const names = ['chromium', 'chromium-browser', 'google-chrome'];
+  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
+    names.map((name) => join(folder, name)),
+  );
+  const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
+  if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return found;
+}
+
+/** Chromium with a fake camera, for a `server` that has a `url` and a `mail` list. */
+export async function launchBrowser(server) {
+  const folder = mkdtempSync(join(tmpdir(), 'twinlatch-'));
+  const camera = fakeCamera(join(folder, 'camera.y4m'));
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', ...camera.flags],
+  });
+  const problems = [];
+
+  /** A new phone at 390×844, with `person` signed in if one is given. Other options are Playwright's. */
+  async function phone(person, { camera: allowed = true, ...options } = {}) {
+    const context = await browser.newContext({
+      viewport: { width: 390, height: 844 },
+      permissions: allowed ? ['camera'] : [],
+      ...options,
+    });
+    context.on('request', (request) => {
+      if (/^https?:/.test(request.url()) && !request.url().startsWith(server.url))
+        problems.push(`Outside request: ${request.url()}`);
+    });
+    const page = await context.newPage();
+    page.on('pageerror', (error) => problems.push(error.stack));
+    page.on('console', (line) => {
+      if (['error', 'warning'].includes(line.type()) && !FAILED_REQUEST.test(line.text()))
+        problems.push(line.text());
+    });
+    await page.goto(server.url);
+    const opened = phoneOn(page, server);
+    if (person) await opened.signIn(person);
+    return opened;
+  }
+
+  async function close() {
+    await browser.close();
+    rmSync(folder, { recursive: true });
+  }
+  return { phone, showCamera: camera.show, problems, close };
+}
