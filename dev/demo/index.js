@@ -5,7 +5,7 @@ import { isTimeZone } from '@twinlatch/rules';
 import { createContexts } from '../../backend/src/context.js';
 import { createApp } from '../../backend/src/createApp.js';
 import { createLog } from '../../backend/src/lib/log.js';
-import { endSessionsOf } from '../../backend/src/models/sessions.js';
+import { endSessionsOf, markSignedIn } from '../../backend/src/models/sessions.js';
 import { inviteUser } from '../../backend/src/services/users.js';
 import { actAs } from '../lib/actAs.js';
 import { createCatalog } from './catalog.js';
@@ -74,7 +74,10 @@ export async function loadDemo({ db, settings, log, now = new Date(), timeZone =
       await plan({ ...hospital, ...timeline.calendar, random: seededRandom(file) });
     }
     await timeline.play();
-    for (const person of Object.values(hospital.people)) await endSessionsOf(db, person.id, now);
+    for (const person of Object.values(hospital.people)) {
+      if (person.pin) await markSignedIn(db, person.id, server.clock());
+      await endSessionsOf(db, person.id, now);
+    }
   } finally {
     http.close();
     http.closeAllConnections();
