@@ -37,11 +37,10 @@ const SPELLED_OUT = [
 const NO_PLURAL = /^(m?[lg]|kg|mmol|meq|[cm]?m|each|ea)$|[^a-z]$|[^s]s$/i;
 
 function unitWord(unit, amount) {
-  const word = SPELLED_OUT.find(([pattern]) => pattern.test(unit))?.[1] ?? unit;
-  if (amount === '1') return word;
-  // "box of 10" takes its plural on "box".
-  const [, head, tail] = /^(.*?)((?: of .*| \(.*)?)$/.exec(word);
-  if (NO_PLURAL.test(head)) return word;
+  // In "box of 10" and "mcg/h", it is the first word that is spelled out and takes the plural.
+  const [, first, tail] = /^(.+?)((?: of .*| per .*| \(.*|\/.*)?)$/.exec(unit) ?? ['', unit, ''];
+  const head = SPELLED_OUT.find(([pattern]) => pattern.test(first))?.[1] ?? first;
+  if (amount === '1' || !head || NO_PLURAL.test(head)) return head + tail;
   if (/(ch|sh|x|ss)$/i.test(head)) return `${head}es${tail}`;
   return /[^aeiou]y$/i.test(head) ? `${head.slice(0, -1)}ies${tail}` : `${head}s${tail}`;
 }

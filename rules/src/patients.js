@@ -6,11 +6,26 @@ export const patientSearchText = (patient) => searchText(patient.name, patient.m
 /** MRNs and wristband codes match ignoring case and surrounding spaces, and keep leading zeros. */
 export const codeKey = (code) => code.trim().toUpperCase();
 
+const EMERGENCY_PREFIX = 'EMG-';
+const UNKNOWN_NAME = 'Unknown patient';
+
+/** What someone is admitted as until it is known who they are. */
+export function unknownPatient(number) {
+  const mrn = EMERGENCY_PREFIX + String(number).padStart(5, '0');
+  return { mrn, name: `${UNKNOWN_NAME} ${mrn}` };
+}
+
+export const isUnnamed = (patient) => patient.name.startsWith(`${UNKNOWN_NAME} ${EMERGENCY_PREFIX}`);
+
+/** A code that only mirrors the MRN follows it when it is mended. An emergency band is on the wrist, so it stays. */
+export const bandFollowsMrn = ({ wristband_code: code, mrn }) =>
+  codeKey(code) === codeKey(mrn) && !code.startsWith(EMERGENCY_PREFIX);
+
 /** The ids of patients who share a name with another in the list, in any word order. */
 export function namesakeIds(patients) {
   const byName = new Map();
   for (const { id, name } of patients) {
-    const key = searchWords(name).sort().join(' ');
+    const key = searchWords(name.replace(/-/g, ' ')).sort().join(' ');
     if (!byName.has(key)) byName.set(key, []);
     byName.get(key).push(id);
   }

@@ -7,7 +7,7 @@ export const foldText = (text) =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]|['’]/g, '')
+    .replace(/[\u0300-\u036f]|['‘’ʼ]/g, '')
     .replace(UNSPLIT, (letter) => PLAIN_LETTERS[letter])
     .replace(/\s+/g, ' ')
     .trim();

@@ -17,7 +17,7 @@ const isWord = (token) => /^[a-z]/.test(token);
 function tokensOf(text) {
   const bare = text
     .toLowerCase()
-    .replace(/^\s*(expiry|expires|exp|use by|dob)\b/, '')
+    .replace(/^\s*(expiry|expires|exp|use by|dob)(?![a-z])/, '')
     .replace(/(\d)(st|nd|rd|th)\b/g, '$1');
   if (/[^a-z\d\s/.,:-]/.test(bare)) return [];
   const tokens = bare.match(/\d+|[a-z]+/g) ?? [];

@@ -3,10 +3,16 @@ import { identifierAt } from './identifiers.js';
 
 export const SEPARATOR = '\u001d';
 
+// A keyboard has no key for the separator, so a typing scanner can be set to spell it out.
+const SEPARATORS = new RegExp(`${SEPARATOR}|␝|<GS>|\\{GS\\}|\\[GS\\]|\\^\\]`);
+
+// Early Digital Links named their fields.
+const NAMED_FIELDS = { gtin: '01', lot: '10', exp: '17', ser: '21', cpv: '22' };
+
 /** As a scanner sends it. An unknown identifier ends the list with a pair that will not check. */
 export function splitElementString(data) {
   const pairs = [];
-  for (let rest of data.split(SEPARATOR)) {
+  for (let rest of data.split(SEPARATORS)) {
     while (rest) {
       const identifier = identifierAt(rest);
       if (!identifier) return [...pairs, ['', rest]];
@@ -33,11 +39,16 @@ function unescape(value) {
   }
 }
 
+const withNumberedFields = (link) =>
+  link
+    .replace(/\/(gtin|cpv|lot|ser)\/([^/?#]+)/g, (_, name, value) => `/${NAMED_FIELDS[name]}/${value}`)
+    .replace(/([?&])(exp)=/, (_, mark, name) => `${mark}${NAMED_FIELDS[name]}=`);
+
 /** A GS1 Digital Link, or null for any other address. Hermes has no complete URL class. */
 export function splitDigitalLink(data) {
   const match =
     /^https?:\/\/[^?#]*?(\/(?:01\/\d{8,14}|8018\/\d{18})(?:\/\d{2,4}\/[^/?#]+)*)\/?(?:\?([^#]*))?(?:#.*)?$/i.exec(
-      data,
+      /\/gtin\/\d{8}/.test(data) ? withNumberedFields(data) : data,
     );
   if (!match) return null;
   const [, path, query = ''] = match;

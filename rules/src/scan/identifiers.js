@@ -22,13 +22,14 @@ const IDENTIFIERS = [
   [/^42[35]/, digitsUpTo(15)],
   [/^7003/, digits(10)],
   [/^7004/, digitsUpTo(4)],
+  [/^(7007|725[012])/, digitsUpTo(12)],
   [/^80[02]6/, digits(18)],
   [/^(8008|8011)/, digitsUpTo(12)],
   [/^801[34]/, upTo(25)],
   [/^801[78]/, digits(18)],
   [/^8019/, digitsUpTo(10)],
   [/^8200/, upTo(70)],
-  [/^9[1-9]/, upTo(90)],
+  [/^(725[3-9]|8030|9[1-9])/, upTo(90)],
 ];
 
 /** The identifier that `text` starts with, as `{ ai, length, fixed, numeric }`. */
@@ -46,3 +47,12 @@ export function checkDigit(body) {
 }
 
 export const hasCheckDigit = (key) => checkDigit(key.slice(0, -1)) === key.slice(-1);
+
+/** UPC-E is a UPC-A with a run of zeros left out. Its last digit before the check says where they go. */
+export function expandUpcE(code) {
+  const mode = Number(code[6]);
+  const kept = mode <= 2 ? 3 : Math.min(mode + 1, 6);
+  const maker = code.slice(0, kept) + (mode <= 2 ? mode : '');
+  const product = mode <= 4 ? code.slice(kept, 6) : code[6];
+  return maker.padEnd(6, '0') + product.padStart(5, '0') + code[7];
+}
