@@ -70,3 +70,8 @@ export const updateBarcode = (db, { id, barcode, pack_size: packSize }) =>
 
 export const deleteBarcode = (db, itemId, id) =>
   db.row(sql`delete from barcodes where id = ${id} and item_id = ${itemId} returning barcode`);
+
+export const findBarcodeOwner = (db, barcode) =>
+  db.row(
+    sql`select id, name, strength from items where id = (select item_id from barcodes where key = ${barcodeKey(barcode)})`,
+  );

@@ -1,13 +1,13 @@
-import { badField, barcodeKey, notFound, readScan } from '@twinlatch/rules';
+import { badField, barcodeKey, compartmentIdIn, itemTitle, notFound, readScan } from '@twinlatch/rules';
 import { recordEvent } from '../models/audit.js';
-import { deleteBarcode, findItem, insertBarcodes, updateBarcode } from '../models/items.js';
+import { deleteBarcode, findBarcodeOwner, findItem, insertBarcodes, updateBarcode } from '../models/items.js';
 import { inTransaction } from './inTransaction.js';
 
 /** Of a whole pack's code only the product's number is kept: its lot and serial differ from pack to pack. */
 function productCode(barcode) {
   const read = readScan(barcode.trim());
   if (read.gtin) return /^\d{8,14}$/.test(barcode.trim()) ? barcode.trim() : read.gtin;
-  if (read.text) return read.text;
+  if (read.text && !compartmentIdIn(read.text)) return read.text;
   throw badField(
     'barcode',
     'bad_barcode',
@@ -15,11 +15,21 @@ function productCode(barcode) {
   );
 }
 
+async function freeCode(db, item, barcode) {
+  const code = productCode(barcode);
+  const owner = await findBarcodeOwner(db, code);
+  if (!owner || owner.id === item.id) return code;
+  throw badField('barcode', 'barcode_taken', `That barcode already belongs to ${itemTitle(owner)}.`, {
+    status: 409,
+  });
+}
+
 /** An item's `barcode` is the first of its barcodes. An empty one removes it. */
 export async function setMainBarcode(db, item, barcode) {
   const [main] = item.barcodes;
-  if (barcode && main) await updateBarcode(db, { ...main, barcode: productCode(barcode) });
-  else if (barcode) await insertBarcodes(db, [{ item_id: item.id, barcode: productCode(barcode) }]);
+  const code = barcode && (await freeCode(db, item, barcode));
+  if (code && main) await updateBarcode(db, { ...main, barcode: code });
+  else if (code) await insertBarcodes(db, [{ item_id: item.id, barcode: code }]);
   else if (main) await deleteBarcode(db, item.id, main.id);
 }
 
@@ -28,8 +38,9 @@ export const linkBarcode = (ctx, itemId, request) =>
   inTransaction(ctx, async (tx) => {
     const item = await findItem(tx.db, itemId);
     if (!item) throw notFound('item');
-    const link = { barcode: productCode(request.barcode), pack_size: request.pack_size ?? 1 };
-    const known = item.barcodes.find(({ key }) => key === barcodeKey(link.barcode));
+    const barcode = await freeCode(tx.db, item, request.barcode);
+    const known = item.barcodes.find(({ key }) => key === barcodeKey(barcode));
+    const link = { barcode, pack_size: request.pack_size ?? known?.pack_size ?? 1 };
     if (known) await updateBarcode(tx.db, { ...known, pack_size: link.pack_size });
     else await insertBarcodes(tx.db, [{ ...link, item_id: itemId }]);
     await recordEvent(tx, 'item.barcode_linked', { subjectId: itemId, details: link });

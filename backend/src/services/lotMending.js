@@ -1,5 +1,6 @@
 import { checkIncomingLot, conflict } from '@twinlatch/rules';
 import { recordEvent } from '../models/audit.js';
+import { findWardsWithLot } from '../models/holds.js';
 import { findItem, lockItems } from '../models/items.js';
 import {
   ensureLots,
@@ -22,6 +23,8 @@ export const mendLot = (ctx, stockLotId, request) =>
     await lockItems(db, [itemId]);
     const before = await findStockLot(db, stockLotId);
     const mended = { lot: request.lot?.trim() ?? before.lot, expiry: request.expiry ?? before.expiry };
+    if (mended.lot === before.lot && mended.expiry === before.expiry)
+      throw conflict('nothing_to_mend', 'That is the lot number and expiry that are on record already.');
 
     const [target] = await ensureLots(db, [{ ...mended, item_id: itemId, key: storedLotKey(mended) }]);
     if (target.id !== before.lot_id) {
@@ -38,6 +41,7 @@ export const mendLot = (ctx, stockLotId, request) =>
       to: mended,
       reason: request.reason,
     };
-    await recordEvent(tx, 'lot.mended', { subjectId: target.id, details, wardIds: [wardId] });
+    const wardIds = target.id === before.lot_id ? await findWardsWithLot(db, target.id) : [wardId];
+    await recordEvent(tx, 'lot.mended', { subjectId: target.id, details, wardIds });
     return findStockLot(db, stockLotId);
   });

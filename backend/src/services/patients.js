@@ -1,4 +1,13 @@
-import { badField, codeKey, conflict, notFound, Refusal, wardDay } from '@twinlatch/rules';
+import {
+  badField,
+  bandFollowsMrn,
+  conflict,
+  isUnnamed,
+  notFound,
+  Refusal,
+  unknownPatient,
+  wardDay,
+} from '@twinlatch/rules';
 import { readPage } from '../lib/paging.js';
 import { changedFields, distinct, trimmed } from '../lib/tidy.js';
 import { recordEvent } from '../models/audit.js';
@@ -32,11 +41,6 @@ function withChanges(patient, changes) {
   return changed;
 }
 
-async function unknownPatient(db) {
-  const mrn = `EMG-${String(await nextEmergencyNumber(db)).padStart(5, '0')}`;
-  return { mrn, name: `Unknown patient ${mrn}` };
-}
-
 /** Someone who comes back keeps their record, allergy note included. The birth date guards against a mistyped MRN. */
 async function readmit(op, id, details) {
   const known = await lockPatient(op.db, id);
@@ -54,7 +58,8 @@ async function readmit(op, id, details) {
 }
 
 async function admit(op, { client_id: _id, ...request }) {
-  const details = { ...(request.emergency && (await unknownPatient(op.db))), ...trimmed(request) };
+  const standIn = request.emergency && unknownPatient(await nextEmergencyNumber(op.db));
+  const details = { ...standIn, ...trimmed(request) };
   await checkPatient(op, details);
   const known = await findPatientByMrn(op.db, details.mrn);
   if (known) return readmit(op, known.id, details);
@@ -80,11 +85,9 @@ export const changePatient = (ctx, id, { discharged, ...request }) =>
     const changes = trimmed(request);
     if (discharged !== undefined)
       changes.discharged_at = discharged ? (patient.discharged_at ?? tx.now) : null;
-    // A code that only mirrored a mistyped MRN follows it. An emergency band is on the wrist, so it stays.
-    const mirrored = !patient.emergency && codeKey(patient.wristband_code) === codeKey(patient.mrn);
-    if (changes.mrn && mirrored) changes.wristband_code ??= changes.mrn;
-    if (patient.emergency && changes.name && (changes.birth_date ?? patient.birth_date))
-      changes.emergency = false;
+    if (changes.mrn && bandFollowsMrn(patient)) changes.wristband_code ??= changes.mrn;
+    const known = { ...patient, ...changes };
+    if (known.birth_date && !isUnnamed(known)) changes.emergency = false;
 
     const fields = changedFields(patient, changes);
     if (!fields.length) return patient;
