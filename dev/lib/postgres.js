@@ -20,10 +20,10 @@ export function explainAway(error) {
   );
 }
 
-/** Runs one statement on the server's maintenance database. */
-export async function administer(statement) {
+/** Runs one statement on a database, by default the server's maintenance one. */
+export async function administer(statement, database = 'postgres') {
   const client = new pg.Client({
-    connectionString: databaseUrl('postgres'),
+    connectionString: databaseUrl(database),
     connectionTimeoutMillis: 10_000,
   });
   await client.connect().catch(explainAway);

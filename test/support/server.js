@@ -19,13 +19,18 @@ function movableClock() {
   return clock;
 }
 
-/** A migrated database of its own, with `drop`. */
-export async function throwawayDatabase() {
+/** A database of its own, with `drop`. */
+export async function emptyDatabase() {
   const name = `twinlatch_test_${randomBytes(6).toString('hex')}`;
   await createDatabase(name);
-  const url = databaseUrl(name);
-  await migrate({ connectionString: url }, createLog('error'));
-  return { name, url, drop: () => dropDatabase(name) };
+  return { name, url: databaseUrl(name), drop: () => dropDatabase(name) };
+}
+
+/** The same, migrated. */
+export async function throwawayDatabase() {
+  const database = await emptyDatabase();
+  await migrate({ connectionString: database.url }, createLog('error'));
+  return database;
 }
 
 /** The real server on a free port and a throwaway database. Mail lands in `mail`. */
