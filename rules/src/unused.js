@@ -67,6 +67,15 @@ function portionsOf(lots, item) {
   return [(lot) => new Big(lot.out).minus(lot.given), (lot) => new Big(lot.given)].flatMap(openedFirst);
 }
 
+export const doseWasteLine = (stockLotId, amount, item, notGiven) => ({
+  type: 'waste',
+  stock_lot_id: stockLotId,
+  quantity: unitsForDose(amount, item),
+  delta: 0,
+  dose: hasDose(item) ? amount.toFixed() : null,
+  not_given: notGiven,
+});
+
 /** Waste after a dispense. The stock has already left, so these lines lower nothing. */
 export function planDoseWaste(rows, request, item) {
   const account = standingAccount(rows, request, item);
@@ -78,14 +87,7 @@ export function planDoseWaste(rows, request, item) {
     left = left.minus(share);
     if (share.gt(0)) shares.set(id, share.plus(shares.get(id) ?? 0));
   }
-  return [...shares].map(([id, share]) => ({
-    type: 'waste',
-    stock_lot_id: id,
-    quantity: unitsForDose(share, item),
-    delta: 0,
-    dose: hasDose(item) ? share.toFixed() : null,
-    not_given: notGiven,
-  }));
+  return [...shares].map(([id, share]) => doseWasteLine(id, share, item, notGiven));
 }
 
 /** Waste from the shelf. Expired, held and damaged lots can always be wasted. */

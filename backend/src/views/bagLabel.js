@@ -5,6 +5,7 @@ const points = (millimetres) => (millimetres * 72) / 25.4;
 const PAGE = { width: points(100), height: points(50) };
 const MARGIN = points(3);
 const CODE_COLUMN = points(29);
+const CODE_LEFT = PAGE.width - CODE_COLUMN - MARGIN / 2;
 const QR_SIZE = 63;
 const FONT_SIZES = [9, 8, 7, 6];
 
@@ -39,8 +40,8 @@ function contents(bag, fontSize) {
 }
 
 /** Drawn on every label, so that a continuation can never be stuck on another bag unnoticed. */
-const codeColumn = (bag, page, pages) => ({
-  absolutePosition: { x: PAGE.width - CODE_COLUMN - MARGIN / 2, y: MARGIN + 3 },
+const codeColumn = (bag) => ({
+  absolutePosition: { x: CODE_LEFT, y: MARGIN + 3 },
   columns: [
     {
       width: CODE_COLUMN,
@@ -55,10 +56,16 @@ const codeColumn = (bag, page, pages) => ({
           bold: true,
           lineHeight: 0.95,
         },
-        { text: pages > 1 ? `Label ${page} of ${pages}` : '', fontSize: 6 },
       ],
     },
   ],
+});
+
+const labelNumber = (page, pages) => ({
+  text: `Label ${page} of ${pages}`,
+  bold: true,
+  alignment: 'center',
+  margin: [CODE_LEFT, -MARGIN, MARGIN / 2, 0],
 });
 
 /**
@@ -73,9 +80,10 @@ export async function renderBagLabel(bag, [fontSize, ...smaller] = FONT_SIZES) {
     pageMargins: [MARGIN, MARGIN, MARGIN + CODE_COLUMN, MARGIN],
     defaultStyle: { fontSize },
     content: contents(bag, fontSize),
-    header(page, pages) {
+    background: () => codeColumn(bag),
+    footer(page, pages) {
       labels = pages;
-      return codeColumn(bag, page, pages);
+      return pages > 1 ? labelNumber(page, pages) : null;
     },
   });
   return labels > 1 && smaller.length ? renderBagLabel(bag, smaller) : pdf;

@@ -1,4 +1,5 @@
 import { formatDose, formatQuantity, itemTitle, wardClock } from '@twinlatch/rules';
+import { codeCell } from '../lib/csv.js';
 
 const COLUMNS = {
   item: 'Item',
@@ -26,7 +27,7 @@ const COLUMNS = {
 export const TRACE_HEADER = Object.values(COLUMNS);
 
 function row({ item, lot, expiry, held }, cells) {
-  const all = { item: itemTitle(item), lot, expiry, held: held ? 'yes' : 'no', ...cells };
+  const all = { item: itemTitle(item), lot: codeCell(lot), expiry, held: held ? 'yes' : 'no', ...cells };
   return Object.keys(COLUMNS).map((column) => all[column] || '');
 }
 
@@ -38,7 +39,7 @@ export function usageRow(lot, use) {
     time: clock(use.occurred_at),
     patient: use.patient?.name,
     born: use.patient?.birth_date,
-    mrn: use.patient?.mrn,
+    mrn: codeCell(use.patient?.mrn),
     discharged: clock(use.patient?.discharged_at),
     quantity: formatQuantity(use.quantity, lot.item),
     dose: use.dose && formatDose(use.dose, use.unit ?? lot.item.dose_unit),

@@ -2,6 +2,7 @@
 import Big from 'big.js';
 import { formatDose } from '../amounts.js';
 import { HOUR, MINUTE } from '../calendar.js';
+import { hasDose } from '../doses.js';
 import { itemTitle } from '../items.js';
 import { badField, conflict } from '../refusal.js';
 import { planIngredientWaste, shareLeft } from './contents.js';
@@ -16,8 +17,10 @@ export const ingredientsOf = (bag) => [bag.base, ...bag.additives];
 
 const VOLUME = /(?:^|[^/\d.,])(\d+(?:\.\d+)?) ?(ml|l)\b/i;
 
-/** The millilitres in one unit of a base, where the catalog's text states them. */
+/** The millilitres in one unit of a base, where the catalog states them as its content or in its text. */
 export function baseVolume(item) {
+  const content = hasDose(item) && convertDose(item.dose_per_unit, item.dose_unit, 'mL');
+  if (content) return content;
   const match = [item.form, item.strength, item.name].map((text) => VOLUME.exec(text ?? '')).find(Boolean);
   return match ? convertDose(match[1], match[2], 'mL') : null;
 }

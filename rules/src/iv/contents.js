@@ -3,7 +3,7 @@
 import Big from 'big.js';
 import { accountFor, amountOf, hasDose, isBagWaste, lesser, standingRows, sum } from '../doses.js';
 import { conflict } from '../refusal.js';
-import { planDoseWaste } from '../unused.js';
+import { doseWasteLine } from '../unused.js';
 
 function inBags({ rows, uses }, item, counts = () => true) {
   const pouredAway = standingRows(rows).filter(isBagWaste).filter(counts);
@@ -19,8 +19,8 @@ const outsideBags = (dispense, item) =>
 /** What a bag may still take of each of a dispense's lots, as `{ stock_lot_id, amount }`. */
 export function freeForBags(dispense, item) {
   const free = outsideBags(dispense, item);
-  return accountFor(dispense.rows, item).lots.flatMap(({ id, out }) => {
-    const ofLot = new Big(out).minus(inBags(dispense, item, (entry) => entry.stock_lot_id === id));
+  return accountFor(dispense.rows, item).lots.flatMap(({ id, given }) => {
+    const ofLot = new Big(given).minus(inBags(dispense, item, (entry) => entry.stock_lot_id === id));
     const amount = lesser(free, ofLot);
     return amount.gt(0) ? { stock_lot_id: id, amount: amount.toFixed() } : [];
   });
@@ -46,14 +46,14 @@ export function planIngredientWaste(dispense, { stock_lot_id: lotId, item }, wan
   const missing = lesser(outsideBags(dispense, item), new Big(0));
   const exact = missing.plus(wanted);
   // With no stated content the ledger can hold only whole units. The bag's record keeps the millilitres.
-  const amount = hasDose(item) ? exact : exact.round(0, Big.roundDown);
-  if (amount.lte(0)) return [];
+  let left = hasDose(item) ? exact : exact.round(0, Big.roundDown);
 
-  const ofLot = dispense.rows.filter((row) => row.stock_lot_id === lotId);
-  const rows = amount.lte(accountFor(ofLot, item).out) ? ofLot : dispense.rows;
-  const size = hasDose(item) ? { dose: amount.toFixed() } : { quantity: amount.toNumber() };
-  return planDoseWaste(rows, { ...size, not_given: true }, item).map((line) => ({
-    ...line,
-    not_given: true,
-  }));
+  const ownLotFirst = accountFor(dispense.rows, item).lots.sort(
+    (a, b) => (b.id === lotId) - (a.id === lotId),
+  );
+  return ownLotFirst.flatMap((lot) => {
+    const share = lesser(left, new Big(lot.given));
+    left = left.minus(share);
+    return share.gt(0) ? doseWasteLine(lot.id, share, item, true) : [];
+  });
 }
