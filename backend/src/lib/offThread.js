@@ -6,20 +6,17 @@ const MAX_WAITING = 8;
 const TIME_LIMIT_MS = 2 * MINUTE;
 
 // One thread, at a low priority: files can wait for each other, and a dispense must wait for none of them.
-const pool = new Piscina({
-  filename: new URL('./offThreadWorker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 10 * SECOND,
-  niceIncrement: 10,
-  resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: 8 },
-});
+const openThread = () =>
+  new Piscina({
+    filename: new URL('./offThreadWorker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 10 * SECOND,
+    niceIncrement: 10,
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: 8 },
+  });
 
-/**
- * Calls a module's exported function on another thread, and gives its result. Arguments and result are
- * plain data or bytes, which arrive there as a Uint8Array. A Refusal thrown there is thrown here.
- */
-export async function offThread(moduleUrl, name, ...args) {
+async function runOn(pool, moduleUrl, name, ...args) {
   if (pool.queueSize >= MAX_WAITING) {
     throw new Refusal('too_many_requests', 'The server is busy with other files. Try again in a minute.', {
       status: 429,
@@ -36,3 +33,12 @@ export async function offThread(moduleUrl, name, ...args) {
   if (refusal) throw new Refusal(refusal.code, refusal.message, refusal);
   return value instanceof Uint8Array ? Buffer.from(value.buffer, value.byteOffset, value.length) : value;
 }
+
+/**
+ * Calls a module's exported function on another thread, and gives its result. Arguments and result are
+ * plain data or bytes, which arrive there as a Uint8Array. A Refusal thrown there is thrown here.
+ */
+export const offThread = runOn.bind(null, openThread());
+
+/** The same on a second thread, for a small file that a patient is waiting on. */
+export const offThreadAtOnce = runOn.bind(null, openThread());

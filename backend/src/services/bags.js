@@ -1,8 +1,10 @@
+import { Download } from '../lib/download.js';
+import { offThreadAtOnce } from '../lib/offThread.js';
 import { readPage } from '../lib/paging.js';
 import { findBagEvents, recordBagEvent } from '../models/bagEvents.js';
 import { findBag, findBags, updateBag } from '../models/bags.js';
-import { Download } from '../lib/download.js';
-import { renderBagLabel } from '../views/bagLabel.js';
+
+const LABEL_VIEW = new URL('../views/bagLabel.js', import.meta.url);
 
 export async function getBag({ db }, id) {
   const [bag, events] = await Promise.all([findBag(db, id), findBagEvents(db, id)]);
@@ -17,7 +19,7 @@ export function listBags({ db, actor, wardId }, query) {
 
 export async function getBagLabel({ db }, id) {
   const bag = await findBag(db, id);
-  return new Download(`${bag.label_code}.pdf`, await renderBagLabel(bag));
+  return new Download(`${bag.label_code}.pdf`, await offThreadAtOnce(LABEL_VIEW, 'renderBagLabel', bag));
 }
 
 /** Changes a bag that the operation has locked, and says so on its timeline. */

@@ -7,7 +7,7 @@ const MARGIN = points(3);
 const CODE_COLUMN = points(29);
 const CODE_LEFT = PAGE.width - CODE_COLUMN - MARGIN / 2;
 const QR_SIZE = 63;
-const FONT_SIZES = [9, 8, 7, 6];
+const FONT_SIZES = [10, 8, 7, 6];
 
 const rule = {
   canvas: [{ type: 'line', x1: 0, y1: 0, x2: PAGE.width - 2 * MARGIN - CODE_COLUMN, y2: 0, lineWidth: 0.5 }],
@@ -49,7 +49,7 @@ const codeColumn = (bag) => ({
       fontSize: 8.5,
       stack: [
         { qr: bag.label_code, fit: QR_SIZE, eccLevel: 'Q', mode: 'alphanumeric' },
-        { text: bag.label_code, bold: true, margin: [0, 8, 0, 4], noWrap: true },
+        { text: bag.label_code, bold: true, fontSize: 8, margin: [0, 8, 0, 4], noWrap: true },
         { text: 'Expires', fontSize: 7 },
         {
           text: formatMoment(bag.expires_at, bag.time_zone).replace(', ', '\n'),
