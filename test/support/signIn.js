@@ -1,11 +1,12 @@
 // Goes through the hosted sign-in page as a browser would, without one.
 import { createHash, randomBytes } from 'node:crypto';
 import { CLIENT_ID } from '@twinlatch/rules';
+import { apiClient } from '../../dev/lib/apiClient.js';
 
 export const codeIn = (message) => /\d{6,}/.exec(message.text)[0];
 
 /** One sign-in at the server at `url`. `query` replaces parts of the authorization request. */
-export function beginSignIn(url, { query, headers, fetch: request = fetch } = {}) {
+export function beginSignIn(url, { query, headers } = {}) {
   const verifier = randomBytes(32).toString('base64url');
   const parameters = {
     response_type: 'code',
@@ -19,7 +20,7 @@ export function beginSignIn(url, { query, headers, fetch: request = fetch } = {}
 
   async function visit(options) {
     const address = `${url}/auth/authorize?${new URLSearchParams(parameters)}`;
-    const response = await request(address, { redirect: 'manual', headers, ...options });
+    const response = await fetch(address, { redirect: 'manual', headers, ...options });
     const location = response.headers.get('location');
     return {
       status: response.status,
@@ -43,3 +44,15 @@ export function beginSignIn(url, { query, headers, fetch: request = fetch } = {}
     }),
   };
 }
+
+/** The body for POST /auth/session, from a server whose `mail` is in this process. */
+export async function passHostedPage({ url, mail }, email, options) {
+  const page = beginSignIn(url, options);
+  await page.askForCode(email);
+  const code = codeIn(mail.findLast(({ to }) => to === email));
+  return page.grantFrom(await page.enterCode(email, code));
+}
+
+/** The answer of POST /auth/session after a whole sign-in. */
+export const signInByMail = async (server, email, options) =>
+  apiClient(server.url).post('/auth/session', await passHostedPage(server, email, options));

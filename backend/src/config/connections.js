@@ -8,8 +8,7 @@ import { file, need } from './read.js';
 // Loopback, or the folder of a Unix socket.
 const THIS_MACHINE = /^(localhost|127(\.\d+){3}|::1|\/.*)$/i;
 
-const verified = (env, host) => ({
-  host,
+const verified = (env) => ({
   rejectUnauthorized: true,
   ...(env.CA_FILE && { ca: [...rootCertificates, file(env, 'CA_FILE')] }),
 });
@@ -35,7 +34,7 @@ export function readDatabase(env) {
   return {
     ...options,
     keepAlive: true,
-    ssl: { ...verified(env, options.host), ...(ca && { ca }), cert, key },
+    ssl: { ...verified(env), host: options.host, ...(ca && { ca }), cert, key },
   };
 }
 
@@ -53,7 +52,7 @@ export function readMailServer(env) {
     secure,
     requireTLS: !isLocal,
     ignoreTLS: isLocal,
-    tls: verified(env, host),
+    tls: verified(env),
     ...(url.username && { auth: { user: unescape(url.username), pass: unescape(url.password) } }),
   };
 }
