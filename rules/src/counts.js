@@ -2,10 +2,14 @@ import { DAY, HOUR } from './calendar.js';
 import { badField, conflict } from './refusal.js';
 import { occurrence } from './timing.js';
 
-export const HANDOVER_DUE_MS = DAY;
+const HANDOVER_DUE_MS = DAY;
 
 /** Two people sign a handover for what they have just seen together. */
-export const HANDOVER_LINE_LIFE_MS = 2 * HOUR;
+const HANDOVER_LINE_LIFE_MS = 2 * HOUR;
+
+/** Whether a figure counted `at` some moment is still worth sending. */
+export const isLineCurrent = (at, { handover }, now) =>
+  now - new Date(at) <= (handover ? HANDOVER_LINE_LIFE_MS : DAY);
 
 /** The compartments of a unit that a count covers. */
 export const compartmentsToCount = (compartments, { handover }) =>
@@ -30,7 +34,7 @@ function checkHandover(lines, wanted, now) {
       'handover_incomplete',
       `A handover covers every restricted compartment. Count ${left.label} too.`,
     );
-  if (lines.some((line) => now - line.counted_at > HANDOVER_LINE_LIFE_MS)) {
+  if (lines.some((line) => !isLineCurrent(line.counted_at, { handover: true }, now))) {
     const message = `Part of this handover was counted more than ${HANDOVER_LINE_LIFE_MS / HOUR} hours ago. Count it again together.`;
     throw conflict('handover_stale', message);
   }

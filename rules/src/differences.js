@@ -6,6 +6,8 @@ export const COUNTED_KINDS = ['count', 'access_count', 'report', 'late_entry', '
 
 const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
 
+export const totalOutstanding = (discrepancies) => sum(discrepancies.map(({ outstanding }) => outstanding));
+
 /** What is left of a difference once `others` in the same direction have had their share. */
 function remainderOf(difference, others) {
   const sign = Math.sign(difference);
@@ -36,7 +38,7 @@ export function knownAt(discrepancies, at) {
   );
   const foundSince = openThen.filter((known) => known.status === 'resolved' && !known.adjusted);
   return {
-    explained: sum(openThen.map((known) => known.outstanding)),
+    explained: totalOutstanding(openThen),
     learnedSince: [
       ...raisedSince.map((known) => known.outstanding),
       ...foundSince.map((known) => -known.outstanding),
@@ -52,7 +54,7 @@ export function unclaimedShortage(difference, earlier) {
   const counted = earlier.filter((known) => COUNTED_KINDS.includes(known.kind));
   const named = earlier.filter((known) => ['skipped_lot', 'disputed'].includes(known.kind));
   const spokenFor = sum(named.map((known) => known.difference - known.outstanding));
-  return remainderOf(difference, [sum(counted.map((known) => known.outstanding)) - spokenFor]);
+  return remainderOf(difference, [totalOutstanding(counted) - spokenFor]);
 }
 
 /** Damaged packs are still on the shelf, to be wasted. Missing ones are a shortage. */

@@ -8,7 +8,7 @@ import { usableLots, usableQuantity } from './lots.js';
 export const INSIGHT_WEEKS = 8;
 export const RATE_DAYS = 28;
 export const MIN_HISTORY_DAYS = 14;
-export const IDLE_DAYS = 90;
+const IDLE_DAYS = 90;
 export const PAR_DAYS = 7;
 const MIN_DAYS_USED = 3;
 /** A level within a fifth of the proposed one is not worth anyone's time. */

@@ -26,7 +26,7 @@ export const balanceAfter = (balance, difference) => Math.max(0, balance + diffe
 export const shortageNeedsLot = (lots, difference) =>
   lots.filter((lot) => lot.quantity > 0).length > 1 && -difference < totalQuantity(lots);
 
-export const lotRequired = () =>
+const lotRequired = () =>
   badField('stock_lot_id', 'lot_required', 'Choose the lot that the difference belongs to.');
 
 const adjustment = (id, delta) => ({

@@ -5,6 +5,7 @@ import { createBackOff } from '../services/pacing';
 import { createVault } from '../services/vault';
 import { createConnection } from './connection';
 import { createDoubts } from './doubts';
+import { createDrafts } from './drafts';
 import { createIdleLock } from './idleLock';
 import { KEPT_SUBJECTS, keptQuery } from './keptReads';
 import { createOperations } from './operations';
@@ -28,6 +29,7 @@ export function createDevice(services) {
   const idleLock = createIdleLock({ vault, lock: session.actions.lock });
   const queue = createQueue({ vault, reads, connection, session });
   const doubts = createDoubts({ vault, reads });
+  const drafts = createDrafts(vault);
   const state = roster.store.getState;
   const reportLater = createBackOff(report);
   let run = null;
@@ -67,6 +69,7 @@ export function createDevice(services) {
     const wardIds = wardIdsOn(now);
     if (now.activeId !== before.activeId || wardIds.join() !== wardIdsOn(before).join())
       reads.keepOnly(now.activeId, wardIds);
+    drafts.keepOnly(presentPeople(now).map(({ user }) => user.id));
     const changedHands = sessionStatus(now) !== sessionStatus(before) || now.activeId !== before.activeId;
     if (changedHands && sessionStatus(now) === 'signedIn') idleLock.noteEntry();
     if (changedHands || activeWard(now)?.id !== activeWard(before)?.id) catchUp();
@@ -120,7 +123,13 @@ export function createDevice(services) {
       await services.soleInstance.claim(standAside);
       await vault.open();
       await idleLock.load();
-      const [people] = await Promise.all([session.load(), queue.load(), doubts.load(), reads.load()]);
+      const [people] = await Promise.all([
+        session.load(),
+        queue.load(),
+        doubts.load(),
+        drafts.load(),
+        reads.load(),
+      ]);
       if (run !== thisRun) return;
       roster.store.setState({ ...people, phase: 'ready' });
     } catch {
@@ -135,7 +144,7 @@ export function createDevice(services) {
     catchUp();
   }
 
-  const parts = { roster, connection, reads, queue, doubts, apiFor };
+  const parts = { roster, connection, reads, queue, doubts, drafts, apiFor };
   return {
     ...parts,
     actions: session.actions,

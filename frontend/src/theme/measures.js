@@ -10,6 +10,7 @@ export const size = {
   key: 56,
   bar: 6,
   tabBar: 68,
+  chart: 140,
   viewfinder: 200,
   keypad: 420,
   column: 720,

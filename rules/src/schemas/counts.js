@@ -1,6 +1,7 @@
 import * as f from './fields.js';
 
-export const MAX_COUNT_LINES = 1000;
+const MAX_COUNT_LINES = 1000;
+export const MAX_NOTE_LENGTH = 2000;
 export const PHOTO_EDGE = 1600;
 
 const photoPath = () =>
@@ -10,7 +11,7 @@ const photoPath = () =>
     )
     .nullable();
 
-const note = () => f.required(f.filled(f.prose()));
+const note = () => f.required(f.filled(f.prose(MAX_NOTE_LENGTH)));
 
 const countLine = f.shape({
   compartment_id: f.required(f.id()),

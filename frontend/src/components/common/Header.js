@@ -33,11 +33,18 @@ export function TitleBar({ title, subtitle, onBack, actions = [], onSolid }) {
   );
 }
 
+const MOST_SEPARATE_STEPS = 12;
+
 function Steps({ step, of }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Inline accessible role="img" aria-label={t('common.step', { step, of })} gap="xs">
+    <Inline
+      accessible
+      role="img"
+      aria-label={t('common.step', { step, of })}
+      gap={of > MOST_SEPARATE_STEPS ? 'none' : 'xs'}
+    >
       {Array.from({ length: of }, (_, index) => (
         <View key={index} style={[styles.step, index < step && styles.reached]} />
       ))}

@@ -18,8 +18,11 @@ const ROWS = [
   ['.', '0', DELETE_KEY],
 ];
 
-/** Large keys for one thumb. `onKey` gets a digit, DELETE_KEY or, with `decimals`, '.'. A desk's keyboard works too. */
-export function NumberPad({ onKey, decimals, disabled }) {
+/**
+ * Large keys for one thumb. `onKey` gets a digit, DELETE_KEY or, with `decimals`, '.'. A desk's keyboard works too:
+ * `onOtherKey` hears the rest of it, and answers true for a key that it has used.
+ */
+export function NumberPad({ onKey, onOtherKey, decimals, disabled }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const inFront = useInFront();
@@ -28,7 +31,8 @@ export function NumberPad({ onKey, decimals, disabled }) {
 
   const onTyped = useEffectEvent((typed) => {
     const key = typed === ',' ? '.' : typed;
-    if (disabled || !offered(key)) return false;
+    if (disabled) return false;
+    if (!offered(key)) return Boolean(onOtherKey?.(typed));
     noteActivity();
     onKey(key);
     return true;

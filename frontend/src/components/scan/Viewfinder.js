@@ -1,9 +1,10 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
-import { useEffect, useState } from 'react';
+import { CameraView } from 'expo-camera';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Linking, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Notice, RoundButton, Text } from '../common';
+import { useCameraAccess } from './useCameraAccess';
 
 const SETTINGS = {
   barcodeTypes: [
@@ -21,38 +22,21 @@ const SETTINGS = {
   ],
 };
 
-function Denied() {
-  const { t } = useTranslation();
-  const inBrowser = Platform.OS === 'web';
-  return (
-    <Notice
-      icon="videocam-off"
-      action={!inBrowser && { label: t('scan.openSettings'), onPress: () => Linking.openSettings() }}
-    >
-      {t(inBrowser ? 'scan.deniedInBrowser' : 'scan.deniedOnPhone')}
-    </Notice>
-  );
-}
-
 /** The camera. `onRead` must not change between renders: on the web the camera keeps the first that it is given. */
 export function Viewfinder({ prompt, onRead, running }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [permission, ask, check] = useCameraPermissions();
+  const { granted, denied, settingsLink } = useCameraAccess();
   const [torch, setTorch] = useState(false);
   const [broken, setBroken] = useState(false);
 
-  const undecided = permission?.status === 'undetermined';
-  useEffect(() => {
-    if (undecided) ask();
-  }, [undecided, ask]);
-  // The user may come back from Settings having allowed it.
-  useEffect(() => {
-    const watch = AppState.addEventListener('change', (state) => state === 'active' && check());
-    return () => watch.remove();
-  }, [check]);
-
-  if (permission?.status === 'denied') return <Denied />;
+  if (denied) {
+    return (
+      <Notice icon="videocam-off" action={settingsLink}>
+        {t(settingsLink ? 'scan.deniedOnPhone' : 'scan.deniedInBrowser')}
+      </Notice>
+    );
+  }
   if (broken) {
     return (
       <Notice icon="videocam-off" action={{ label: t('common.retry'), onPress: () => setBroken(false) }}>
@@ -62,7 +46,7 @@ export function Viewfinder({ prompt, onRead, running }) {
   }
   return (
     <View style={styles.frame}>
-      {running && permission?.granted && (
+      {running && granted && (
         <CameraView
           style={StyleSheet.absoluteFill}
           facing="back"

@@ -15,6 +15,7 @@ import {
   Staleness,
   toast,
 } from '../../components/common';
+import { Handovers } from '../../components/counts/HandoverStatus';
 import { Banners } from '../../components/home/Banners';
 import { CountTiles } from '../../components/home/CountTiles';
 import { FirstSteps } from '../../components/home/FirstSteps';
@@ -48,6 +49,7 @@ function WardAtAGlance() {
           { icon: 'clipboard', label: t('home.count'), onPress: open('Count') },
         ]}
       />
+      <Handovers overdue={false} />
       <Section title={t('home.recent')} action={{ label: t('common.viewAll'), onPress: open('Activity') }}>
         <Loaded compact query={latest}>
           {(entries) =>

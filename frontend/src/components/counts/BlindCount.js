@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCountDraft } from '../../hooks/counts';
+import { dotted } from '../../utils/wording';
+import { ActionButton, Notice, Screen, toast } from '../common';
+import { CountNotices } from './CountNotices';
+import { CountPad } from './CountPad';
+import { CountReview } from './CountReview';
+import { JumpSheet, useJump } from './JumpSheet';
+import { SubmitCount } from './SubmitCount';
+
+/** Counts a unit a compartment at a time, and then reviews it. It opens at the first that has no figure. */
+export function BlindCount({ unit, handover, title }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const draft = useCountDraft(unit, handover);
+  const { lines, counted } = draft;
+  const [openId, setOpenId] = useState(lines.find((line) => line.problem)?.compartment.id);
+  const [scanning, setScanning] = useState(false);
+
+  /** With no line, opens the review. */
+  function open(line) {
+    setOpenId(line?.compartment.id);
+    setScanning(false);
+  }
+  const jump = useJump(lines, open);
+  const index = lines.findIndex((line) => line.compartment.id === openId);
+  const frame = {
+    title,
+    subtitle: dotted(unit.name, t('counts.progress', { done: counted.length, of: lines.length })),
+    progress: { step: counted.length, of: lines.length },
+  };
+
+  if (index < 0) {
+    const left = lines.length - counted.length;
+    const mustCount = lines.find((line) => line.problem && (line.text || handover || !counted.length));
+    const showResult = (count) => {
+      navigation.replace('CountResult', { id: count.id });
+      draft.discard();
+    };
+    const startAgain = () => {
+      draft.discard();
+      open(lines[0]);
+    };
+    const footer = mustCount ? (
+      <ActionButton
+        grow
+        label={t('counts.review.countNext', mustCount.compartment)}
+        onPress={() => open(mustCount)}
+      />
+    ) : (
+      <SubmitCount unit={unit} handover={handover} lines={counted} onSaved={showResult} />
+    );
+    return (
+      <Screen {...frame} footer={footer}>
+        <CountNotices draft={draft} />
+        {left > 0 && (
+          <Notice tone="warning">
+            {t(handover ? 'counts.review.handoverLeft' : 'counts.review.left', { count: left })}
+          </Notice>
+        )}
+        <CountReview lines={lines} onOpen={open} onDiscard={startAgain} />
+      </Screen>
+    );
+  }
+
+  const line = lines[index];
+  const following = lines.slice(index + 1).find((later) => later.problem);
+  const unreadable = Boolean(line.text && line.problem);
+  const goOn = () => !unreadable && open(following);
+  const jumpFromDesk = (code) => {
+    const problem = jump(code);
+    if (problem) toast.failed(problem);
+  };
+  const footer = (
+    <>
+      <ActionButton
+        grow
+        kind="soft"
+        label={t('counts.pad.previous')}
+        disabled={!index}
+        onPress={() => open(lines[index - 1])}
+      />
+      <ActionButton
+        grow
+        kind={line.text ? 'solid' : 'soft'}
+        label={t(line.text ? 'counts.pad.next' : 'counts.pad.skip')}
+        disabled={unreadable}
+        onPress={goOn}
+      />
+    </>
+  );
+  const actions = [
+    { icon: 'qr-code-outline', label: t('counts.jump.title'), onPress: () => setScanning(true) },
+    { icon: 'list', label: t('counts.review.open'), onPress: () => open() },
+  ];
+  return (
+    <Screen {...frame} scroll={false} actions={actions} footer={footer}>
+      <CountPad
+        key={openId}
+        line={line}
+        onEdit={(edit) => draft.type(line.compartment, edit)}
+        onNext={goOn}
+        onScan={jumpFromDesk}
+      >
+        <CountNotices draft={draft} />
+      </CountPad>
+      <JumpSheet visible={scanning} onScan={jump} onClose={() => setScanning(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { MAX_NOTE_LENGTH } from '@twinlatch/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePhotoUpload } from '../../hooks/photos';
+import { failureText } from '../../utils/failureText';
+import { Panel, TextField, toast } from '../common';
+import { useSaving } from '../witness/useSaving';
+import { PhotoField } from './PhotoField';
+
+/**
+ * `useSaving` for a form with a note and a photo, which it adds to the call's body. Pass `fields` to EvidenceFields.
+ * The photo goes first, and only once. If that fails, nothing is sent and the form stays as it is.
+ */
+export function useSavingWithEvidence(options) {
+  const { t } = useTranslation();
+  const upload = usePhotoUpload();
+  const saving = useSaving(options);
+  const [note, setNote] = useState('');
+  const [photo, setPhoto] = useState({ uri: null });
+  const [tried, setTried] = useState(false);
+  const [uploading, setUploading] = useState(false);
+  const amend = (changes) =>
+    setPhoto((latest) => (latest.uri === photo.uri ? { uri: photo.uri, ...changes } : latest));
+
+  async function sendPhoto() {
+    setUploading(true);
+    try {
+      const path = await upload(photo.uri);
+      amend({ path });
+      return path;
+    } catch (error) {
+      amend({ error: t('discrepancies.photo.failed') });
+      toast.failed(`${t('discrepancies.photo.notSent')} ${failureText(error)}`);
+      return null;
+    } finally {
+      setUploading(false);
+    }
+  }
+
+  /** With no `call`, the rest of the form has a problem, and this only points out its own. */
+  async function save(call) {
+    setTried(true);
+    if (!call || !note.trim()) return toast.failed(t('discrepancies.incomplete'));
+    const path = photo.uri && (photo.path ?? (await sendPhoto()));
+    if (photo.uri && !path) return null;
+    return saving.save({ ...call, body: { ...call.body, note, photo_path: path } });
+  }
+
+  return {
+    ...saving,
+    save,
+    tried,
+    busy: saving.busy || uploading,
+    started: Boolean(note || photo.uri),
+    fields: { note, onNote: setNote, photo, onPhoto: (uri) => setPhoto({ uri }), tried },
+  };
+}
+
+export function EvidenceFields({ label, placeholder, note, onNote, photo, onPhoto, tried }) {
+  const { t } = useTranslation();
+  return (
+    <Panel>
+      <TextField
+        multiline
+        label={label}
+        placeholder={placeholder}
+        maxLength={MAX_NOTE_LENGTH}
+        value={note}
+        onChange={onNote}
+        error={tried && !note.trim() && t('discrepancies.noteRequired')}
+      />
+      <PhotoField value={photo.uri} onChange={onPhoto} error={photo.error} />
+    </Panel>
+  );
+}

@@ -1,0 +1,8 @@
+import { usePagedRead, useRead } from './api';
+import { useWard } from './session';
+
+export const useDiscrepancies = (status) => usePagedRead('/discrepancies', { ward_id: useWard().id, status });
+
+export const useDiscrepancy = (id) => useRead(`/discrepancies/${id}`);
+
+export const useMovementsSinceAgreed = (id) => usePagedRead(`/discrepancies/${id}/movements`);

@@ -1,0 +1,46 @@
+import { itemTitle } from '@twinlatch/rules';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, NeedsConnection, Screen, toast } from '../../components/common';
+import { EvidenceFields, useSavingWithEvidence } from '../../components/discrepancies/Evidence';
+import { useOnline } from '../../hooks/connection';
+import { useDiscrepancy } from '../../hooks/discrepancies';
+import { useLeave } from '../../hooks/navigation';
+
+export function DiscrepancyNoteScreen({ route }) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const leave = useLeave();
+  const online = useOnline();
+  const item = useDiscrepancy(id).data?.item;
+  const { save, busy, started, fields } = useSavingWithEvidence({
+    onSaved() {
+      toast.done(t('discrepancies.note.saved'));
+      leave();
+    },
+  });
+  const submit = () => save({ path: `/discrepancies/${id}/notes`, label: t('discrepancies.note.what') });
+  return (
+    <Screen
+      title={t('discrepancies.note.title')}
+      subtitle={item && itemTitle(item)}
+      unsaved={started}
+      footer={
+        <ActionButton
+          grow
+          label={t('discrepancies.note.save')}
+          busy={busy}
+          disabled={!online}
+          onPress={submit}
+        />
+      }
+    >
+      <NeedsConnection what={t('discrepancies.note.what')}>
+        <EvidenceFields
+          {...fields}
+          label={t('discrepancies.note.label')}
+          placeholder={t('discrepancies.note.placeholder')}
+        />
+      </NeedsConnection>
+    </Screen>
+  );
+}

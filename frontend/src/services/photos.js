@@ -1,0 +1,19 @@
+import { PHOTO_EDGE } from '@twinlatch/rules';
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+const QUALITY = 0.8;
+
+/** Gives the address of a JPEG copy whose long edge is at most 1600 px. A smaller picture keeps its size. */
+export async function shrinkPhoto(uri) {
+  const editor = ImageManipulator.manipulate(uri);
+  const whole = await editor.renderAsync();
+  const edge = whole.width > whole.height ? 'width' : 'height';
+  const cut = whole[edge] > PHOTO_EDGE ? await editor.resize({ [edge]: PHOTO_EDGE }).renderAsync() : whole;
+  const saved = await cut.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
+  new Set([editor, whole, cut]).forEach((bitmap) => bitmap.release());
+  return saved.uri;
+}
+
+/** The address of a picture that the user picks, if they pick one. A desk has no camera to point at a shelf. */
+export const pickPicture = async () => (await getDocumentAsync({ type: 'image/*' })).assets?.[0].uri;
