@@ -21,6 +21,11 @@ export const isUnnamed = (patient) => patient.name.startsWith(`${UNKNOWN_NAME} $
 export const bandFollowsMrn = ({ wristband_code: code, mrn }) =>
   codeKey(code) === codeKey(mrn) && !code.startsWith(EMERGENCY_PREFIX);
 
+const NO_ALLERGY = /^(no|none|nil|nkd?a|(none|nil) known|no known( drug)? allergies)\.?$/i;
+
+/** Only decides how loudly the note is shown, so that "None known" does not teach people to ignore red. */
+export const notesAnAllergy = ({ allergies }) => Boolean(allergies) && !NO_ALLERGY.test(allergies.trim());
+
 /** The ids of patients who share a name with another in the list, in any word order. */
 export function namesakeIds(patients) {
   const byName = new Map();

@@ -61,10 +61,13 @@ export const findUsers = (db, { q, status, ward_id: wardId }, { after, limit }) 
       ${when(after, sql`and (search_text, id) > (${after?.[0]}, ${after?.[1]})`)}
     order by search_text, id limit ${limit}`);
 
-/** Everyone who could witness for `userId`, the ward's own people first. */
-export const findWitnesses = (db, { wardId, userId, q }, { after, limit }) =>
+/** Everyone who could witness for `userId`, the ward's own people first. One who has signed `since` is `recent`. */
+export const findWitnesses = (db, { wardId, userId, q, since }, { after, limit }) =>
   db.rows(sql`
-    select id, name, role, has_pin, not away as on_ward, json_build_array(away, search_text, id) as page_key
+    select id, name, role, has_pin, not away as on_ward,
+      not away and exists (
+        select from signatures where witness_id = u.id and status = 'signed' and answered_at > ${since}) as recent,
+      json_build_array(away, search_text, id) as page_key
     from (
       select id, name, role, search_text, pin_hash is not null as has_pin,
         not coalesce(${wardId}::uuid = any(ward_ids), true) as away

@@ -2,6 +2,7 @@ import {
   checkMember,
   checkWitness,
   conflict,
+  HOUR,
   notFound,
   Refusal,
   REQUEST_LIFE_MS,
@@ -40,8 +41,13 @@ export function checkRemoteWitness(actor, witness, wardId) {
   }
 }
 
-export const listWitnesses = ({ db, actor, wardId }, query) =>
-  readPage(query, (page) => findWitnesses(db, { wardId, userId: actor.id, q: query.q }, page));
+// Whoever has witnessed anything within this time is probably on shift.
+const SHIFT_MS = 8 * HOUR;
+
+export const listWitnesses = ({ db, actor, wardId, now }, query) =>
+  readPage(query, (page) =>
+    findWitnesses(db, { wardId, userId: actor.id, q: query.q, since: new Date(now - SHIFT_MS) }, page),
+  );
 
 /** What a witness would be signing, and whether the call needs one `first`, `later` or not at all. */
 export async function previewCall(ctx, call) {

@@ -1,7 +1,7 @@
-import { ActivityIndicator } from 'react-native-paper';
-import { inkOf, makeStyles, useLook } from '../../theme';
+import { makeStyles, useLook } from '../../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 /** `kind` is solid for a screen's main action, soft for its others and plain for a link. */
@@ -31,7 +31,7 @@ export function ActionButton({
       style={[styles.button, kind === 'plain' ? styles.plain : fill, grow && styles.grow]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={inkOf(look, ink)} size={look.size.icon.normal} />
+        <Spinner tone={ink} />
       ) : (
         <>
           {icon && <Icon name={icon} tone={ink} size="inline" />}

@@ -6,7 +6,12 @@ const GROW = { flex: 1, minWidth: 0 };
 /** Children one under another. `gap` is a spacing token, and `grow` fills the space that is left. */
 export function Stack({ gap = 'md', align, grow, style, ...props }) {
   const { space } = useLook();
-  return <View {...props} style={[{ gap: space[gap], alignItems: align }, grow && GROW, style]} />;
+  return (
+    <View
+      {...props}
+      style={[{ rowGap: space[gap], columnGap: space[gap], alignItems: align }, grow && GROW, style]}
+    />
+  );
 }
 
 /** Children side by side. `spread` pushes them apart, and `wrap` lets them run on to a new line. */

@@ -2,10 +2,10 @@ import { PIN_LENGTH } from '@twinlatch/rules';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { makeStyles } from '../../theme';
 import { Inline, Stack } from './Layout';
 import { DELETE_KEY, NumberPad } from './NumberPad';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 /** Takes a PIN and hands it to `onComplete` at the last digit, keeping none of it. An `error` takes the prompt's place. */
@@ -42,7 +42,7 @@ export function PinPad({ prompt, error, busy, disabled, onComplete }) {
           style={styles.dots}
         >
           {busy ? (
-            <ActivityIndicator aria-hidden />
+            <Spinner />
           ) : (
             Array.from({ length: PIN_LENGTH }, (_, index) => (
               <View key={index} style={[styles.dot, index < typed && styles.filled]} />

@@ -39,6 +39,7 @@ export function QueryList({
   apart,
   headingOf,
   headingNote,
+  listRef,
 }) {
   const styles = useStyles();
   const online = useOnline();
@@ -69,6 +70,7 @@ export function QueryList({
 
   return (
     <FlatList
+      ref={listRef}
       data={rows}
       keyExtractor={(row, index) => String(keyOf(row, index))}
       renderItem={renderItem}

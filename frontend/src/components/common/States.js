@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 import { makeStyles } from '../../theme';
 import { failureText } from '../../utils/failureText';
 import { ActionButton } from './ActionButton';
 import { Disc } from './Disc';
 import { Stack } from './Layout';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 /** A large disc over a title and one sentence: an empty list, or the result of a save. `action` is a button's props. */
@@ -34,7 +34,7 @@ export function Waiting({ label, compact }) {
   const words = label ?? t('common.loading');
   return (
     <Stack align="center" style={compact ? styles.compact : styles.centred}>
-      <ActivityIndicator aria-label={words} size={compact ? 'small' : 'large'} />
+      <Spinner size={compact ? 'small' : 'large'} />
       <Text variant="caption" align="center">
         {words}
       </Text>

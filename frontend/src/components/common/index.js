@@ -30,6 +30,7 @@ export * from './Row';
 export * from './Screen';
 export * from './Section';
 export * from './Sheet';
+export * from './Spinner';
 export * from './States';
 export * from './StockPills';
 export * from './Tappable';

@@ -1,4 +1,4 @@
-import { formatDay, namesakeIds } from '@twinlatch/rules';
+import { formatDay, namesakeIds, notesAnAllergy } from '@twinlatch/rules';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePatients } from '../../hooks/patients';
@@ -20,7 +20,7 @@ export function useNamesakes() {
 
 export function AllergyNote({ patient }) {
   const { t } = useTranslation();
-  const tone = patient.allergies ? 'danger' : 'neutral';
+  const tone = notesAnAllergy(patient) ? 'danger' : 'neutral';
   return (
     <Notice tone={tone}>
       <Strong tone={tone}>{t('scan.patient.allergies')}</Strong>
@@ -32,7 +32,7 @@ export function AllergyNote({ patient }) {
 export function AllergyLine({ patient }) {
   const { t } = useTranslation();
   return (
-    <Text variant="caption" tone={patient.allergies ? 'danger' : undefined}>
+    <Text variant="caption" tone={notesAnAllergy(patient) ? 'danger' : undefined}>
       {t('scan.patient.allergies') + (patient.allergies || t('scan.patient.notRecorded'))}
     </Text>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useMatches } from '../../hooks/search';
 import { QueryList, Stack } from '../common';
 import { Scanner } from './Scanner';
@@ -22,10 +22,12 @@ export function Chooser({
   camera,
 }) {
   const [typed, setTyped] = useState('');
+  const list = useRef(null);
   const matches = useMatches(rows, textOf, typed);
 
   function choose(choice) {
     setTyped('');
+    list.current?.scrollToOffset({ offset: 0, animated: false });
     onChoose(choice);
   }
 
@@ -52,6 +54,7 @@ export function Chooser({
   );
   return (
     <QueryList
+      listRef={list}
       query={query}
       rows={matches}
       header={scanner}

@@ -11,6 +11,15 @@ const SECOND_CODE_MS = 15_000;
 
 export const compartmentSearchText = ({ item, label }) => `${itemSearchText(item)} ${searchText(label)}`;
 
+/** Medicines before consumables, each by name. */
+function byName(compartments) {
+  const keyed = compartments.map((compartment) => ({
+    compartment,
+    key: `${Number(compartment.item.kind === 'consumable')}${searchText(compartment.item.name)}`,
+  }));
+  return keyed.sort((a, b) => (a.key > b.key) - (a.key < b.key)).map(({ compartment }) => compartment);
+}
+
 /** Where a scanned pack can have come from: the compartments that hold its lot, or else any of its stock. */
 function likelyPlaces(compartments, lot, today) {
   const holdsLot = (compartment) => lot && compartment.lots.some((candidate) => isLot(candidate, lot));
@@ -30,7 +39,10 @@ export function useStockChoice({ only, expiredIsFine } = {}) {
   const query = useStock();
   const today = useToday();
   const readStock = useStockReader({ expiredIsFine });
-  const rows = useMemo(() => query.data?.compartments.filter(only ?? Boolean), [query.data, only]);
+  const rows = useMemo(
+    () => query.data && byName(query.data.compartments.filter(only ?? Boolean)),
+    [query.data, only],
+  );
   const firstHalf = useRef(null);
 
   function resolve(text) {

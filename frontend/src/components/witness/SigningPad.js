@@ -11,7 +11,7 @@ export function SigningPad({ statement, onNotSeen, ...pad }) {
   const { t } = useTranslation();
   const [seen, setSeen] = useState(false);
   const destroyed = destroyedIn(t, statement);
-  if (!destroyed || seen || pad.disabled) return <PinPad {...pad} />;
+  if (!destroyed || seen) return <PinPad {...pad} />;
   return (
     <Stack>
       <Message compact icon="eye" tone="restricted" title={t('witness.sawDestroyed', { destroyed })} />

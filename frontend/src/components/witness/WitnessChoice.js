@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSettledText } from '../../hooks/search';
 import { useWitnesses } from '../../hooks/witnessing';
 import { dotted, initialsOf } from '../../utils/wording';
-import { Choices, Loaded, Message, Pill, Row, RowGroup, SearchField, Sheet } from '../common';
+import { Choices, Loaded, Message, Pill, Row, RowGroup, SearchField, Sheet, Text } from '../common';
 
 const OTHERS = 'others';
-const MOST_CHIPS = 3;
+const MOST_CHIPS = 8;
 const MOST_ROWS = 30;
 
 function EveryoneSheet({ onChoose, onClose }) {
@@ -44,36 +44,31 @@ function EveryoneSheet({ onChoose, onClose }) {
   );
 }
 
-/** The likeliest witnesses as chips, and everyone else behind "Others". */
-export function WitnessChoice({ value, onChange }) {
+/** The ward's own people as chips, and everyone else behind "Others". */
+export function WitnessChoice({ onChoose }) {
   const { t } = useTranslation();
   const [searching, setSearching] = useState(false);
-  const likely = (useWitnesses().data ?? [])
-    .filter((person) => person.on_ward && person.has_pin)
-    .slice(0, MOST_CHIPS);
-  const people =
-    !value || likely.some((person) => person.id === value.id) ? likely : [value, ...likely.slice(0, -1)];
+  const people = (useWitnesses().data ?? []).filter((person) => person.on_ward && person.has_pin);
+  const likely = [
+    ...people.filter((person) => person.recent),
+    ...people.filter((person) => !person.recent),
+  ].slice(0, MOST_CHIPS);
   const options = [
-    ...people.map(({ id, name }) => ({ value: id, label: name })),
+    ...likely.map(({ id, name }) => ({ value: id, label: name })),
     { value: OTHERS, label: t('witness.others'), icon: 'search' },
   ];
-
-  function choose(person) {
-    setSearching(false);
-    onChange(person);
-  }
   return (
     <>
+      <Text variant="section">{t('witness.pickName')}</Text>
       <Choices
         unlabelled
         label={t('witness.whoIsIt')}
         options={options}
-        value={value?.id}
         onChange={(id) =>
-          id === OTHERS ? setSearching(true) : choose(people.find((person) => person.id === id))
+          id === OTHERS ? setSearching(true) : onChoose(likely.find((person) => person.id === id))
         }
       />
-      {searching && <EveryoneSheet onChoose={choose} onClose={() => setSearching(false)} />}
+      {searching && <EveryoneSheet onChoose={onChoose} onClose={() => setSearching(false)} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { Refusal } from '@twinlatch/rules';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useUser } from '../../hooks/session';
 import { failureText } from '../../utils/failureText';
 import { firstName } from '../../utils/wording';
@@ -18,6 +19,7 @@ const ABOUT_THE_WITNESS = /pin|witness|approval/;
 export function WitnessStep({ call, statement, sign, onRefused, onClose }) {
   const { t } = useTranslation();
   const user = useUser();
+  const page = useRef(null);
   const [witness, setWitness] = useState(null);
   const [attempt, setAttempt] = useState({});
   const remote = useRemoteWitness(call, (id) => submit({ request_id: id }));
@@ -52,25 +54,44 @@ export function WitnessStep({ call, statement, sign, onRefused, onClose }) {
   }
 
   const name = witness && firstName(witness.name);
-  const ask = {
-    icon: 'paper-plane-outline',
-    label: witness ? t('witness.sendTo', { name }) : t('witness.send'),
-    disabled: !witness?.on_ward || attempt.busy,
-    busy: remote.asking,
-    onPress: () => remote.ask(witness),
+  const stage = (attempt.again && 'unanswered') || (remote.request && 'sent') || (witness ? 'pin' : 'name');
+  const footers = {
+    pin: (
+      <>
+        <ActionButton
+          kind="soft"
+          label={t('witness.change')}
+          disabled={attempt.busy}
+          onPress={() => choose(null)}
+        />
+        {witness?.on_ward && (
+          <ActionButton
+            grow
+            kind="soft"
+            icon="paper-plane-outline"
+            label={t('witness.sendTo', { name })}
+            disabled={attempt.busy}
+            busy={remote.asking}
+            onPress={() => remote.ask(witness)}
+          />
+        )}
+      </>
+    ),
+    sent: (
+      <ActionButton
+        grow
+        kind="soft"
+        icon="keypad-outline"
+        label={t('witness.usePin')}
+        busy={attempt.busy}
+        onPress={remote.withdraw}
+      />
+    ),
+    unanswered: (
+      <ActionButton grow icon="refresh" label={t('common.retry')} onPress={() => submit(attempt.again)} />
+    ),
   };
-  const fallBack = {
-    icon: 'keypad-outline',
-    label: t('witness.usePin'),
-    busy: attempt.busy,
-    onPress: remote.withdraw,
-  };
-  const retry = {
-    kind: 'solid',
-    icon: 'refresh',
-    label: t('common.retry'),
-    onPress: () => submit(attempt.again),
-  };
+  const title = t(stage === 'sent' ? 'witness.sentTitle' : 'witness.title');
 
   return (
     <Overlay visible label={t('witness.title')} onClose={close}>
@@ -78,40 +99,34 @@ export function WitnessStep({ call, statement, sign, onRefused, onClose }) {
         heroTone="restricted"
         hero={
           <SigningHero
-            title={t(remote.request ? 'witness.sentTitle' : 'witness.title')}
+            title={title}
             subtitle={t('witness.asks', { name: user.name })}
             statement={statement}
             onBack={close}
           />
         }
-        footer={
-          <ActionButton
-            grow
-            kind="soft"
-            {...((attempt.again && retry) || (remote.request && fallBack) || ask)}
-          />
-        }
+        footer={footers[stage]}
+        scrollRef={page}
       >
-        {attempt.again && (
-          <Notice alert tone="warning" title={t('witness.noAnswerTitle')}>
-            {t('witness.noAnswer')}
-          </Notice>
-        )}
-        {remote.request && !attempt.again && <RequestProgress side="requester" request={remote.request} />}
-        {!remote.request && !attempt.again && (
-          <>
-            <WitnessChoice value={witness} onChange={choose} />
+        {stage === 'name' && <WitnessChoice onChoose={choose} />}
+        {stage === 'pin' && (
+          // On a small phone the statement fills the screen, and the keys must come into view.
+          <View onLayout={() => page.current?.scrollToEnd()}>
             <SigningPad
-              key={witness?.id}
               statement={statement}
-              prompt={witness ? t('witness.enterPin', { name }) : t('witness.pickName')}
+              prompt={t('witness.enterPin', { name })}
               error={attempt.problem}
               busy={attempt.busy}
-              disabled={!witness}
               onComplete={(pin) => submit({ user_id: witness.id, pin })}
               onNotSeen={notSeen}
             />
-          </>
+          </View>
+        )}
+        {stage === 'sent' && <RequestProgress side="requester" request={remote.request} />}
+        {stage === 'unanswered' && (
+          <Notice alert tone="warning" title={t('witness.noAnswerTitle')}>
+            {t('witness.noAnswer')}
+          </Notice>
         )}
       </Page>
     </Overlay>

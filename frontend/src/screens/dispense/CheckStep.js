@@ -27,6 +27,7 @@ export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'dispense' });
   const online = useOnline();
   const countField = useRef(null);
+  const page = useRef(null);
   const countDiffers = useRef(false);
   const [placeId, setPlaceId] = useState(places[0].id);
   const [tried, setTried] = useState(false);
@@ -40,19 +41,24 @@ export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
     onSaved: (result, { receipt }) => onSaved({ ...receipt(), result, countDiffers: countDiffers.current }),
   });
 
+  function askForCount() {
+    countField.current?.focus();
+    requestAnimationFrame(() => page.current?.scrollToEnd());
+  }
+
   function beforeWitness(preview) {
     countDiffers.current = preview.count_differs;
     if (!preview.count_differs || recounting) return true;
     setRecounting(true);
     setTried(false);
     form.change({ count: '' });
-    countField.current?.focus();
+    askForCount();
     return false;
   }
 
   function save() {
     setTried(true);
-    if (form.takesCount && !form.typed.count && form.body.quantity) countField.current?.focus();
+    if (form.takesCount && !form.typed.count && form.body.quantity) askForCount();
     if (!form.complete) return;
     const { body, plan, rest } = form;
     const label = t('label', { item: itemTitle(item), quantity: formatQuantity(body.quantity, item) });
@@ -75,6 +81,7 @@ export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
   return (
     <Screen
       {...screen}
+      scrollRef={page}
       title={t('checkTitle')}
       footer={<ActionButton grow {...action} busy={saving.busy} onPress={save} />}
     >
