@@ -1,3 +1,4 @@
+import { badField } from './refusal.js';
 import { foldText, searchText } from './text.js';
 
 export const ITEM_KINDS = ['medicine', 'consumable', 'iv_base', 'iv_additive'];
@@ -32,3 +33,20 @@ export function lookAlikes(item, stocked) {
 export const needsPatient = (item) => item.kind !== 'consumable' || item.restricted;
 
 export const needsLot = (item) => item.kind !== 'consumable';
+
+export function checkItemContent(item) {
+  if (Boolean(item.dose_per_unit) === Boolean(item.dose_unit)) return;
+  const field = item.dose_unit ? 'dose_per_unit' : 'dose_unit';
+  throw badField(field, 'invalid_input', 'Give both the content and its unit, or neither.', { status: 400 });
+}
+
+export function checkItemChange(item, changes) {
+  const changed = { ...item, ...changes };
+  const fixed = item.has_moved && FIXED_ITEM_FIELDS.find((field) => changed[field] !== item[field]);
+  if (fixed) {
+    const message =
+      'Stock of this item has moved, so its strength, form, unit and content are fixed. Add a new item instead.';
+    throw badField(fixed, 'item_fixed', message, { status: 409 });
+  }
+  checkItemContent(changed);
+}

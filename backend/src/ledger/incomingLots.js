@@ -1,5 +1,5 @@
-import { attempt, checkIncomingLot, needsLot } from '@twinlatch/rules';
-import { ensureLots, ensureStockLots, isLotInUse, lockLot, storedLotKey, updateLot } from '../models/lots.js';
+import { attempt, checkIncomingLot, needsLot, storedLotKey } from '@twinlatch/rules';
+import { ensureLots, ensureStockLots, isLotInUse, lockLot, updateLot } from '../models/lots.js';
 
 const identity = (lot) => lot.item_id + lot.key;
 

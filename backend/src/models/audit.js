@@ -12,6 +12,17 @@ export const recordEvent = ({ db, actor, now }, action, { subjectId, details = {
       returning n)
     insert into ward_events (ward_id, event_n) select distinct unnest(${wardIds}::uuid[]), n from event`);
 
+/** Appends one event for each `{ subject_id, details }`. */
+export const recordEvents = ({ db, actor, now }, action, events) =>
+  db.rows(sql`
+    insert into audit_events (action, actor_id, subject_type, subject_id, details, created_at)
+    select ${action}, ${actor.id}, ${action.split('.')[0]}, subject_id, details, ${now}
+    from json_to_recordset(${JSON.stringify(events)}) as (subject_id uuid, details jsonb)`);
+
+export const findEventDetails = async (db, action, subjectId) =>
+  (await db.row(sql`select details from audit_events where subject_id = ${subjectId} and action = ${action}`))
+    ?.details;
+
 export const EVENT = sql`
   e.n as id, e.action, e.actor_id, ${nameOf('e.actor_id')} as actor_name, e.subject_type, e.subject_id, e.details, e.created_at,
   case e.subject_type when 'user' then ${nameOf('e.subject_id')} end as subject_name,

@@ -1,8 +1,4 @@
-import { lotKey } from '@twinlatch/rules';
 import { insertAll, sql } from './sql.js';
-
-/** Goods with no lot number are told apart by expiry. The leading space keeps those keys from any lot's. */
-export const storedLotKey = ({ lot, expiry }) => (lot ? lotKey(lot) : ` ${expiry ?? ''}`);
 
 const column = (rows, name) => rows.map((row) => row[name]);
 

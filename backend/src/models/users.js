@@ -39,7 +39,8 @@ export const setDeletionRequest = (db, id, requestedAt) =>
 
 export const blankUser = (db, id, now) =>
   db.row(sql`
-    with notices_gone as (delete from notices where user_id = ${id})
+    with notices_gone as (delete from notices where user_id = ${id}),
+      sessions_gone as (delete from sessions where user_id = ${id})
     update users set name = null, email = null, search_text = '', active = false, ward_ids = '{}', past_ward_ids = '{}',
       last_signed_in_at = null, deletion_requested_at = null, erased_at = ${now}
     where id = ${id} returning ${USER}`);

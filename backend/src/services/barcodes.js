@@ -1,19 +1,7 @@
-import { badField, barcodeKey, compartmentIdIn, itemTitle, notFound, readScan } from '@twinlatch/rules';
+import { badField, barcodeKey, itemTitle, notFound, productCode } from '@twinlatch/rules';
 import { recordEvent } from '../models/audit.js';
 import { deleteBarcode, findBarcodeOwner, findItem, insertBarcodes, updateBarcode } from '../models/items.js';
 import { inTransaction } from './inTransaction.js';
-
-/** Of a whole pack's code only the product's number is kept: its lot and serial differ from pack to pack. */
-function productCode(barcode) {
-  const read = readScan(barcode.trim());
-  if (read.gtin) return /^\d{8,14}$/.test(barcode.trim()) ? barcode.trim() : read.gtin;
-  if (read.text && !compartmentIdIn(read.text)) return read.text;
-  throw badField(
-    'barcode',
-    'bad_barcode',
-    `That is not a product's barcode${read.error ? ` (${read.error})` : ''}.`,
-  );
-}
 
 async function freeCode(db, item, barcode) {
   const code = productCode(barcode);

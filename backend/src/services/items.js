@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { badField, decimal, FIXED_ITEM_FIELDS, notFound } from '@twinlatch/rules';
+import { checkItemChange, checkItemContent, decimal, notFound } from '@twinlatch/rules';
 import { attest } from '../ledger/index.js';
 import { readPage } from '../lib/paging.js';
 import { changedFields, trimmed } from '../lib/tidy.js';
@@ -15,12 +15,6 @@ function asStored(request) {
   return item;
 }
 
-function checkContent(item) {
-  if (Boolean(item.dose_per_unit) === Boolean(item.dose_unit)) return;
-  const field = item.dose_unit ? 'dose_per_unit' : 'dose_unit';
-  throw badField(field, 'invalid_input', 'Give both the content and its unit, or neither.', { status: 400 });
-}
-
 export async function getItem({ db }, id) {
   const item = await findItem(db, id);
   if (!item) throw notFound('item');
@@ -32,7 +26,7 @@ export const listItems = ({ db }, query) => readPage(query, (page) => findItems(
 export const createItem = (ctx, request) =>
   inTransaction(ctx, async (tx) => {
     const item = { ...asStored(request), id: randomUUID() };
-    checkContent(item);
+    checkItemContent(item);
     await insertItems(tx.db, [item]);
     await setMainBarcode(tx.db, { ...item, barcodes: [] }, item.barcode);
     await recordEvent(tx, 'item.created', { subjectId: item.id, details: { restricted: item.restricted } });
@@ -46,14 +40,8 @@ async function applyChange(op, id, { client_id: _id, witness: _witness, ...reque
   const fields = changedFields(item, changes);
   if (!fields.length) return;
 
-  const fixed = item.has_moved && fields.find((field) => FIXED_ITEM_FIELDS.includes(field));
-  if (fixed) {
-    const message =
-      'Stock of this item has moved, so its strength, form, unit and content are fixed. Add a new item instead.';
-    throw badField(fixed, 'item_fixed', message, { status: 409 });
-  }
+  checkItemChange(item, changes);
   const changed = { ...item, ...changes };
-  checkContent(changed);
   const unrestricted = item.restricted && !changed.restricted;
   if (unrestricted) attest(op, { type: 'unrestrict', item_id: id }, 'first');
 

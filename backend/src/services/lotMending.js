@@ -1,15 +1,8 @@
-import { checkIncomingLot, conflict } from '@twinlatch/rules';
+import { checkIncomingLot, conflict, storedLotKey } from '@twinlatch/rules';
 import { recordEvent } from '../models/audit.js';
 import { findWardsWithLot } from '../models/holds.js';
 import { findItem, lockItems } from '../models/items.js';
-import {
-  ensureLots,
-  findStockLot,
-  isLotInUse,
-  repointWardStock,
-  storedLotKey,
-  updateLot,
-} from '../models/lots.js';
+import { ensureLots, findStockLot, isLotInUse, repointWardStock, updateLot } from '../models/lots.js';
 import { inTransaction } from './inTransaction.js';
 
 /**

@@ -1,6 +1,6 @@
 import { recordEvent } from '../models/audit.js';
 import { savePinHash } from '../models/pins.js';
-import { endSessionsOf } from '../models/sessions.js';
+import { deleteMailedCodesFor } from '../models/signInCodes.js';
 import { blankUser, findUser, setDeletionRequest } from '../models/users.js';
 import { inTransaction } from './inTransaction.js';
 import { getProfile } from './profile.js';
@@ -26,7 +26,7 @@ export const eraseUser = (ctx, id) =>
     checkAdminRemains({ ...user, active: false });
 
     await savePinHash(tx.db, id, null);
-    await endSessionsOf(tx.db, id, tx.now);
+    await deleteMailedCodesFor(tx.db, tx.tokens.digest(user.email));
     await recordEvent(tx, 'user.erased', {
       subjectId: id,
       details: { requested: Boolean(user.deletion_requested_at) },

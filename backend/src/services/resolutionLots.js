@@ -1,5 +1,5 @@
 // Which lots a resolution writes to. A chosen lot wins, then what the discrepancy itself points to.
-import { badField, likelySources, wardDay } from '@twinlatch/rules';
+import { badField, likelySources, wardDay, storedLotKey } from '@twinlatch/rules';
 import { shelveLots } from '../ledger/index.js';
 import { distinct } from '../lib/tidy.js';
 import { findDispenseRows } from '../models/dispenses.js';
@@ -9,7 +9,6 @@ import {
   findFormerStockLots,
   findLotsStockedAfter,
   findStockLot,
-  storedLotKey,
 } from '../models/lots.js';
 import { findOperationEntries } from '../models/transactions.js';
 

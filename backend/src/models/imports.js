@@ -1,0 +1,111 @@
+import { itemSearchText, patientSearchText } from '@twinlatch/rules';
+import { barcodesOf } from './items.js';
+import { insertAll, raw, sql } from './sql.js';
+
+/** Makes imports take turns until the transaction ends, on any server. */
+export const lockImports = (db) => db.rows(sql`select pg_advisory_xact_lock(hashtextextended('imports', 0))`);
+
+const listOf = (query) => sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`;
+
+const textsIn = (keys) => sql`json_array_elements_text(${keys}::json)`;
+
+const STANDS = sql`t.type <> 'reversal' and not exists (select from transactions where reverses_id = t.id)`;
+
+const CATALOG = listOf(sql`
+  select i.id, i.name, i.form, i.strength, i.kind, i.restricted, i.unit, i.dose_per_unit::text, i.dose_unit, i.code,
+    i.unit_cost::text, i.active, ${barcodesOf('i.id')} as barcodes, exists (select from lots where item_id = i.id) as has_moved
+  from items i`);
+
+const KNOWN = {
+  items: () => sql`'items', ${CATALOG}`,
+  stock: ({ wardId, keys }) => sql`
+    'items', ${CATALOG},
+    'units', ${listOf(sql`select id, name from units where ward_id = ${wardId} and not archived`)},
+    'compartments', ${listOf(sql`
+      select c.id, c.unit_id, c.label, c.item_id, c.par_level, c.max_level from compartments c join units u on u.id = c.unit_id
+      where c.ward_id = ${wardId} and not c.archived and not u.archived`)},
+    'lots', ${listOf(sql`
+      select l.item_id, l.key, l.expiry,
+        json_object_agg(s.compartment_id, s.quantity) filter (where s.ward_id = ${wardId}) as shares
+      from lots l join stock_lots s on s.lot_id = l.id
+      where l.key = any(array(select ${textsIn(keys)}))
+        and (select true from transactions t where t.stock_lot_id = s.id and ${STANDS} limit 1)
+      group by l.id`)},
+    'imported', ${listOf(sql`
+      select o.place, o.lot_key, o.item_id, o.compartment_id, (
+        select s.quantity from transactions t join stock_lots s on s.id = t.stock_lot_id
+        where t.id = o.transaction_id and ${STANDS}) as held
+      from imported_stock o where o.ward_id = ${wardId}`)}`,
+  patients: ({ keys }) => {
+    const codes = sql`array(select upper(${textsIn(keys)}))`;
+    return sql`'patients', ${listOf(sql`
+      select id, ward_id, mrn, name, birth_date, wristband_code, allergies, discharged_at from patients
+      where upper(mrn) = any(${codes}) or upper(wristband_code) = any(${codes})`)}`;
+  },
+};
+
+/** What an import is planned against, as JSON text. `keys` is a JSON list of the file's lots, or of its MRNs and wristbands. */
+export const findKnown = async (db, kind, scope) =>
+  (await db.row(sql`select json_build_object(${KNOWN[kind](scope)})::text as known`)).known;
+
+/** Sets only the columns that each record has, so a colleague's change to another column stays. */
+const changeAll = (table, columns, changes, searchTextOf) => {
+  const records = changes.map(({ before, changed }) => ({
+    ...changed,
+    id: before.id,
+    search_text: searchTextOf({ ...before, ...changed }),
+  }));
+  const assigned = `${columns} search_text`
+    .split(' ')
+    .map((column) => `${column} = coalesce(n.${column}, t.${column})`);
+  return sql`
+    update ${raw(table)} t set ${raw(assigned.join(', '))}
+    from json_populate_recordset(null::${raw(table)}, ${JSON.stringify(records)}) n where t.id = n.id`;
+};
+
+export const changeItems = (db, changes) =>
+  db.rows(
+    changeAll(
+      'items',
+      'name form strength kind restricted unit dose_per_unit dose_unit code unit_cost active',
+      changes,
+      itemSearchText,
+    ),
+  );
+
+/** Gives the patients that it changed: not one who has left the ward, or been given an allergy note, meanwhile. */
+export const changePatients = (db, wardId, changes) =>
+  db.rows(sql`
+    ${changeAll('patients', 'name wristband_code allergies', changes, patientSearchText)}
+      and t.ward_id = ${wardId} and (n.allergies is null or t.allergies = '') returning t.id`);
+
+export const haveItemsMoved = async (db, ids) =>
+  (await db.row(sql`select exists (select from lots where item_id = any(${ids})) as moved`)).moved;
+
+/** Keeps the units and items of new compartments as they are, and says whether all are still in use. */
+export async function holdPlaces(db, compartments) {
+  const each = (field) => compartments.map((compartment) => compartment[field]);
+  const held = await Promise.all([
+    db.rows(
+      sql`select not archived as in_use from units where id = any(${each('unit_id')}) order by id for share`,
+    ),
+    db.rows(sql`select active as in_use from items where id = any(${each('item_id')}) order by id for share`),
+  ]);
+  return held.flat().every((row) => row.in_use);
+}
+
+export const rememberStock = (db, rows) =>
+  db.rows(sql`
+    ${insertAll('imported_stock', ['ward_id', 'item_id', 'place', 'lot_key', 'compartment_id', 'transaction_id'], rows)}
+    on conflict (ward_id, item_id, place, lot_key)
+      do update set compartment_id = excluded.compartment_id, transaction_id = excluded.transaction_id`);
+
+export const saveProgress = (db, { id, userId, done, total }) =>
+  db.rows(sql`
+    insert into import_progress (id, user_id, done, total) values (${id}, ${userId}, ${done}, ${total})
+    on conflict (id) do update set done = excluded.done, total = excluded.total`);
+
+export const clearProgress = (db, id) => db.rows(sql`delete from import_progress where id = ${id}`);
+
+export const findProgress = (db, id, userId) =>
+  db.row(sql`select done, total from import_progress where id = ${id} and user_id = ${userId}`);

@@ -1,0 +1,62 @@
+import { itemTitle } from '../items.js';
+import { codeKey } from '../patients.js';
+import { barcodeKey } from '../scan/readScan.js';
+import { nameKey, refuseRow } from './planning.js';
+
+const fullKey = (item) => nameKey(item.name, item.strength, item.form);
+
+const namesOf = ({ name, strength, form }) =>
+  new Set(
+    [[], [strength], [form], [strength, form], [form, strength]].map((parts) =>
+      [name, ...parts].filter(Boolean).join(' '),
+    ),
+  );
+
+function indexBy(items, keysOf) {
+  const index = new Map();
+  for (const item of items) {
+    for (const key of new Set(keysOf(item))) {
+      if (!index.has(key)) index.set(key, []);
+      index.get(key).push(item);
+    }
+  }
+  return index;
+}
+
+/** Narrows a list, unless that would leave nothing. */
+const preferring = (items, test) => (items.length > 1 && items.some(test) ? items.filter(test) : items);
+
+/** Gives a function that finds the one item that a row of stock means: by barcode, else code, else name. */
+export function itemFinder(items) {
+  const byBarcode = indexBy(items, (item) => item.barcodes.map(({ key }) => key));
+  const byCode = indexBy(items, (item) => (item.code ? [codeKey(item.code)] : []));
+  const byName = indexBy(items, (item) => [...namesOf(item)].map((name) => nameKey(name)));
+
+  return (record, note) => {
+    const { barcode, code, name } = record;
+    const key = name && fullKey(record);
+    const named = byName.get(key);
+    const numbered = byBarcode.get(barcode && barcodeKey(barcode)) ?? byCode.get(code && codeKey(code));
+    const said = name ? itemTitle(record) : (barcode ?? code);
+    if (!named && !numbered)
+      throw refuseRow('item_unknown', `${said} is not in the catalog. Import the items first.`);
+
+    const agreed = named && numbered ? numbered.filter((item) => named.includes(item)) : (numbered ?? named);
+    if (!agreed.length)
+      throw refuseRow(
+        'item_mismatch',
+        `The row names ${said}, but its code is that of ${itemTitle(numbered[0])}.`,
+      );
+    const [item, other] = preferring(
+      preferring(agreed, ({ active }) => active),
+      (one) => fullKey(one) === key,
+    );
+    if (other)
+      throw refuseRow(
+        'item_ambiguous',
+        `Several items are called ${said}. Add its strength, form or barcode.`,
+      );
+    if (name && !named) note('named_otherwise', `${said} is taken by its code as ${itemTitle(item)}.`);
+    return item;
+  };
+}
