@@ -1,4 +1,5 @@
 export * from './amounts.js';
+export * from './arrivals.js';
 export * from './calendar.js';
 export * from './controlled.js';
 export * from './corrections.js';

@@ -1,0 +1,50 @@
+// Stock that is coming in, as it is typed: `{ lot, expiry, packSize, boxes, loose }`, all text but the pack size.
+import { MAX_QUANTITY, readQuantity } from './amounts.js';
+import { formatDay } from './calendar.js';
+import { needsLot } from './items.js';
+import { readScan } from './scan/readScan.js';
+import { readDay } from './typedDates.js';
+
+export const MAX_LOT_LENGTH = 60;
+export const BOX = { unit: 'box' };
+
+/** What a form starts with, from whatever a scan gave. A scanned box counts as one box. */
+export const typedArrival = ({ lot, expiry, packSize } = {}) => ({
+  lot: lot ?? '',
+  expiry: expiry ? formatDay(expiry) : '',
+  packSize: packSize ?? 1,
+  boxes: packSize > 1 ? '1' : '',
+  loose: '',
+});
+
+/** A scanner that types puts its code in whichever field has the cursor. */
+export const isWholePackCode = (text) => text.trim().length >= 13 && Boolean(readScan(text.trim()).gtin);
+
+function lotProblem(lot, item) {
+  if (!lot) return needsLot(item) ? 'empty' : undefined;
+  if (isWholePackCode(lot)) return 'barcode';
+  return lot.length > MAX_LOT_LENGTH ? 'too_long' : undefined;
+}
+
+function readTotal({ packSize, ...typed }, item) {
+  const read = (text, unit) => (text.trim() ? readQuantity(text, unit) : { value: 0 });
+  const [boxes, loose] = [read(packSize > 1 ? typed.boxes : '', BOX), read(typed.loose, item)];
+  if (boxes.problem || loose.problem) return { problem: 'unreadable' };
+  const quantity = boxes.value * packSize + loose.value;
+  if (!quantity || quantity > MAX_QUANTITY) return { problem: quantity ? 'too_large' : 'empty' };
+  return { quantity, boxes: boxes.value, loose: loose.value };
+}
+
+/** Gives the `total` so far, each field's `problems`, and once there are none, `value`: `{ quantity, lot, expiry }`. */
+export function readArrival(typed, item, today) {
+  const lot = typed.lot.trim();
+  const expiry = needsLot(item) || typed.expiry.trim() ? readDay(typed.expiry, { today }) : { value: null };
+  const total = readTotal(typed, item);
+  const problems = { lot: lotProblem(lot, item), expiry: expiry.problem, quantity: total.problem };
+  const sound = !Object.values(problems).some(Boolean);
+  return {
+    total,
+    problems,
+    value: sound ? { quantity: total.quantity, lot: lot || null, expiry: expiry.value } : undefined,
+  };
+}
