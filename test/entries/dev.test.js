@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import { DEMO_USERS } from '../../dev/demo/index.js';
 import { apiClient } from '../../dev/lib/apiClient.js';
 import { administer } from '../../dev/lib/postgres.js';
+import { eventually } from '../support/hands.js';
 import { openHospital } from '../support/hospital.js';
-import { freePort, runProgram, until } from '../support/programs.js';
+import { freePort, runProgram } from '../support/programs.js';
 import { emptyDatabase } from '../support/server.js';
 import { beginSignIn } from '../support/signIn.js';
 
@@ -22,7 +23,7 @@ test('it makes its database, starts a broken-off load again, and loads the demo 
   t.after(database.drop);
   const interrupted = await runDevApi(t, database.url);
   await interrupted.printed(/Loading the demo/);
-  await until(async () => (await administer('select from items', database.name)).rowCount);
+  await eventually(async () => (await administer('select from items', database.name)).rowCount);
   await interrupted.stop('SIGINT');
 
   async function start() {

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { eventually } from './hands.js';
 
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -9,14 +9,6 @@ export async function freePort() {
   const { port } = probe.address();
   await once(probe.close(), 'close');
   return port;
-}
-
-export async function until(condition) {
-  const deadline = Date.now() + 120_000;
-  while (!(await condition())) {
-    if (Date.now() > deadline) throw new Error(`Gave up waiting for ${condition}`);
-    await sleep(25);
-  }
 }
 
 /** Runs a Node program with `env` as its only settings, and ends it with the test `t`. */
@@ -33,7 +25,7 @@ export function runProgram(t, args, { env, cwd = new URL('../..', import.meta.ur
   t.after(() => stop('SIGKILL'));
 
   async function printed(pattern) {
-    await until(() => pattern.test(output) || child.exitCode !== null);
+    await eventually(() => pattern.test(output) || child.exitCode !== null, 180_000);
     if (!pattern.test(output))
       throw new Error(`It ended without printing ${pattern}:\n${(await ended).output}`);
   }

@@ -40,8 +40,8 @@ nav {
   place-items: center;
   min-height: 52px;
   border-radius: 12px;
-  background: var(--action);
-  color: var(--on-action);
+  background: var(--solid);
+  color: var(--on-solid);
   font-weight: 700;
   text-decoration: none;
 }
@@ -129,8 +129,8 @@ details p {
   display: grid;
   place-items: center;
   border-radius: inherit;
-  background: var(--action);
-  color: var(--on-action);
+  background: var(--solid);
+  color: var(--on-solid);
   font-size: 0.875rem;
   font-weight: 700;
   letter-spacing: 0;

@@ -12,32 +12,28 @@
 
 :root {
   color-scheme: light dark;
-  --hero: #007a89;
-  --hero-glow: #008597;
-  --on-hero: #fff;
+  --solid: #007a89;
+  --on-solid: #fff;
+  --glow: rgb(0 172 193 / 16%);
   --page: #f8fafb;
   --card: #fff;
-  --border: #e8eaed;
+  --border: #e1e5ea;
   --field: #878d9a;
   --text: #2c3e50;
-  --muted: #667172;
-  --action: #007a89;
-  --on-action: #fff;
-  --wrong: #c62828;
+  --muted: #5e696b;
+  --action: #00707e;
+  --wrong: #c02424;
 }
 @media (prefers-color-scheme: dark) {
   :root {
-    --hero: #04505a;
-    --hero-glow: #065c68;
     --page: #0f171c;
     --card: #18232a;
-    --border: #2a3942;
-    --field: #72848e;
-    --text: #e8eff2;
-    --muted: #a0b0b6;
-    --action: #4dd0e1;
-    --on-action: #05262b;
-    --wrong: #ff8a80;
+    --border: #2c3b44;
+    --field: #74858f;
+    --text: #e6edf1;
+    --muted: #a3b1b8;
+    --action: #5ccfde;
+    --wrong: #ff9a92;
   }
 }
 
@@ -61,8 +57,8 @@ header {
   padding: 40px 24px 64px;
   text-align: center;
   font-size: 0.875rem;
-  color: var(--on-hero);
-  background: radial-gradient(circle at 100% 0, var(--hero-glow) 130px, transparent 131px) var(--hero);
+  color: var(--on-solid);
+  background: radial-gradient(circle at 100% 0, var(--glow) 130px, transparent 131px) var(--solid);
 }
 .name {
   font-size: 2rem;
@@ -157,8 +153,8 @@ input[aria-invalid='true'] {
 
 button {
   margin-top: 16px;
-  background: var(--action);
-  color: var(--on-action);
+  background: var(--solid);
+  color: var(--on-solid);
   font-weight: 700;
   cursor: pointer;
 }
