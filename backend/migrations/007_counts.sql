@@ -32,6 +32,7 @@ create table count_lines (
   primary key (count_id, compartment_id)
 );
 create index on count_lines (compartment_id, counted_at);
+create index on count_lines (compartment_id, after_seq);
 create trigger append_only before update or delete or truncate on count_lines
   for each statement execute function refuse_change();
 

@@ -1,3 +1,4 @@
+export { CHAIN_START, endProblem, rowProblem } from './chainChecks.js';
 export { hashRow } from './hashChain.js';
 export { shelveLots } from './incomingLots.js';
 export { refreshOpenDoses } from './openDoses.js';

@@ -13,6 +13,12 @@ export const ROW = raw(
   `${ROW_FIELDS.map((field) => `t.${field}`).join(', ')}, encode(t.hash, 'hex') as hash`,
 );
 
+/** The second person's part in the operation whose id is in a column. */
+export const signatureOf = (column) => sql`(
+  select json_build_object('status', s.status, 'method', s.method, 'witness_id', s.witness_id,
+    'witness_name', ${nameOf('s.witness_id')}, 'answered_at', s.answered_at, 'disowned', s.disowned_at is not null)
+  from signatures s where s.id = ${raw(column)})`;
+
 /** The ledger row `t` as the API shows it. Subqueries, unlike joins, run only for the rows of a page. */
 export const ENTRY = sql`
   ${ROW}, ${itemOf('t.item_id')} as item, ${nameOf('t.user_id')} as user_name, ${nameOf('t.witness_id')} as witness_name,
@@ -21,10 +27,7 @@ export const ENTRY = sql`
   case when t.order_id is not null then (select number from orders where id = t.order_id) end as order_number,
   case when t.reverses_id is not null then (
     select json_build_object('client_id', client_id, 'type', type, 'seq', seq) from transactions where id = t.reverses_id) end as reverses,
-  case when t.restricted or t.witness_id is not null then (
-    select json_build_object('status', s.status, 'method', s.method, 'witness_id', s.witness_id,
-      'witness_name', ${nameOf('s.witness_id')}, 'answered_at', s.answered_at, 'disowned', s.disowned_at is not null)
-    from signatures s where s.id = t.client_id) end as signature`;
+  case when t.restricted or t.witness_id is not null then ${signatureOf('t.client_id')} end as signature`;
 
 /** Goes with ENTRY, straight after the `t` in a FROM clause. */
 export const ENTRY_JOINS = sql`

@@ -11,6 +11,7 @@ import { meRoutes } from './me.js';
 import { orderRoutes } from './orders.js';
 import { patientRoutes } from './patients.js';
 import { photoRoutes } from './photos.js';
+import { registerRoutes } from './registers.js';
 import { signatureRoutes } from './signatures.js';
 import { traceRoutes } from './trace.js';
 import { transactionRoutes } from './transactions.js';
@@ -29,6 +30,7 @@ const resources = [
   ...patientRoutes,
   ...dispenseRoutes,
   ...signatureRoutes,
+  ...registerRoutes,
   ...itemRoutes,
   ...ivRoutes,
   ...traceRoutes,
