@@ -2,6 +2,7 @@
 import { formatDay, isExpired, itemTitle, readScan, shiftDay, usableLots, wardDay } from '@twinlatch/rules';
 import bwip from 'bwip-js';
 import { html } from '../backend/src/lib/html.js';
+import { findBags } from '../backend/src/models/bags.js';
 import { findWardCompartments } from '../backend/src/models/compartments.js';
 import { findAdmitted } from '../backend/src/models/patients.js';
 import { findWards } from '../backend/src/models/wards.js';
@@ -48,6 +49,9 @@ const wristband = ({ name, mrn, birth_date: born, wristband_code: code }) =>
     symbol(/^[ -~]+$/.test(code) ? 'code128' : 'qrcode', code),
   );
 
+const bagLabel = ({ patient, status, label_code: code }) =>
+  card(patient.name, [`MRN ${patient.mrn}`, status], symbol('qrcode', code));
+
 function awkwardPacks(shelves, today) {
   const expired = shelves.flatMap((shelf) =>
     shelf.lots.filter((lot) => isExpired(lot, today)).map((lot) => pack(shelf, lot, 'Expired')),
@@ -77,6 +81,7 @@ function awkwardPacks(shelves, today) {
 async function wardSections(db, ward) {
   const today = wardDay(new Date(), ward.time_zone);
   const patients = await findAdmitted(db, { wardId: ward.id }, { limit: MOST_CARDS });
+  const bags = await findBags(db, { wardIds: [ward.id], status: 'open' }, { limit: MOST_CARDS });
   const shelves = (await findWardCompartments(db, ward.id))
     .filter(fitsGs1)
     .map((shelf) => ({ ...shelf, usable: usableLots(shelf.lots, today) }))
@@ -85,6 +90,7 @@ async function wardSections(db, ward) {
   return [
     html`<h2 id="${ward.id}">${ward.name}</h2>`,
     section('Wristbands', patients.map(wristband)),
+    section('IV bag labels', bags.map(bagLabel)),
     section('Awkward packs', awkwardPacks(shelves, today)),
     section(
       'Packs',

@@ -6,6 +6,7 @@ const INGREDIENT = sql`json_build_object(
   'stock_lot_id', g.stock_lot_id, 'compartment_id', s.compartment_id,
   'compartment_label', (select label from compartments where id = s.compartment_id),
   'dose', g.dose::text, 'unit', g.unit, 'quantity', g.quantity, 'amount', g.amount::text,
+  'open_dose', (select open_dose::text from open_doses where dispense_id = g.dispense_id),
   'dispense_id', g.dispense_id, 'linked', g.linked, 'restricted', g.restricted or i.restricted)`;
 
 /** The bags that `chosen` selects, as the API shows them. Its `page_key` and `place` give their order. */

@@ -1,4 +1,4 @@
-import { bandCodes, planStart, planStop, readLabelCode, Refusal, startBlocks } from '@twinlatch/rules';
+import { planStart, planStop, readLabelCode, Refusal, startBlocks, wristbandCodes } from '@twinlatch/rules';
 import { fingerprintOf } from '../lib/fingerprint.js';
 import { recordEvent } from '../models/audit.js';
 import { recordBagEvent } from '../models/bagEvents.js';
@@ -11,7 +11,11 @@ import { runOperation } from './operations.js';
 /** In a transaction of its own, since the start that it is about has been rolled back. */
 const logNearMiss = (ctx, bag, request, blocks) =>
   inTransaction(ctx, async (tx) => {
-    const attempt = fingerprintOf(tx.actor, tx.path, { ...request, attempt: request.client_id, blocks });
+    const attempt = fingerprintOf(tx.actor, tx.path, {
+      ...request,
+      attempt: request.client_id ?? tx.now,
+      blocks,
+    });
     const details = { blocks, typed: request.typed };
     if (!(await recordBagEvent(tx, bag.id, 'blocked', { details, attempt }))) return;
     await recordEvent(tx, 'iv.near_miss', {
@@ -23,7 +27,7 @@ const logNearMiss = (ctx, bag, request, blocks) =>
 
 /** Who wears a wristband. Of a patient on another ward it says only that. */
 async function wearerOf({ db, wardId }, scanned) {
-  for (const code of bandCodes(scanned)) {
+  for (const code of wristbandCodes(scanned)) {
     const patient = await findPatientByWristband(db, code);
     if (patient) return patient.ward_id === wardId ? patient : { elsewhere: true };
   }

@@ -1,6 +1,6 @@
 // A bag here is as the API gives it, with its `base`, `additives` and `patient`.
 import Big from 'big.js';
-import { formatDose } from '../amounts.js';
+import { decimal, formatDose } from '../amounts.js';
 import { HOUR, MINUTE } from '../calendar.js';
 import { hasDose } from '../doses.js';
 import { itemTitle } from '../items.js';
@@ -119,7 +119,7 @@ export function planDiscard(bag, request, { dispenses, now }) {
   if (bag.rest === 'wasted') throw conflict('rest_wasted', 'What was left of this bag is already on record.');
 
   checkVolumeLeft(request);
-  const volumes = { left_ml: request.left_ml, volume_ml: request.volume_ml };
+  const volumes = { left_ml: decimal(request.left_ml), volume_ml: decimal(request.volume_ml) };
   const restricted = ingredientsOf(bag).filter((ingredient) => ingredient.restricted);
   const lines = wasteOf(restricted, dispenses, (amount) => shareLeft(amount, volumes));
   return { event: 'wasted', changes: { rest: 'wasted' }, volumes, lines };

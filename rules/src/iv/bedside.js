@@ -1,6 +1,5 @@
-import { codeKey } from '../patients.js';
 import { conflict } from '../refusal.js';
-import { readScan } from '../scan/readScan.js';
+import { matchWristband } from '../scan/matching.js';
 import { bagExpiry, ingredientsOf, timeAfter } from './bags.js';
 import { readLabelCode } from './labelCode.js';
 
@@ -15,17 +14,11 @@ const BLOCKS = {
   patient_discharged: 'Its patient has been discharged.',
 };
 
-/** The codes that a wristband may be on record under: what was read, and the number inside a GS1 band. */
-export function bandCodes(scanned) {
-  const read = readScan(scanned);
-  return [...new Set([scanned, read.text, read.gsrn].filter(Boolean).map(codeKey))];
-}
-
 /** Every reason not to hang a bag. Before the wristband is read, those that the label alone shows. */
 export function startBlocks(bag, { label_code: label, wristband_code: band }, now) {
   const found = {
     wrong_label: readLabelCode(label) !== bag.label_code,
-    wrong_patient: band !== undefined && !bandCodes(band).includes(codeKey(bag.patient.wristband_code)),
+    wrong_patient: band !== undefined && !matchWristband(band, [bag.patient]),
     lot_held: ingredientsOf(bag).some(({ held }) => held),
     bag_used: Boolean(bag.started_at),
     bag_discarded: bag.status === 'discarded',

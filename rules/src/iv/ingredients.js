@@ -33,6 +33,13 @@ export function convertDose(dose, from, to) {
 
 export const isIngredient = (item) => item.kind !== 'consumable';
 
+const NEVER_INFUSED =
+  /\b(oral|tablet|capsule|caplet|lozenge|sachet|syrup|elixir|suppositor|enema|patch|cream|ointment|inhal|nebul|spray|drops)/i;
+
+/** What the app offers as an additive. A medicine is left out if its form says that it is given another way. */
+export const isAdditive = ({ kind, form, unit }) =>
+  kind === 'iv_additive' || (kind === 'medicine' && !NEVER_INFUSED.test(`${form} ${unit}`));
+
 function unitsPoured({ dose, unit }, item) {
   const { size, name, poured } = measureOf(item);
   const volume = poured && dose && convertDose(dose, unit, name);

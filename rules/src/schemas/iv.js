@@ -44,7 +44,7 @@ const codes = {
   typed: f.list(f.required(f.oneOf(['label', 'wristband'])), 2),
 };
 
-export const bagCheckSchema = f.shape({ client_id: f.required(f.id()), ...codes });
+export const bagCheckSchema = f.shape({ client_id: f.id(), ...codes });
 
 const administration = { action: f.required(f.oneOf(['start', 'stop'])), occurred_at: f.moment() };
 const startSchema = f.operation({ ...administration, ...codes, wristband_code: f.required(scanned()) });

@@ -1,8 +1,17 @@
 import { OverdueHandovers } from '../counts/HandoverStatus';
+import { BagWasteBanner, RecalledBagsBanner } from '../iv/BagNotices';
 import { PersonalNotices } from './PersonalNotices';
 import { CountersignatureBanner, OpenDoseBanner, RequestBanners } from './WitnessBanners';
 
 // The most urgent first. Each renders nothing when it has nothing to say.
-const BANNERS = [RequestBanners, PersonalNotices, OpenDoseBanner, CountersignatureBanner, OverdueHandovers];
+const BANNERS = [
+  RecalledBagsBanner,
+  RequestBanners,
+  PersonalNotices,
+  OpenDoseBanner,
+  BagWasteBanner,
+  CountersignatureBanner,
+  OverdueHandovers,
+];
 
 export const Banners = ({ home }) => BANNERS.map((Banner, index) => <Banner key={index} home={home} />);

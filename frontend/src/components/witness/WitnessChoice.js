@@ -9,7 +9,8 @@ const OTHERS = 'others';
 const MOST_CHIPS = 8;
 const MOST_ROWS = 30;
 
-function EveryoneSheet({ onChoose, onClose }) {
+/** Searches every active colleague. With `needsPin`, those who cannot sign cannot be chosen. */
+export function ColleagueSheet({ title, needsPin, onChoose, onClose }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const query = useWitnesses(useSettledText(typed));
@@ -19,12 +20,12 @@ function EveryoneSheet({ onChoose, onClose }) {
       letters={initialsOf(person.name)}
       title={person.name}
       caption={dotted(t(`common.roles.${person.role}`), !person.on_ward && t('witness.otherWard'))}
-      pills={!person.has_pin && <Pill tone="warning" label={t('witness.noPin')} />}
-      onPress={person.has_pin ? () => onChoose(person) : undefined}
+      pills={needsPin && !person.has_pin && <Pill tone="warning" label={t('witness.noPin')} />}
+      onPress={person.has_pin || !needsPin ? () => onChoose(person) : undefined}
     />
   );
   return (
-    <Sheet visible title={t('witness.whoIsIt')} onClose={onClose}>
+    <Sheet visible title={title} onClose={onClose}>
       <SearchField label={t('witness.search')} value={typed} onChange={setTyped} />
       <Loaded compact query={query}>
         {(people) =>
@@ -68,7 +69,14 @@ export function WitnessChoice({ onChoose }) {
           id === OTHERS ? setSearching(true) : onChoose(likely.find((person) => person.id === id))
         }
       />
-      {searching && <EveryoneSheet onChoose={onChoose} onClose={() => setSearching(false)} />}
+      {searching && (
+        <ColleagueSheet
+          needsPin
+          title={t('witness.whoIsIt')}
+          onChoose={onChoose}
+          onClose={() => setSearching(false)}
+        />
+      )}
     </>
   );
 }

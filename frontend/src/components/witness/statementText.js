@@ -70,11 +70,17 @@ function movementFacts(t, { item, lines }) {
   ];
 }
 
+const bagFacts = (t, { label_code: code, left_ml: left, volume_ml: volume }) => [
+  [t('witness.facts.bag'), code],
+  left && [t('witness.facts.leftInBag'), t('witness.facts.partOfBag', { left, volume }), 'restricted'],
+];
+
 /** Everything that a signer is told about one item, as Facts. `moment` words a time. */
 export function partFacts(t, part, moment) {
   const { item, lines } = part;
   const counts = lines.filter((line) => line.counted !== undefined);
   return [
+    ...bagFacts(t, lines[0]),
     ...movementFacts(t, part),
     ...counts.map((line) => [
       t('witness.facts.counted', { place: line.quantity ? line.compartment.label : placeOf(line) }),

@@ -1,0 +1,93 @@
+import { formatQuantity, isManager, quantityParts, totalQuantity } from '@twinlatch/rules';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/clock';
+import { useUser } from '../../hooks/session';
+import { useTimeText } from '../../hooks/timeText';
+import { dotted } from '../../utils/wording';
+import {
+  ActionButton,
+  Figure,
+  Inline,
+  LotFlag,
+  Notice,
+  Panel,
+  Row,
+  RowGroup,
+  Section,
+  Stack,
+  Text,
+} from '../common';
+import { ItemHeading } from '../stock/ItemIdentity';
+import { LotUses } from './TraceRows';
+
+const useWords = () => useTranslation(undefined, { keyPrefix: 'iv.trace' }).t;
+
+function OutOfSight({ lot: { hidden, item } }) {
+  const t = useWords();
+  const found = [
+    hidden.bags && t('bags', { count: hidden.bags }),
+    hidden.dispenses && t('dispenses', { count: hidden.dispenses }),
+    hidden.stock && t('inStock', { quantity: formatQuantity(hidden.stock, item) }),
+  ].filter(Boolean);
+  if (!found.length) return null;
+  return (
+    <Notice tone="warning" icon="eye-off">
+      {t('hidden', { found: found.join(', ') })}
+    </Notice>
+  );
+}
+
+/** One product's lot: its hold, who it went to, and where the rest is. */
+export function TracedLot({ lot, onHold }) {
+  const t = useWords();
+  const user = useUser();
+  const today = useToday();
+  const { when } = useTimeText();
+  const { item, hold, stock } = lot;
+  return (
+    <Stack gap="xs">
+      <Panel>
+        <ItemHeading item={item} />
+        <Inline wrap spread gap="xs">
+          <Text variant="label">{t('lot', { lot: lot.lot })}</Text>
+          <LotFlag lot={{ expiry: lot.expiry }} today={today} />
+        </Inline>
+        {hold && (
+          <Notice tone="danger" icon="hand-left" title={t('onHold')}>
+            {[hold.reason, dotted(when(hold.placed_at), hold.placed_by_name)].join('\n')}
+          </Notice>
+        )}
+        <OutOfSight lot={lot} />
+        {isManager(user) && (
+          <ActionButton
+            kind="soft"
+            tone={hold ? 'action' : 'danger'}
+            icon={hold ? undefined : 'hand-left'}
+            label={t(hold ? 'lift' : 'hold')}
+            onPress={onHold}
+          />
+        )}
+      </Panel>
+      <Section title={t('wentTo')} note={t('patients', { count: lot.patients })}>
+        {lot.bags + lot.dispenses ? <LotUses lot={lot} /> : <Notice>{t('noUses')}</Notice>}
+      </Section>
+      <Section title={t('stocked')} note={formatQuantity(totalQuantity(stock), item)}>
+        {stock.length ? (
+          <RowGroup>
+            {stock.map((share) => (
+              <Row
+                key={share.stock_lot_id}
+                letters={share.compartment_label}
+                title={`${share.unit_name}, ${share.compartment_label}`}
+                caption={share.ward_name}
+                trailing={<Figure {...quantityParts(share.quantity, item)} />}
+              />
+            ))}
+          </RowGroup>
+        ) : (
+          <Notice>{t('noStock')}</Notice>
+        )}
+      </Section>
+    </Stack>
+  );
+}
