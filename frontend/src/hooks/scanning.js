@@ -5,6 +5,7 @@ import {
   isExpired,
   itemTitle,
   matchPack,
+  matchStockedPack,
   matchWristband,
   readScan,
   Refusal,
@@ -76,7 +77,7 @@ export function useStockReader({ expiredIsFine } = {}) {
       const named = compartments.filter((compartment) => compartment.id === id);
       return named.length ? { compartments: named } : { problem: t('scan.unknown.compartment') };
     }
-    const { matches, lot, expiry, secondCode } = matchPack(text, compartments, { today });
+    const { matches, lot, expiry, secondCode } = matchStockedPack(text, compartments, today);
     if (!expiredIsFine && isExpired({ expiry }, today))
       return { problem: t('scan.expiredPack', { day: formatDay(expiry) }) };
     if (matches.length) return { compartments: matches, lot, expiry };

@@ -1,6 +1,7 @@
+import { isLot } from '../lots.js';
 import { codeKey } from '../patients.js';
 import { compartmentIdIn } from './ownCodes.js';
-import { barcodeKey, readScan } from './readScan.js';
+import { barcodeKey, otherReadings, readScan } from './readScan.js';
 
 /** What a code looks like: compartment, iv_label, wristband (GS1's kind), pack, unreadable or other. */
 export function codeKind(scanned) {
@@ -39,4 +40,16 @@ export function matchPack(scanned, things, { today } = {}) {
     packSize: matches[0] && linkIn(matches[0]).pack_size,
     secondCode: !key && Boolean(read.lot || read.expiry),
   };
+}
+
+/** As `matchPack`, for a pack from the shelf. If a scanner dropped the separators, the reading whose lot is stocked is the true one. */
+export function matchStockedPack(scanned, compartments, today) {
+  const plain = matchPack(scanned, compartments, { today });
+  const isStocked = ({ lot, matches }) =>
+    lot && matches.some(({ lots }) => lots.some((stocked) => isLot(stocked, lot)));
+  if (isStocked(plain)) return plain;
+  const others = otherReadings(scanned, { today })
+    .map((read) => ({ ...matchPack(read.gtin, compartments), ...read }))
+    .filter(isStocked);
+  return others.find((read) => read.expiry) ?? others[0] ?? plain;
 }

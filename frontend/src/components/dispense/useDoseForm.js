@@ -30,8 +30,7 @@ export function useDoseForm({ compartment, patient, scannedLot }) {
     wasteRest: false,
     reason: t(item.restricted ? 'dispense.reasons.asNeeded' : 'dispense.reasons.scheduled'),
     count: '',
-    // Goods that are stocked without lot numbers may still carry one on the pack.
-    lot: compartment.lots.some((lot) => lot.lot) ? scannedLot : undefined,
+    lot: scannedLot,
   });
   const change = (changes) => setTyped((before) => ({ ...before, ...changes }));
 
@@ -53,7 +52,8 @@ export function useDoseForm({ compartment, patient, scannedLot }) {
     dose,
     waste_rest: rest && typed.wasteRest ? true : undefined,
     counted,
-    lot: typed.lot,
+    // Goods that are stocked without lot numbers may still carry one on the pack.
+    lot: compartment.lots.some((lot) => lot.lot) ? typed.lot : undefined,
     skip_reason: typed.skipReason,
     reason: typed.reason.trim(),
     ...lateEntry.fields,
@@ -63,8 +63,8 @@ export function useDoseForm({ compartment, patient, scannedLot }) {
   const { value: plan, refusal } = attempt(() => planDispense(compartment, asked, day));
   const picked =
     !lateEntry.late &&
-    typed.lot &&
-    attempt(() => pickLots(compartment, 1, { today, scanned: typed.lot })).value;
+    body.lot &&
+    attempt(() => pickLots(compartment, 1, { today, scanned: body.lot })).value;
 
   return {
     typed,

@@ -14,6 +14,7 @@ import {
 } from '../../components/common';
 import { DoseFields } from '../../components/dispense/DoseFields';
 import { LotAdvice } from '../../components/dispense/LotAdvice';
+import { PackCheck } from '../../components/dispense/PackCheck';
 import { LastDispenseNote, LookAlikeNote } from '../../components/dispense/SafetyNotes';
 import { useDoseForm } from '../../components/dispense/useDoseForm';
 import { PatientPanel } from '../../components/patients/PatientIdentity';
@@ -30,6 +31,7 @@ export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
   const page = useRef(null);
   const countDiffers = useRef(false);
   const [placeId, setPlaceId] = useState(places[0].id);
+  const [checkingPack, setCheckingPack] = useState(false);
   const [tried, setTried] = useState(false);
   const [recounting, setRecounting] = useState(false);
 
@@ -54,6 +56,11 @@ export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
     form.change({ count: '' });
     askForCount();
     return false;
+  }
+
+  function takeScannedLot(lot) {
+    setCheckingPack(false);
+    if (lot) form.change({ lot, skipReason: undefined });
   }
 
   function save() {
@@ -83,6 +90,7 @@ export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
       {...screen}
       scrollRef={page}
       title={t('checkTitle')}
+      actions={[{ icon: 'scan', label: t('packCheck.title'), onPress: () => setCheckingPack(true) }]}
       footer={<ActionButton grow {...action} busy={saving.busy} onPress={save} />}
     >
       <NeedsConnection what={t('what')} when={witnessed}>
@@ -133,6 +141,9 @@ export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
           <ActionButton kind="plain" label={t('lateLink')} onPress={() => form.lateEntry.setLate(true)} />
         )}
       </NeedsConnection>
+      {checkingPack && (
+        <PackCheck item={item} onLot={takeScannedLot} onClose={() => setCheckingPack(false)} />
+      )}
       {saving.witnessStep}
     </Screen>
   );
