@@ -38,3 +38,4 @@ export * from './Text';
 export * from './TextField';
 export * from './Toasts';
 export * from './useExport';
+export * from './useRecordForm';
