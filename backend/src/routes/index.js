@@ -5,6 +5,7 @@ import { discrepancyRoutes } from './discrepancies.js';
 import { dispenseRoutes } from './dispenses.js';
 import { healthRoutes } from './health.js';
 import { insightRoutes } from './insights.js';
+import { importRoutes } from './imports.js';
 import { itemRoutes } from './items.js';
 import { ivRoutes } from './iv.js';
 import { meRoutes } from './me.js';
@@ -43,6 +44,7 @@ const resources = [
   ...authRoutes,
   ...meRoutes,
   ...userRoutes,
+  ...importRoutes,
   ...healthRoutes,
 ];
 
