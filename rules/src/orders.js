@@ -6,6 +6,7 @@ import { isManager } from './roles.js';
 
 export const ORDER_STATUSES = ['draft', 'submitted', 'approved', 'received', 'cancelled'];
 export const MAX_ORDER_LINES = 500;
+export const MAX_ORDER_NOTE = 1000;
 
 const STEPS = {
   submit: { from: ['draft'], status: 'submitted', kind: 'submitted' },

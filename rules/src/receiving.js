@@ -12,11 +12,20 @@ export const SHORT_DATED_DAYS = 90;
 export const isShortDated = ({ expiry }, today) =>
   Boolean(expiry) && daysBetween(today, expiry) <= SHORT_DATED_DAYS;
 
+/** Where a delivered item most likely goes: its compartment with the most room, and a cart's only if it has no other. */
+export function likeliestPlace(units, itemId) {
+  const placesIn = (some) =>
+    some.flatMap((unit) => unit.compartments).filter((place) => place.item_id === itemId);
+  const fixed = placesIn(units.filter((unit) => unit.type !== 'med_cart'));
+  const room = (place) => place.max_level - place.quantity;
+  return (fixed.length ? fixed : placesIn(units)).sort((a, b) => room(b) - room(a))[0];
+}
+
 export const arrivingFor = (line, arrivals) =>
   arrivals.reduce((sum, arrival) => sum + (arrival.item_id === line.item_id ? arrival.qty : 0), 0);
 
 /** The order's lines that these arrivals take past what was ordered, each with its `arriving` and `excess`. */
-export const excessLines = (order, arrivals) =>
+const excessLines = (order, arrivals) =>
   order.lines
     .map((line) => ({ ...line, arriving: arrivingFor(line, arrivals) }))
     .map((line) => ({ ...line, excess: line.received_qty + line.arriving - line.qty }))

@@ -1,4 +1,4 @@
-import { MAX_ORDER_LINES, ORDER_STATUSES } from '../orders.js';
+import { MAX_ORDER_LINES, MAX_ORDER_NOTE, ORDER_STATUSES } from '../orders.js';
 import * as f from './fields.js';
 
 const linesOf = (fields) =>
@@ -11,7 +11,7 @@ const orderLines = () =>
     (lines) => new Set(lines.map((line) => line?.item_id)).size === lines.length,
   );
 
-const note = () => f.prose(1000);
+const note = () => f.prose(MAX_ORDER_NOTE);
 const reason = () => f.text(300).nullable();
 
 export const orderSchema = f.shape({

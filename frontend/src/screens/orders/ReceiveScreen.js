@@ -1,0 +1,142 @@
+import { formatQuantity, itemSearchText, itemTitle, orderStage, stillDue } from '@twinlatch/rules';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  ConfirmSheet,
+  Message,
+  NeedsConnection,
+  Notice,
+  Screen,
+  toast,
+} from '../../components/common';
+import { ArrivalSheet } from '../../components/orders/ArrivalSheet';
+import { DeliveryLine } from '../../components/orders/DeliveryLine';
+import { STAGE_LOOKS } from '../../components/orders/orderText';
+import { useDelivery } from '../../components/orders/useDelivery';
+import { WithOrder } from '../../components/orders/WithOrder';
+import { Chooser } from '../../components/scan/Chooser';
+import { useSaving } from '../../components/witness/useSaving';
+import { useOnline } from '../../hooks/connection';
+import { useLeave } from '../../hooks/navigation';
+
+const lineSearchText = (line) => itemSearchText(line.item);
+
+function ExcessSheet({ order, excesses, onConfirm, onClose }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'orders.receive.excess' });
+  return (
+    <ConfirmSheet
+      visible
+      title={t('title')}
+      cancelLabel={t('cancel')}
+      confirm={{ label: t('confirm'), onPress: onConfirm }}
+      onClose={onClose}
+    >
+      {excesses.map(({ item_id: itemId, excess }) => {
+        const { item, qty } = order.lines.find((line) => line.item_id === itemId);
+        return (
+          <Notice key={itemId} tone="warning" title={itemTitle(item)}>
+            {t('line', { total: formatQuantity(qty + excess, item), ordered: formatQuantity(qty, item) })}
+          </Notice>
+        );
+      })}
+    </ConfirmSheet>
+  );
+}
+
+function Receiving({ query }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'orders' });
+  const order = query.data;
+  const online = useOnline();
+  const leave = useLeave();
+  const delivery = useDelivery(order);
+  const [lastTry, setLastTry] = useState(null);
+  const [acceptedLots, setAcceptedLots] = useState(null);
+  const restricted = delivery.lots.some((lot) => lot.line.item.restricted);
+  const rows = useMemo(
+    () =>
+      [true, false]
+        .flatMap((due) => order.lines.filter((line) => stillDue(line) > 0 === due))
+        .map((line) => ({ ...line, id: line.item_id })),
+    [order.lines],
+  );
+
+  const saving = useSaving({
+    onSaved(_result, { witnessed }) {
+      toast.done(t(restricted && !witnessed ? 'receive.savedUnsigned' : 'receive.saved'));
+      leave();
+    },
+    onRefused: (error) => error.code === 'more_than_ordered',
+  });
+  // The server judges excess, since a colleague may have booked part of this delivery meanwhile.
+  function save(witnessed, accepted = acceptedLots === delivery.lots) {
+    setLastTry({ witnessed });
+    setAcceptedLots(accepted ? delivery.lots : null);
+    saving.save({
+      path: `/orders/${order.id}/receive`,
+      body: { lines: delivery.arrivals, accept_excess: accepted },
+      label: t('receive.label', order),
+      witnessed,
+    });
+  }
+
+  const screen = { title: t('act.receive'), subtitle: t('number', order) };
+  if (order.status !== 'approved' && !delivery.lots.length) {
+    const stage = orderStage(order);
+    return (
+      <Screen {...screen}>
+        <Message {...STAGE_LOOKS[stage]} title={t(`stages.${stage}`)} message={t('receive.nothingDue')} />
+      </Screen>
+    );
+  }
+  const button = (witnessed) => ({
+    grow: true,
+    disabled: !online,
+    busy: saving.busy && lastTry.witnessed === witnessed,
+    onPress: () => save(witnessed),
+  });
+  const footer = restricted ? (
+    <>
+      <ActionButton {...button(false)} kind="soft" label={t('receive.signLater')} />
+      <ActionButton {...button(true)} label={t('receive.signNow')} />
+    </>
+  ) : (
+    <ActionButton {...button(false)} icon="checkmark" label={t('receive.save')} />
+  );
+  return (
+    <Screen
+      {...screen}
+      scroll={false}
+      unsaved={delivery.lots.length > 0}
+      footer={delivery.lots.length > 0 && footer}
+    >
+      <NeedsConnection what={t('receive.what')}>
+        <Chooser
+          query={query}
+          rows={rows}
+          textOf={lineSearchText}
+          prompt={t('receive.prompt')}
+          searchLabel={t('receive.search')}
+          resolve={delivery.resolve}
+          onChoose={delivery.edit}
+          renderRow={(line, choose) => <DeliveryLine line={line} delivery={delivery} onEdit={choose} />}
+          noMatch={{ compact: true, icon: 'search', title: t('receive.noMatch') }}
+        />
+      </NeedsConnection>
+      {delivery.editing && <ArrivalSheet delivery={delivery} />}
+      {lastTry && saving.error?.code === 'more_than_ordered' && (
+        <ExcessSheet
+          order={order}
+          excesses={saving.error.details.lines}
+          onConfirm={() => save(lastTry.witnessed, true)}
+          onClose={() => setLastTry(null)}
+        />
+      )}
+      {saving.witnessStep}
+    </Screen>
+  );
+}
+
+export const ReceiveScreen = ({ route }) => (
+  <WithOrder id={route.params?.id}>{(query) => <Receiving query={query} />}</WithOrder>
+);

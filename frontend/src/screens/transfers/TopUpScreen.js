@@ -1,0 +1,105 @@
+import { planTopUp } from '@twinlatch/rules';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  Choices,
+  Message,
+  NeedsConnection,
+  NotLoaded,
+  Screen,
+  Text,
+} from '../../components/common';
+import { DrawerNeed } from '../../components/transfers/DrawerNeed';
+import { useTransferForm } from '../../components/transfers/useTransferForm';
+import { useToday } from '../../hooks/clock';
+import { useStock } from '../../hooks/stock';
+
+const offersOf = ({ compartment: to, picks }) =>
+  picks.map((pick) => ({ ...pick, key: to.id + pick.lot.id, item: to.item, to }));
+
+/** The ward's stock, once it has been read since the screen opened. The kept copy can be hours old. */
+function useFreshStock() {
+  const stock = useStock();
+  const { refetch } = stock;
+  const [keptAt] = useState(stock.dataUpdatedAt);
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
+  return stock.dataUpdatedAt === keptAt ? { ...stock, data: undefined } : stock;
+}
+
+function PickList({ cart, units, toMax, onToMax, navigation }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'transfers.topUp' });
+  const today = useToday();
+  // Worked out once: the figures must not change while the nurse is away fetching them.
+  const [needs] = useState(() => planTopUp(cart, units, today, { toMax }));
+  const form = useTransferForm(needs.flatMap(offersOf), {
+    reason: t('reason'),
+    label: t('label', cart),
+    done: t('done', cart),
+  });
+  const scopes = [false, true].map((value) => ({ value, label: t(value ? 'toMax' : 'belowPar') }));
+  const isUnmet = ({ compartment, short }) => compartment.max_level - short < compartment.par_level;
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={cart.name}
+      unsaved={form.unsaved}
+      footer={form.moves.length > 0 && <ActionButton {...form.button} />}
+    >
+      <NeedsConnection what={t('what')}>
+        <Choices unlabelled label={t('scope')} options={scopes} value={toMax} onChange={onToMax} />
+        {form.moves.length > 0 && <Text variant="caption">{t('howTo')}</Text>}
+        {needs.map((need) => (
+          <DrawerNeed
+            key={need.compartment.id}
+            need={need}
+            moves={form.moves.filter((move) => move.to === need.compartment)}
+          />
+        ))}
+        {needs.some(isUnmet) && (
+          <ActionButton
+            kind="soft"
+            icon="cart"
+            label={t('toOrders')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Orders', params: { view: 'suggested' } })}
+          />
+        )}
+        {!needs.length && (
+          <Message
+            icon="checkmark"
+            tone="success"
+            title={t('emptyTitle')}
+            message={t(toMax ? 'full' : 'atPar')}
+          />
+        )}
+      </NeedsConnection>
+      {form.witnessStep}
+    </Screen>
+  );
+}
+
+export function TopUpScreen({ navigation, route }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'transfers.topUp' });
+  const stock = useFreshStock();
+  const [toMax, setToMax] = useState(false);
+  const cart = stock.data?.units.find((unit) => unit.id === route.params?.unitId);
+  if (cart)
+    return (
+      <PickList
+        key={toMax}
+        cart={cart}
+        units={stock.data.units}
+        toMax={toMax}
+        onToMax={setToMax}
+        navigation={navigation}
+      />
+    );
+  return (
+    <Screen title={t('title')}>
+      <NeedsConnection what={t('what')}>
+        {stock.data ? <Message icon="help" title={t('noCart')} /> : <NotLoaded query={stock} />}
+      </NeedsConnection>
+    </Screen>
+  );
+}
