@@ -1,5 +1,6 @@
 import { OverdueHandovers } from '../counts/HandoverStatus';
 import { BagWasteBanner, RecalledBagsBanner } from '../iv/BagNotices';
+import { ApprovalBanner } from '../orders/ApprovalBanner';
 import { PersonalNotices } from './PersonalNotices';
 import { CountersignatureBanner, OpenDoseBanner, RequestBanners } from './WitnessBanners';
 
@@ -12,6 +13,7 @@ const BANNERS = [
   BagWasteBanner,
   CountersignatureBanner,
   OverdueHandovers,
+  ApprovalBanner,
 ];
 
 export const Banners = ({ home }) => BANNERS.map((Banner, index) => <Banner key={index} home={home} />);
