@@ -1,3 +1,4 @@
+import { DeletionRequestBanner } from '../admin/PersonParts';
 import { OverdueHandovers } from '../counts/HandoverStatus';
 import { BagWasteBanner, RecalledBagsBanner } from '../iv/BagNotices';
 import { ApprovalBanner } from '../orders/ApprovalBanner';
@@ -14,6 +15,7 @@ const BANNERS = [
   CountersignatureBanner,
   OverdueHandovers,
   ApprovalBanner,
+  DeletionRequestBanner,
 ];
 
 export const Banners = ({ home }) => BANNERS.map((Banner, index) => <Banner key={index} home={home} />);
