@@ -6,7 +6,9 @@ const [WIDTH, HEIGHT] = [640, 480];
 const PIXELS = WIDTH * HEIGHT;
 
 async function pictureOf(barcode) {
-  const code = await bwip.toBuffer({ scale: 3, padding: 12, backgroundcolor: 'FFFFFF', ...barcode });
+  const code = Buffer.isBuffer(barcode)
+    ? barcode
+    : await bwip.toBuffer({ scale: 3, padding: 12, backgroundcolor: 'FFFFFF', ...barcode });
   return sharp(code)
     .resize(WIDTH, HEIGHT, { fit: 'contain', background: 'white', kernel: 'nearest' })
     .extractChannel(0)
@@ -30,7 +32,7 @@ export function fakeCamera(file) {
   write(dark, 'w');
   return {
     flags: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${file}`],
-    /** Holds a barcode (bwip-js's `{ bcid, text }`) before the camera, or with none takes it away. */
+    /** Holds a barcode (a picture, or bwip-js's `{ bcid, text }`) before the camera, or with none takes it away. */
     show: async (barcode) => write(barcode ? await pictureOf(barcode) : dark, 'r+'),
   };
 }
