@@ -13,7 +13,7 @@ export function createCredentials({ secrets, exchange, onEnded }) {
   const isCurrent = (pass) => Boolean(pass) && held.get(pass.userId) === pass;
 
   async function keep(pass, { access_token: access, refresh_token: refresh }) {
-    Object.assign(pass, { access, refresh });
+    Object.assign(pass, { access, refresh, issuedAt: currentTime() });
     await secrets.setItem(nameOf(pass.userId), JSON.stringify({ access, refresh }));
   }
 
@@ -32,17 +32,17 @@ export function createCredentials({ secrets, exchange, onEnded }) {
   });
 
   /** A refused token gets one refresh. */
-  async function send(pass, request, renewedAt) {
+  async function send(pass, request, isRetry) {
     if (!isCurrent(pass)) throw sessionEnded();
-    const token = pass.access;
+    const { access: token, issuedAt } = pass;
     try {
       return await exchange({ ...request, token });
     } catch (error) {
       if (error.status !== 401 || !isCurrent(pass)) throw error;
       // If the phone slept in between, the new token has merely expired too.
-      if (renewedAt && currentTime() - renewedAt < MINUTE) await onEnded(pass.userId);
+      if (isRetry && currentTime() - issuedAt < MINUTE) await onEnded(pass.userId);
       else if (pass.access === token) await renew(pass);
-      return send(pass, request, currentTime());
+      return send(pass, request, true);
     }
   }
 

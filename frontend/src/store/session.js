@@ -91,7 +91,7 @@ export function createSession({ services, roster, connection }) {
       await unlockOnServer(owed.userId, owed.pin);
       if (owedPin === owed) owedPin = null;
     } catch (error) {
-      if (error instanceof Refusal) {
+      if (error instanceof Refusal && error.status !== 401) {
         await pins.forget(owed.userId);
         if (owedPin === owed) await lock('pinAgain');
       }
