@@ -1,4 +1,5 @@
 // Morning handovers, and counts whose differences are at each stage of an inquiry.
+import sharp from 'sharp';
 import { give } from '../give.js';
 
 const HANDOVER_DAYS = 6;
@@ -19,6 +20,22 @@ async function count(ward, unit, person, { missing = {}, ...fields } = {}) {
 function handOver(ward, turn) {
   const [leaving, arriving] = [turn, turn + 1].map((index) => ward.nurses[index % ward.nurses.length]);
   return count(ward, ward.units.cabinet, leaving, { handover: true, witness: arriving.witness });
+}
+
+/** Uploads a drawing of a blister strip with two tablets gone, in place of a photo. */
+async function uploadPhoto(ward, person) {
+  const blisters = Array.from({ length: 10 }, (_, index) => {
+    const centre = `cx="${180 + 110 * (index % 5)}" cy="${index < 5 ? 235 : 365}"`;
+    const inside = index < 8 ? '#a9805a' : '#69747b';
+    return `<circle ${centre} r="44" fill="#eef1f3"/><circle ${centre} r="32" fill="${inside}"/>`;
+  });
+  const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
+    <rect width="800" height="600" fill="#35586b"/>
+    <g transform="rotate(-7 400 300)"><rect x="105" y="155" width="590" height="290" rx="28" fill="#c4cbd0"/>${blisters.join('')}</g></svg>`;
+  const form = new FormData();
+  form.set('ward_id', ward.id);
+  form.set('file', new Blob([await sharp(Buffer.from(drawing)).png().toBuffer()]), 'strip.png');
+  return person.post('/photos', form);
 }
 
 export function plan(demo) {
@@ -49,7 +66,11 @@ export function plan(demo) {
     demo.later(95, async () => {
       const [lot] = (await ward.look(ward.shelf('senna'))).lots;
       const note = 'Two tablets were dropped on the evening round and thrown away without an entry.';
-      await rania.operate(`/discrepancies/${id}/resolve`, { note, stock_lot_id: lot.id });
+      await rania.operate(`/discrepancies/${id}/resolve`, {
+        note,
+        stock_lot_id: lot.id,
+        ...(await uploadPhoto(ward, rania)),
+      });
     });
   });
   demo.on(1, '15:10', () => count(ward, ward.units.store, amara, { missing: { gauze: 4 } }));
