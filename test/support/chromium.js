@@ -5,8 +5,8 @@ import { chromium } from 'playwright-core';
 import { fakeCamera } from './camera.js';
 import { phoneOn } from './hands.js';
 
-// The browser's own line for a refusal or a lost connection, which the app then deals with.
-const FAILED_REQUEST = /^Failed to load resource/;
+// The browser's own line for a refusal or a lost connection, which the app then deals with, and Playwright's own.
+const EXPECTED = /^Service Worker registration blocked|^Failed to load resource/;
 
 function findChromium() {
   const names = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -33,6 +33,8 @@ export async function launchBrowser(server) {
     const context = await browser.newContext({
       viewport: { width: 390, height: 844 },
       permissions: allowed ? ['camera'] : [],
+      // It would fetch the whole build again for each phone, and hide requests from `route`.
+      serviceWorkers: 'block',
       ...options,
     });
     context.on('request', (request) => {
@@ -42,7 +44,7 @@ export async function launchBrowser(server) {
     const page = await context.newPage();
     page.on('pageerror', (error) => problems.push(error.stack));
     page.on('console', (line) => {
-      if (['error', 'warning'].includes(line.type()) && !FAILED_REQUEST.test(line.text()))
+      if (['error', 'warning'].includes(line.type()) && !EXPECTED.test(line.text()))
         problems.push(line.text());
     });
     await page.goto(server.url);
