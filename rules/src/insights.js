@@ -10,7 +10,8 @@ export const RATE_DAYS = 28;
 export const MIN_HISTORY_DAYS = 14;
 const IDLE_DAYS = 90;
 export const PAR_DAYS = 7;
-const MIN_DAYS_USED = 3;
+/** What is used less often is kept in case it is needed, and its levels are a clinical choice. */
+const MIN_DAYS_USED = 5;
 /** A level within a fifth of the proposed one is not worth anyone's time. */
 const CLOSE_ENOUGH = 0.2;
 
@@ -99,11 +100,11 @@ function expiringUnused(compartment, today) {
   });
 }
 
-/** Par covers a week's use, or the busiest day if that is more. Max adds another week's. */
+/** Par covers a week's use, with the busiest day's to spare. Max adds another week's. */
 function proposalFor(compartment) {
   const { use, days, item, par_level: parNow, max_level: maxNow } = compartment;
   const weekly = Math.ceil((use.drawn * PAR_DAYS) / days);
-  const par = Math.max(weekly, use.busiest);
+  const par = weekly + use.busiest;
   const max = par + weekly;
   const isClose = (now, proposed) => Math.abs(now - proposed) <= Math.max(1, proposed * CLOSE_ENOUGH);
   if (use.days_used < MIN_DAYS_USED || (isClose(parNow, par) && isClose(maxNow, max))) return [];
@@ -111,10 +112,10 @@ function proposalFor(compartment) {
     ...placeOf(compartment),
     current: { par_level: parNow, max_level: maxNow },
     proposed: { par_level: par, max_level: max },
-    basis: use.busiest > weekly ? 'busiest_day' : 'weekly_use',
     drawn: use.drawn,
     days,
     weekly,
+    busiest: use.busiest,
     cost: costOf(maxNow - max, item),
   };
 }

@@ -46,7 +46,7 @@ export const findDiscrepancy = (db, id) =>
         from signatures s where s.id = d.operation_id) end as signature,
       d.status = 'open' and exists (
         select from transactions where compartment_id = d.compartment_id and occurred_at > d.created_at
-          and (type = 'reversal' or (type = 'restock' and reason ilike 'found%'))) as corrected_since,
+          and (type = 'reversal' or (type = 'restock' and d.outstanding > 0))) as corrected_since,
       (select coalesce(json_agg(json_build_object('id', o.id, 'note', o.note, 'photo_path', o.photo_path,
           'user_name', ${nameOf('o.user_id')}, 'created_at', o.created_at) order by o.n), '[]')
         from discrepancy_notes o where o.discrepancy_id = d.id) as notes

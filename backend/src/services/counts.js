@@ -66,10 +66,12 @@ async function saveCount(op, request) {
   };
   const raised = { kind: 'count', count_id: op.id, operation_id: op.id };
   await insertCount(op.db, count, lines);
+  // Lists show the newest first, so opening these backwards lists them in the order counted.
   await openDiscrepancies(
     op,
     lines
       .filter((line) => line.difference)
+      .reverse()
       .map((line) => ({ ...line, ...raised, observed_at: line.counted_at })),
   );
 }

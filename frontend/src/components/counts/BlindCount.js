@@ -46,7 +46,7 @@ export function BlindCount({ unit, handover, title }) {
     const footer = mustCount ? (
       <ActionButton
         grow
-        label={t('counts.review.countNext', mustCount.compartment)}
+        label={t('counts.review.countNext', { label: mustCount.compartment.label })}
         onPress={() => open(mustCount)}
       />
     ) : (
@@ -100,6 +100,7 @@ export function BlindCount({ unit, handover, title }) {
       <CountPad
         key={openId}
         line={line}
+        next={following?.compartment}
         onEdit={(edit) => draft.type(line.compartment, edit)}
         onNext={goOn}
         onScan={jumpFromDesk}

@@ -1,10 +1,13 @@
 import { itemTitle, measureOf, quantityParts } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { makeStyles } from '../../theme';
 import { dotted } from '../../utils/wording';
-import { Column, Disc, Inline, NumberPad, Panel, RestrictedPill, Stack, Text } from '../common';
+import { Column, Disc, Inline, NumberPad, Panel, RestrictedPill, Rule, Stack, Text } from '../common';
 import { useCountKeys } from './useCountKeys';
+
+const ROOMY_HEIGHT = 800;
+const LONG_TITLE = 60;
 
 function Typed({ line }) {
   const { t } = useTranslation();
@@ -33,30 +36,53 @@ function Typed({ line }) {
   );
 }
 
+/** Where to look and what for. A short screen sets it sideways, to leave the keys their room. */
+function Place({ compartment: { item, label }, next }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = height / fontScale >= ROOMY_HEIGHT && itemTitle(item).length < LONG_TITLE;
+  const [Frame, align] = roomy ? [Stack, 'center'] : [Inline, undefined];
+  return (
+    <Panel style={[styles.fill, !roomy && styles.tight]}>
+      <Frame align={align} style={[styles.fill, styles.centred]}>
+        <Disc size={roomy ? 'huge' : 'large'} text={label} tone={item.restricted ? 'restricted' : 'action'} />
+        <Stack grow={!roomy} gap="xs" align={align} accessible aria-live="polite">
+          <Text variant={roomy ? 'title' : 'heading'} align={align} role="heading" aria-level={2}>
+            {itemTitle(item)}
+          </Text>
+          <Text variant={roomy ? 'body' : 'caption'} tone="muted" align={align}>
+            {dotted(label, item.form)}
+          </Text>
+          <Inline>
+            <RestrictedPill item={item} />
+          </Inline>
+        </Stack>
+      </Frame>
+      {roomy && next && (
+        <>
+          <Rule />
+          <Text variant="caption" align="center">
+            {t('counts.pad.upNext', { label: next.label, item: itemTitle(next.item) })}
+          </Text>
+        </>
+      )}
+    </Panel>
+  );
+}
+
 /** One compartment of a blind count. The figure and keys stay under the thumb, and the words above them scroll. */
-export function CountPad({ line, children, ...handlers }) {
+export function CountPad({ line, next, children, ...handlers }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const keys = useCountKeys({ text: line.text, ...handlers });
-  const { item, label } = line.compartment;
-  const { poured, size } = measureOf(item);
+  const { poured, size } = measureOf(line.compartment.item);
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={styles.fill}>
         <Column style={[styles.fill, styles.above]}>
           {children}
-          <Panel style={[styles.fill, styles.card]}>
-            <Inline>
-              <Disc size="large" text={label} tone={item.restricted ? 'restricted' : 'action'} />
-              <Stack grow gap="xs" accessible aria-live="polite">
-                <Text variant="title" role="heading" aria-level={2}>
-                  {itemTitle(item)}
-                </Text>
-                <Text tone="muted">{dotted(item.form, t('counts.pad.place', { label }))}</Text>
-                <RestrictedPill item={item} />
-              </Stack>
-            </Inline>
-          </Panel>
+          <Place compartment={line.compartment} next={next} />
           <Text variant="caption" align="center">
             {t(poured ? 'counts.pad.measureAll' : 'counts.pad.countAll')}
           </Text>
@@ -73,7 +99,8 @@ export function CountPad({ line, children, ...handlers }) {
 const useStyles = makeStyles(({ colors, tones, space, radius, size }) => ({
   fill: { flexGrow: 1 },
   above: { paddingHorizontal: space.lg, paddingTop: space.md },
-  card: { justifyContent: 'center' },
+  centred: { justifyContent: 'center' },
+  tight: { padding: space.md },
   below: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   narrow: { width: '100%', maxWidth: size.keypad, alignSelf: 'center' },
   typed: {

@@ -5,7 +5,7 @@ import { dotted } from '../../utils/wording';
 import { ActionButton, ConfirmSheet, Figure, Pill, Row, RowGroup, Text } from '../common';
 
 /** A compartment with the figure typed for it, and never with its balance. */
-export function TypedRow({ line, onPress }) {
+function TypedRow({ line, onPress }) {
   const { t } = useTranslation();
   const { item, label } = line.compartment;
   const flag = line.text

@@ -3,7 +3,7 @@ import { formatChange, itemTitle, lineOutcome, quantityParts } from '@twinlatch/
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
 import { dotted } from '../../utils/wording';
-import { Figure, Pill, Row, Text } from '../common';
+import { Figure, Row, Text } from '../common';
 
 export function CountRow({ count }) {
   const { t } = useTranslation();
@@ -11,16 +11,19 @@ export function CountRow({ count }) {
   const { when } = useTimeText();
   const outcome = count.lines_differing
     ? { tone: 'danger', label: t('counts.differed', { count: count.lines_differing }) }
-    : { tone: 'success', label: t('counts.result.agreed') };
+    : { tone: 'success', label: t('counts.result.allAgree', { count: count.lines_counted }) };
   return (
     <Row
       icon={count.handover ? 'people' : 'clipboard'}
       tone={count.handover ? 'restricted' : 'neutral'}
-      title={count.unit_name}
-      pills={<Pill {...outcome} />}
-      caption={dotted(count.handover && t('counts.handover.short'), when(count.created_at), count.user_name)}
+      title={count.handover ? t('counts.handoverOf', { unit: count.unit_name }) : count.unit_name}
+      caption={dotted(when(count.created_at), count.user_name)}
       onPress={() => navigation.navigate('CountResult', { id: count.id })}
-    />
+    >
+      <Text variant="note" tone={outcome.tone}>
+        {outcome.label}
+      </Text>
+    </Row>
   );
 }
 
@@ -29,9 +32,8 @@ export function ResultRow({ line }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { item, label, counted, expected, discrepancy_id: discrepancyId } = line;
-  const outcome = lineOutcome(line);
   const row = { letters: label, title: itemTitle(item) };
-  if (outcome === 'agreed')
+  if (lineOutcome(line) === 'agreed')
     return (
       <Row
         {...row}
@@ -43,7 +45,7 @@ export function ResultRow({ line }) {
 
   const amount = (quantity) => quantityParts(quantity, item).amount;
   const gap = line.difference || counted - expected;
-  const tone = outcome === 'known' ? 'warning' : 'danger';
+  const tone = gap < 0 ? 'danger' : 'warning';
   const raised = line.difference === counted - expected ? 'opened' : 'openedBeyond';
   return (
     <Row
@@ -53,7 +55,7 @@ export function ResultRow({ line }) {
       trailing={<Figure tone={tone} amount={formatChange(gap, item)} unit={quantityParts(gap, item).unit} />}
       onPress={discrepancyId ? () => navigation.navigate('Discrepancy', { id: discrepancyId }) : undefined}
     >
-      <Text variant="note" tone={discrepancyId ? 'action' : tone}>
+      <Text variant="note" tone={discrepancyId ? 'action' : 'muted'}>
         {t(`counts.result.${discrepancyId ? raised : 'known'}`)}
       </Text>
     </Row>

@@ -27,6 +27,13 @@ export function StoredPhoto({ path }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius }) => ({
-  picture: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.control, backgroundColor: colors.inset },
+const useStyles = makeStyles(({ colors, radius, size }) => ({
+  picture: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    borderWidth: size.line,
+    borderColor: colors.line,
+    borderRadius: radius.control,
+    backgroundColor: colors.inset,
+  },
 }));

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { pickPicture, shrinkPhoto } from '../../services/photos';
-import { ActionButton, Inline, Labelled, toast } from '../common';
+import { ActionButton, Inline, Labelled, Stack, toast } from '../common';
 import { Picture } from './Photo';
 import { PhotoCamera } from './PhotoCamera';
 
@@ -33,18 +33,20 @@ export function PhotoField({ value, onChange, error }) {
     : { label: t('discrepancies.photo.choose'), onPress: () => take(pickPicture) };
   return (
     <Labelled optional label={t('discrepancies.photo.label')} error={error}>
-      {value && <Picture uri={value} />}
-      <Inline gap="sm">
-        <ActionButton
-          grow
-          kind="soft"
-          icon="camera"
-          label={t(value ? 'discrepancies.photo.retake' : 'discrepancies.photo.take')}
-          busy={busy}
-          onPress={aim}
-        />
-        <ActionButton kind="plain" {...other} />
-      </Inline>
+      <Stack gap="sm">
+        {value && <Picture uri={value} />}
+        <Inline gap="sm">
+          <ActionButton
+            grow
+            kind="soft"
+            icon="camera"
+            label={t(value ? 'discrepancies.photo.retake' : 'discrepancies.photo.take')}
+            busy={busy}
+            onPress={aim}
+          />
+          <ActionButton kind="plain" {...other} />
+        </Inline>
+      </Stack>
       <PhotoCamera visible={aiming} busy={busy} onTake={take} onClose={() => setAiming(false)} />
     </Labelled>
   );

@@ -27,7 +27,8 @@ export const placeOf = ({ unit_name: unit, compartment_label: label }) => label 
 export function storyOf(t, discrepancy) {
   const { item, counted, expected, difference, lot, signature } = discrepancy;
   const amount = (quantity) => formatQuantity(quantity ?? 0, item);
-  return t(`discrepancies.kinds.${varietyOf(discrepancy)}.story`, {
+  const known = counted === null ? 0 : counted - expected - difference;
+  const story = t(`discrepancies.kinds.${varietyOf(discrepancy)}.story`, {
     context: discrepancy.kind === 'report' && counted !== null ? 'counted' : undefined,
     name: discrepancy.raised_by_name,
     counted: amount(counted),
@@ -36,6 +37,7 @@ export function storyOf(t, discrepancy) {
     lot: lot ? t('discrepancies.lot', { lot }) : t('discrepancies.olderStock'),
     requester: signature?.requester_name,
   });
+  return known ? `${story} ${t('discrepancies.beyond', { known: signedAmount(known, item) })}` : story;
 }
 
 /** A difference as the props of a Figure. Red is for what is missing. */

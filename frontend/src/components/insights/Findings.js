@@ -38,17 +38,15 @@ export function Finding({ name, rows, renderRow, frame: Frame = RowGroup }) {
 
 export const placeName = (place) => `${place.unit_name}, ${place.label}`;
 
+const worth = (t, { cost }) => cost && t('insights.worth', { amount: formatMoney(cost) });
+
 function PlaceRow({ place, ...row }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row
       letters={place.label}
       title={itemTitle(place.item)}
-      caption={dotted(
-        placeName(place),
-        place.cost && t('insights.worth', { amount: formatMoney(place.cost) }),
-      )}
+      caption={placeName(place)}
       onPress={() => navigation.navigate('Compartment', { id: place.compartment_id })}
       {...row}
     />
@@ -76,11 +74,11 @@ export function UnusedLotRow({ lot }) {
   const { t } = useTranslation();
   return (
     <PlaceRow place={lot} tone="warning" trailing={<Figure {...quantityParts(lot.unused, lot.item)} />}>
+      <Text variant="caption">
+        {dotted(t(lot.lot ? 'common.stock.lot' : 'common.stock.noLot', { lot: lot.lot }), worth(t, lot))}
+      </Text>
       <Text variant="note" tone="warning">
-        {dotted(
-          lot.lot && t('common.stock.lot', lot),
-          t('insights.expiring.on', { day: formatDay(lot.expiry) }),
-        )}
+        {t('insights.expiring.on', { day: formatDay(lot.expiry) })}
       </Text>
     </PlaceRow>
   );
@@ -94,7 +92,9 @@ export function IdleRow({ place }) {
       tone="neutral"
       trailing={<Figure {...quantityParts(place.quantity, place.item)} />}
     >
-      <Text variant="caption">{t('insights.idle.since', { count: place.idle_days })}</Text>
+      <Text variant="caption">
+        {dotted(t('insights.idle.since', { count: place.idle_days }), worth(t, place))}
+      </Text>
     </PlaceRow>
   );
 }

@@ -25,13 +25,13 @@ function LevelChange({ level, proposal: { current, proposed, item } }) {
   );
 }
 
-function reasoning(t, { item, basis, drawn, days, weekly, proposed, cost }) {
-  const amount = (quantity) => formatQuantity(quantity, item);
-  const why = t(`insights.proposals.${basis}`, {
-    drawn: amount(drawn),
+function reasoning(t, { item, drawn, days, weekly, busiest, cost }) {
+  const bare = (quantity) => quantityParts(quantity, item).amount;
+  const why = t('insights.proposals.why', {
+    drawn: formatQuantity(drawn, item),
     days,
-    weekly: amount(weekly),
-    par: amount(proposed.par_level),
+    weekly: bare(weekly),
+    busiest: bare(busiest),
   });
   return cost > 0 ? `${why} ${t('insights.proposals.frees', { amount: formatMoney(cost) })}` : why;
 }

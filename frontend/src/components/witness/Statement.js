@@ -4,12 +4,14 @@ import { useTimeText } from '../../hooks/timeText';
 import { dotted } from '../../utils/wording';
 import { Facts, Hero, Panel, Row, Rule, Stack, Text, TitleBar } from '../common';
 import { AllergyLine, identityLine } from '../patients/PatientIdentity';
+import { CountStatement, isCount } from './CountStatement';
 import { actionName, partFacts, partsOf, partTitle } from './statementText';
 
 /** What is being signed, exactly as the server will record it. */
 export function Statement({ statement }) {
   const { t } = useTranslation();
   const { moment } = useTimeText();
+  if (isCount(statement)) return <CountStatement statement={statement} />;
   const patient = statement.find((line) => line.patient)?.patient;
   return (
     <Panel gap="sm">

@@ -4,7 +4,6 @@ import { ActionButton, Message, Notice, QueryList, Screen } from '../../componen
 import { ResultRow } from '../../components/counts/CountRows';
 import { useCount } from '../../hooks/counts';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted } from '../../utils/wording';
 
 const agrees = (line) => lineOutcome(line) === 'agreed';
 
@@ -24,7 +23,7 @@ function Verdict({ count }) {
     : { icon: 'checkmark', tone: 'success', title: t('counts.result.allAgree', { count: lines.length }) };
   return (
     <>
-      <Message {...verdict} message={dotted(when(count.created_at), by)} />
+      <Message {...verdict} message={`${when(count.created_at)}\n${by}`} />
       {['awaiting', 'disputed', 'disowned'].includes(status) && (
         <Notice tone={status === 'awaiting' ? 'restricted' : 'danger'}>
           {t(`counts.result.${status}`, { name: signature.witness_name })}

@@ -94,6 +94,8 @@ export function DiscrepancyScreen({ navigation, route }) {
   return (
     <Screen scroll={false} title={t('discrepancies.one')} subtitle={kindName(t, discrepancy)} footer={footer}>
       <QueryList
+        // Once resolved, it starts again from the top, where the outcome is.
+        key={discrepancy.status}
         query={{ ...movements, refetch }}
         header={<Findings discrepancy={discrepancy} />}
         headingOf={(entry) =>
