@@ -17,7 +17,6 @@ export function standingRows(rows) {
 }
 
 export const sum = (amounts) => amounts.reduce((total, amount) => total.plus(amount), new Big(0));
-export const sumDoses = (amounts) => sum(amounts).toFixed();
 export const lesser = (a, b) => (a.lt(b) ? a : b);
 const orZero = (amount) => (amount.lt(0) ? new Big(0) : amount);
 

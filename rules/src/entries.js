@@ -1,12 +1,11 @@
-import { sumDoses } from './doses.js';
+import { sumOfDoses } from './doses.js';
 
 function foldRows(rows) {
   const ordered = [...rows].sort((a, b) => a.seq - b.seq);
   const [first] = ordered;
   const kindOf = (row) => row.reverses?.type ?? row.type;
   const main = ordered.filter((row) => kindOf(row) === kindOf(first));
-  const dosesOf = (some) =>
-    some.some((row) => row.dose) ? sumDoses(some.map((row) => row.dose ?? 0)) : null;
+  const dosesOf = (some) => (some.some((row) => row.dose) ? sumOfDoses(some) : null);
   return {
     ...first,
     quantity: main.reduce((total, row) => total + row.quantity, 0),

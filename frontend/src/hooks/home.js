@@ -1,10 +1,9 @@
 import { SECOND } from '@twinlatch/rules';
 import { useRead, useWrite } from './api';
+import { useRecentEntries } from './entries';
 import { useInFront } from './navigation';
 import { useWard } from './session';
 import { HOME_POLL_MS } from './witnessing';
-
-const RECENT_ENTRIES = 4;
 
 /** What waits on the ward. It is polled only while the screen that asks is in front. */
 export const useHome = () =>
@@ -15,10 +14,6 @@ export const useHome = () =>
   });
 
 export const useLatestEntries = () =>
-  useRead(
-    '/transactions',
-    { ward_id: useWard().id, limit: RECENT_ENTRIES },
-    { enabled: useInFront(), refetchInterval: 30 * SECOND },
-  );
+  useRecentEntries({}, { enabled: useInFront(), refetchInterval: 30 * SECOND });
 
 export const useDismissNotice = () => useWrite((api, id) => api.post(`/me/notices/${id}/dismiss`));

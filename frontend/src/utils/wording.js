@@ -1,3 +1,5 @@
+import { REMOVED_USER } from '@twinlatch/rules';
+
 /** Joins the parts of a caption that are there: "Tablet · A1 · lot K12". */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
@@ -5,6 +7,12 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 export const unbroken = (text) => text.replace(/(\d) /g, '$1\u00a0');
 
 export const firstName = (name) => name.trim().split(/\s+/)[0];
+
+/** "A. Okafor" */
+export function shortName(name) {
+  const [first, ...rest] = name.trim().split(/\s+/);
+  return rest.length && name !== REMOVED_USER ? `${[...first][0]}.\u00a0${rest.join(' ')}` : name;
+}
 
 export function initialsOf(name) {
   const words = name.trim().split(/\s+/);

@@ -5,17 +5,15 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   ActionTiles,
-  Loaded,
   Message,
   Notice,
-  Row,
-  RowGroup,
   Screen,
   Section,
   Staleness,
   toast,
 } from '../../components/common';
 import { Handovers } from '../../components/counts/HandoverStatus';
+import { LatestEntries } from '../../components/entries/EntryList';
 import { Banners } from '../../components/home/Banners';
 import { CountTiles } from '../../components/home/CountTiles';
 import { FirstSteps } from '../../components/home/FirstSteps';
@@ -51,19 +49,7 @@ function WardAtAGlance() {
       />
       <Handovers overdue={false} />
       <Section title={t('home.recent')} action={{ label: t('common.viewAll'), onPress: open('Activity') }}>
-        <Loaded compact query={latest}>
-          {(entries) =>
-            entries.length ? (
-              <RowGroup>
-                {entries.map((entry) => (
-                  <Row key={entry.id} title={entry.item.name} />
-                ))}
-              </RowGroup>
-            ) : (
-              <Message compact icon="time" title={t('home.noActivityTitle')} message={t('home.noActivity')} />
-            )
-          }
-        </Loaded>
+        <LatestEntries query={latest} />
       </Section>
     </>
   );
