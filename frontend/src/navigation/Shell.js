@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard, Page, ToastHost, Waiting } from '../components/common';
+import { useRaisedEntryToast } from '../components/connection/useRaisedEntryToast';
 import { useNoteActivity, useSessionStatus, useUser } from '../hooks/session';
 import { i18n } from '../i18n';
 import { LockScreen } from '../screens/session/LockScreen';
@@ -18,6 +19,7 @@ function BySession() {
   const user = useUser();
   const noteActivity = useNoteActivity();
   const locked = status === 'locked';
+  useRaisedEntryToast();
 
   useEffect(() => {
     if (!locked) return undefined;

@@ -37,15 +37,16 @@ export function createOperations({ newId, roster, connection, reads, queue, doub
     const { body, label } = request;
     const wardId = activeWard(roster.store.getState())?.id;
     const compartments = (reads.kept('stock', wardId) ?? []).flatMap((unit) => unit.compartments);
+    const compartment = compartments.find(({ id }) => id === body.compartment_id);
+    const restricted = isRestrictedDispense(request);
     return {
       id: body.client_id,
       userId: user.id,
       userName: user.name,
       wardId,
       label,
-      restricted: isRestrictedDispense(request),
-      item: compartments.find(({ id }) => id === body.compartment_id)?.item,
-      quantity: body.quantity,
+      restricted,
+      ...(restricted && { item: compartment?.item, quantity: body.quantity }),
     };
   }
 

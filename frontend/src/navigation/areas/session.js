@@ -1,1 +1,3 @@
-export const sessionScreens = {};
+import { QueueScreen } from '../../screens/session/QueueScreen';
+
+export const sessionScreens = { Queue: { component: QueueScreen, path: 'waiting', wardless: true } };

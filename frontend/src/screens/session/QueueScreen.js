@@ -1,0 +1,169 @@
+import { isManager, itemTitle } from '@twinlatch/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  Inline,
+  Message,
+  Notice,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+  toast,
+} from '../../components/common';
+import { UnsentRow } from '../../components/connection/UnsentRow';
+import { ReportSheet, UndoSheet } from '../../components/connection/UnsentSheets';
+import { useOnline } from '../../hooks/connection';
+import { useCanUndo, useDamagedEntries, useSendNow, useUnsentByAuthor } from '../../hooks/queue';
+import { useUser } from '../../hooks/session';
+import { initialsOf } from '../../utils/wording';
+
+const useWords = () => useTranslation(undefined, { keyPrefix: 'connection.queue' }).t;
+
+const STANDINGS = {
+  offline: { icon: 'cloud-offline', tone: 'warning' },
+  sending: { icon: 'cloud-upload', tone: 'action' },
+  clear: { icon: 'cloud-done', tone: 'success' },
+};
+
+function Standing({ isEmpty }) {
+  const t = useWords();
+  const connected = isEmpty ? 'clear' : 'sending';
+  const standing = useOnline() ? connected : 'offline';
+  return (
+    <Message
+      {...STANDINGS[standing]}
+      compact={!isEmpty}
+      title={t(`${standing}.title`)}
+      message={t(`${standing}.message`)}
+    />
+  );
+}
+
+function TryNow({ entry, ...button }) {
+  const t = useWords();
+  const sending = useSendNow({
+    onSuccess: (reached) => reached || toast.note(t('stillOffline')),
+    onError: toast.failed,
+  });
+  return (
+    <ActionButton
+      {...button}
+      icon="refresh"
+      label={t('tryNow')}
+      busy={sending.isPending}
+      onPress={() => sending.mutate(entry?.id)}
+    />
+  );
+}
+
+const Group = ({ title, children }) =>
+  children.length > 0 && (
+    <Section title={title}>
+      <RowGroup>{children}</RowGroup>
+    </Section>
+  );
+
+function RefusedRow({ entry, onReport }) {
+  const t = useWords();
+  return (
+    <UnsentRow entry={entry}>
+      <Text variant="note" tone="danger">
+        {t('refused', { reason: entry.refusal.message })}
+      </Text>
+      <Inline wrap gap="sm">
+        <TryNow kind="plain" entry={entry} />
+        <ActionButton kind="plain" icon="flag" label={t('report')} onPress={() => onReport([entry])} />
+      </Inline>
+    </UnsentRow>
+  );
+}
+
+/** Only how many: what a colleague did is not for the next person to read. */
+function ColleagueRow({ author: { name, entries, stranded }, onReport }) {
+  const t = useWords();
+  const user = useUser();
+  const stuck = entries.filter((entry) => stranded || entry.refusal);
+  const reportable = stuck.filter(({ about }) => isManager(user) && user.ward_ids.includes(about.ward_id));
+  return (
+    <Row
+      letters={initialsOf(name)}
+      tone="neutral"
+      title={name}
+      caption={t(stuck.length ? 'othersStranded' : 'othersWaiting', {
+        count: stuck.length || entries.length,
+      })}
+      trailing={
+        reportable.length > 0 && (
+          <ActionButton
+            kind="plain"
+            label={t('report')}
+            spoken={t('reportSpoken', { name })}
+            onPress={() => onReport(reportable)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function QueueScreen() {
+  const t = useWords();
+  const user = useUser();
+  const online = useOnline();
+  const authors = useUnsentByAuthor();
+  const damaged = useDamagedEntries();
+  const canUndo = useCanUndo();
+  const [undoing, setUndoing] = useState(null);
+  const [reporting, setReporting] = useState(null);
+
+  const own = authors.find(({ id }) => id === user.id)?.entries ?? [];
+  const isEmpty = !authors.length && !damaged.count;
+  const undoButton = (entry) => (
+    <ActionButton
+      kind="plain"
+      label={t('undo')}
+      spoken={t('undoSpoken', { item: itemTitle(entry.about.item) })}
+      onPress={() => setUndoing(entry)}
+    />
+  );
+  return (
+    <Screen title={t('title')} footer={(!online || authors.length > 0) && <TryNow grow kind="soft" />}>
+      <Standing isEmpty={isEmpty} />
+      {damaged.count > 0 && (
+        <Notice
+          tone="danger"
+          title={t('damagedTitle', { count: damaged.count })}
+          action={{ label: t('damagedDone'), onPress: damaged.discard }}
+        >
+          {t('damaged')}
+        </Notice>
+      )}
+      <Group title={t('needsYou')}>
+        {own
+          .filter((entry) => entry.refusal)
+          .map((entry) => (
+            <RefusedRow key={entry.id} entry={entry} onReport={setReporting} />
+          ))}
+      </Group>
+      <Group title={t('yours')}>
+        {own
+          .filter((entry) => !entry.refusal)
+          .map((entry) => (
+            <UnsentRow key={entry.id} entry={entry} trailing={canUndo(entry) && undoButton(entry)} />
+          ))}
+      </Group>
+      <Group title={t('others')}>
+        {authors
+          .filter(({ id }) => id !== user.id)
+          .map((author) => (
+            <ColleagueRow key={author.id} author={author} onReport={setReporting} />
+          ))}
+      </Group>
+      {undoing && <UndoSheet entry={undoing} onClose={() => setUndoing(null)} />}
+      {reporting && <ReportSheet entries={reporting} onClose={() => setReporting(null)} />}
+    </Screen>
+  );
+}
