@@ -15,7 +15,7 @@ export const itemTitle = (item) => [item.name, item.strength].filter(Boolean).jo
 export const itemSearchText = (item) =>
   searchText(item.name, item.strength, item.strength?.replace(/\s/g, ''), item.form, item.code);
 
-const stemOf = (item) =>
+export const stemOf = (item) =>
   foldText(item.name)
     .replace(/[\s\d.,()/-]/g, '')
     .slice(0, LOOK_ALIKE_LETTERS);
