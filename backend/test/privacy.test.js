@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MORPHINE, openHospital } from '../../test/support/hospital.js';
 import { raw, sql } from '../src/models/sql.js';
+import { verifyLedger } from '../src/services/verification.js';
 
 const logged = [];
 const keep = (...line) => logged.push(JSON.stringify(line));
@@ -42,7 +43,7 @@ test('a deletion request reaches the admin’s Home and list, and can be withdra
   );
 });
 
-test('after erasure no table holds the name or email, and the records show a removed user', async () => {
+test('after erasure no table holds the name or email, the ledger verifies, and it shows a removed user', async () => {
   const [leaver, shelf] = await Promise.all([
     ward.hire('Zephyrine Quillfeather', 'pharmacist'),
     ward.stock(MORPHINE),
@@ -68,6 +69,8 @@ test('after erasure no table holds the name or email, and the records show a rem
   for (const text of ['zephyrine', 'quillfeather', leaver.email])
     assert.deepEqual(await tablesHolding(text), []);
   await assert.rejects(leaver.get('/me'), { status: 401 });
+  assert.deepEqual(await hospital.db.rows(sql`select from sessions where user_id = ${leaver.id}`), []);
+  await verifyLedger(hospital.newContext(), { onProblem: (problem) => assert.fail(JSON.stringify(problem)) });
 
   const [witnessed, made] = await nurse.get(`/transactions?compartment_id=${shelf.id}`);
   assert.deepEqual([made.user_id, made.user_name], [leaver.id, 'removed user']);

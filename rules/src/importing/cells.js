@@ -8,7 +8,7 @@ import { readDay } from '../typedDates.js';
 
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const SPACING = /(?:\s|[^\u0020-\u007e\u00a0-\uffff])+/g;
-const PLACEHOLDER = /^(n\/a|null|[-–—]+)$/i;
+const PLACEHOLDER = /^(n\/a|null|[-–—_=`]+)$/i;
 const SPREADSHEET_ERROR = /^#(n\/a|ref!|value!|name\?|div\/0!|num!|#+)$/i;
 const ROUNDED = /^\d([.,]\d+)?e\+\d+$/i;
 const TIME_OF_DAY = /[ T]\d\d?:\d\d(:[\d.]+)?( ?[ap]m|Z)?$/i;
@@ -32,18 +32,18 @@ const KINDS = {
   iv_additive: /^(iv)?additives?$/,
 };
 
+const LOST_DIGITS = {
+  code: 'rounded',
+  fault: 'has lost digits to the spreadsheet’s rounding. Format the column as text and type it again.',
+};
+
 function text(cell, { max }) {
   const value = String(cell);
   return value.length > max ? { fault: `is longer than ${max} characters.` } : { value };
 }
 
 function code(cell, field) {
-  if (ROUNDED.test(cell) || (typeof cell === 'number' && cell >= 1e15)) {
-    return {
-      code: 'rounded',
-      fault: 'has lost digits to the spreadsheet’s rounding. Format the column as text and type it again.',
-    };
-  }
+  if (ROUNDED.test(cell) || (typeof cell === 'number' && cell >= 1e15)) return LOST_DIGITS;
   // The two ways in which people keep a spreadsheet from dropping leading zeros.
   return text(String(cell).replace(/^="(.+)"$|^'(\d+)$/, '$1$2'), field);
 }
@@ -72,6 +72,7 @@ const CURRENCY = /^(?:[$€£¥₹]|kr\.?) ?| ?(?:[$€£¥₹]|kr)$/gi;
 
 function numberBy(pattern, written, whole) {
   if (/^[-−(][\d.,]/.test(written)) return { fault: 'is below zero.' };
+  if (ROUNDED.test(written)) return LOST_DIGITS;
   const match = written && written.length < 40 && pattern.exec(written);
   if (!match) return { fault: 'is not a number.', ruledOut: true };
   const value = decimal(`0${match[1].replace(/\D/g, '')}.${match[2] ?? 0}`);

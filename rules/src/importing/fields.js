@@ -58,6 +58,7 @@ export const IMPORT_FIELDS = {
       `physical qoh, counted, physical count, quantity, qty, count, quantity on hand, qty on hand, on hand,
       qoh, in stock, opening stock, stock, balance, ob qoh`,
     ),
+    measure: field('text', 'unit of measure, uom, stock unit, unit', { max: 40 }),
     par_level: field('whole', 'par level, par, min level, minimum, min, reorder level'),
     max_level: field('whole', 'max level, maximum, max'),
     ward: WARD,

@@ -1,5 +1,5 @@
 import { looksControlled } from '../controlled.js';
-import { checkItemChange, checkItemContent, itemTitle } from '../items.js';
+import { checkItemChange, checkItemContent, itemTitle, stemOf } from '../items.js';
 import { barcodeKey } from '../scan/readScan.js';
 import { changesTo, nameKey, newValues, planRows, refuseRow } from './planning.js';
 
@@ -10,6 +10,9 @@ const keyOf = (item) => nameKey(item.name, item.strength, item.form);
 /** A consumable needs no lot and no patient, so only goods that the file says have no lots are taken for one. */
 const likelyKind = (item, lotless) =>
   lotless && !item.restricted && !HAS_STRENGTH.test(itemTitle(item)) ? 'consumable' : 'medicine';
+
+/** A mistyped barcode must not put another drug's name on packs that are on a shelf. */
+const isAnotherDrug = (item, { name }) => item.has_moved && stemOf(item) !== stemOf({ name });
 
 const shown = ({ name, strength, form, kind, restricted, unit, code }) => ({
   name,
@@ -73,7 +76,7 @@ export function planItems({ records, columns }, { items }, { newId, unrestricted
     const key = barcode && barcodeKey(barcode);
     const link = byBarcode.get(key);
     const namesake = byName.get(keyOf(values));
-    if (link && namesake && keyOf(link.item) !== keyOf(namesake))
+    if (link && keyOf(link.item) !== keyOf(values) && (namesake || isAnotherDrug(link.item, values)))
       throw refuseRow('barcode_taken', `Barcode ${barcode} belongs to ${itemTitle(link.item)}.`);
 
     const known = link?.item ?? namesake;
@@ -100,6 +103,12 @@ export function planItems({ records, columns }, { items }, { newId, unrestricted
     }
     return { ...outcome, ...shown(item), barcode };
   });
+
+  const lacking = writes.items.filter((item) => item.restricted && !item.dose_per_unit).length;
+  if (lacking) {
+    const message = `${lacking} of the new restricted items ${lacking > 1 ? 'have' : 'has'} no content per unit, which a part dose needs. Add it before stock comes in: after that it is fixed.`;
+    plan.notes.push({ row: null, code: 'no_content', message });
+  }
 
   const count = (test) => plan.rows.filter(test).length;
   const summary = {

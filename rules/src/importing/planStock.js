@@ -1,14 +1,27 @@
-import { formatQuantity, readQuantity } from '../amounts.js';
+import { formatQuantity, measureOf, readQuantity } from '../amounts.js';
 import { formatDay } from '../calendar.js';
 import { itemTitle, needsLot } from '../items.js';
 import { isExpired, storedLotKey } from '../lots.js';
+import { foldText } from '../text.js';
 import { itemFinder } from './itemFinder.js';
 import { placeKey, wardPlacement } from './placement.js';
 import { planRows, refuseRow } from './planning.js';
 
 const rowKey = (row) => `${row.item_id}${row.place}\t${row.lot_key}`;
 
-function stockUnits(amount, item) {
+// "amp" and "ampoules" agree. "Each" names no size, so it agrees with anything.
+const unitStem = (unit) =>
+  foldText(unit)
+    .replace(/^(each|ea|pcs?|pieces?|units?)$/, '')
+    .slice(0, 3);
+
+function stockUnits({ quantity: amount, measure }, item) {
+  const [said, stocked] = [{ unit: measure ?? '' }, item].map((one) => measureOf(one).name);
+  if (unitStem(said) && unitStem(stocked) && unitStem(said) !== unitStem(stocked))
+    throw refuseRow(
+      'unit_differs',
+      `The row counts by the ${said}, but ${itemTitle(item)} is stocked by the ${stocked}.`,
+    );
   const { value, problem, step } = readQuantity(amount, item);
   if (!problem) return value;
   const fault = step ? `is counted in steps of ${step}` : 'cannot be stocked in so large a quantity';
@@ -50,7 +63,7 @@ export function planStock({ records }, known, { newId, today }) {
   const plan = planRows(records, (record, note) => {
     const { row, lot, expiry } = record;
     const item = findItem(record, note);
-    const quantity = stockUnits(record.quantity, item);
+    const quantity = stockUnits(record, item);
     const key = storedLotKey(record);
     const identity = { item_id: item.id, place: placeKey(record), lot_key: key };
     const { name, strength, unit, code, restricted } = item;
