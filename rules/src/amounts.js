@@ -62,6 +62,11 @@ export function measureOf(item) {
   return { size: '1', name: item.unit, poured: /^ml$/i.test(item.unit) };
 }
 
+/** A content or cost of one stock unit, for one of the unit that it is shown in: 0.2 mg in 0.1 mL is 2 mg a mL. */
+export const perShownUnit = (amount, item) => new Big(amount).div(measureOf(item).size).round(6).toFixed();
+
+export const perStockUnit = (amount, item) => new Big(amount).times(measureOf(item).size).round(6).toFixed();
+
 /** A stock quantity as `{ amount: '2.5', unit: 'mL' }`, for layouts that set the two apart. */
 export function quantityParts(quantity, item) {
   const { size, name } = measureOf(item);

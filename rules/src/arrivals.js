@@ -2,7 +2,8 @@
 import { MAX_QUANTITY, readQuantity } from './amounts.js';
 import { formatDay } from './calendar.js';
 import { needsLot } from './items.js';
-import { readScan } from './scan/readScan.js';
+import { matchPack } from './scan/matching.js';
+import { otherReadings, readScan } from './scan/readScan.js';
 import { readDay } from './typedDates.js';
 
 export const MAX_LOT_LENGTH = 60;
@@ -46,5 +47,25 @@ export function readArrival(typed, item, today) {
     total,
     problems,
     value: sound ? { quantity: total.quantity, lot: lot || null, expiry: expiry.value } : undefined,
+  };
+}
+
+/** As `matchPack`. Where fields may have run together, the lot is left out and `readings` holds each that it could be. */
+export function matchArrivingPack(scanned, things, options) {
+  const literal = matchPack(scanned, things, options);
+  const others = otherReadings(scanned, options);
+  if (!others.length) return literal;
+  const readings = [literal, ...others].filter(({ lot }) => lot).map(({ lot, expiry }) => ({ lot, expiry }));
+  return { ...matchPack(others[0].gtin, things), readings };
+}
+
+/** What is typed, with what a further scan adds. A scan never undoes a quantity. */
+export function withScan(typed, scan) {
+  const scanned = typedArrival(scan);
+  const resized = scan.packSize && scan.packSize !== typed.packSize && !typed.boxes && !typed.loose;
+  return {
+    ...(resized ? scanned : typed),
+    lot: scanned.lot || typed.lot,
+    expiry: scanned.expiry || typed.expiry,
   };
 }

@@ -19,12 +19,15 @@ export const isExpired = (lot, today) => Boolean(lot.expiry) && lot.expiry < tod
 
 export const isUsable = (lot, today) => !isExpired(lot, today) && !lot.held && !lot.missing;
 
+/** Expired, or soon to be. */
+export const isDue = (lot, today) => Boolean(lot.expiry) && daysBetween(today, lot.expiry) <= EXPIRING_DAYS;
+
 /** The most pressing thing about a lot: held, expired, missing, expiring or ok. */
 export function lotState(lot, today) {
   if (lot.held) return 'held';
   if (isExpired(lot, today)) return 'expired';
   if (lot.missing) return 'missing';
-  return lot.expiry && daysBetween(today, lot.expiry) <= EXPIRING_DAYS ? 'expiring' : 'ok';
+  return isDue(lot, today) ? 'expiring' : 'ok';
 }
 
 export const totalQuantity = (lots) => lots.reduce((sum, lot) => sum + lot.quantity, 0);

@@ -18,3 +18,9 @@ export const searchWords = (query) => foldText(query).split(/[ ,]/).filter(Boole
 export const hasWords = (folded, words) => words.every((word) => folded.includes(word));
 
 export const searchText = (...parts) => foldText(parts.filter(Boolean).join(' '));
+
+/** The label that would follow this one on a shelf (A9, A10), or nothing if it ends in no number. */
+export function nextLabel(last = 'A0') {
+  const [, stem, digits] = /^(.*?)(\d{1,6})$/.exec(last) ?? [];
+  return digits ? stem + String(Number(digits) + 1).padStart(digits.length, '0') : '';
+}

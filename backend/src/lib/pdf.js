@@ -16,3 +16,5 @@ export const renderPdf = (document) =>
   pdfmake
     .createPdf({ ...document, defaultStyle: { font: 'Inter', fontSize: 9, ...document.defaultStyle } })
     .getBuffer();
+
+export const points = (millimetres) => (millimetres * 72) / 25.4;

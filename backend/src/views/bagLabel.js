@@ -1,7 +1,6 @@
 import { additiveTitle, baseTitle, formatDay, formatMoment } from '@twinlatch/rules';
-import { renderPdf } from '../lib/pdf.js';
+import { points, renderPdf } from '../lib/pdf.js';
 
-const points = (millimetres) => (millimetres * 72) / 25.4;
 const PAGE = { width: points(100), height: points(50) };
 const MARGIN = points(3);
 const CODE_COLUMN = points(29);

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const LETTERING = { normal: 'label', large: 'title', huge: 'display' };
-const MOST_LETTERS = 3;
+export const MOST_LETTERS = 3;
 
 /** A tinted circle around an icon, or around a few letters. Longer `text` gives way to the icon. */
 export function Disc({ icon = 'cube', text, tone = 'action', size = 'normal' }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { daysBetween, EXPIRING_DAYS, isLow } from '@twinlatch/rules';
+import { isDue, isLow } from '@twinlatch/rules';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -35,10 +35,10 @@ function Tile({ screen, icon, tone, count }) {
 export function CountTiles({ home, compartments }) {
   const today = useToday();
   const stock = useMemo(() => {
-    const isDue = (lot) => lot.expiry && daysBetween(today, lot.expiry) <= EXPIRING_DAYS;
     return {
       low: compartments?.filter((compartment) => isLow(compartment, today)).length,
-      expiring: compartments?.flatMap((compartment) => compartment.lots).filter(isDue).length,
+      expiring: compartments?.flatMap((compartment) => compartment.lots).filter((lot) => isDue(lot, today))
+        .length,
     };
   }, [compartments, today]);
 

@@ -13,7 +13,7 @@ const OUT_OF_SIGHT_MS = 2000;
  * The one way to read a code: the camera, a scanner that types, or the field beneath them.
  *
  * `onScan(text, { typed })` gets each read, and whatever is entered in the field. It may be async, and
- * answers with a message if the code cannot be used. `search` is `{ label, value, onChange }`. While that
+ * answers with a message if the code cannot be used. `search`, if any, is `{ label, value, onChange }`. While that
  * holds text the camera folds away, to leave room for results; `camera={false}` leaves it out.
  */
 export function Scanner({ prompt, onScan, search, camera = true }) {
@@ -47,19 +47,24 @@ export function Scanner({ prompt, onScan, search, camera = true }) {
 
   return (
     <Stack>
-      {camera && !search.value && <Viewfinder prompt={prompt} onRead={onCameraRead} running={inFront} />}
+      {camera && !search?.value && <Viewfinder prompt={prompt} onRead={onCameraRead} running={inFront} />}
       {problem?.prompt === prompt && (
         <Notice alert tone="danger">
           {problem.message}
         </Notice>
       )}
-      <SearchField
-        {...search}
-        onChange={type}
-        onSubmitEditing={({ nativeEvent: { text } }) => text.trim() && take(text, true)}
-      />
+      {search && (
+        <SearchField
+          {...search}
+          onChange={type}
+          onSubmitEditing={({ nativeEvent: { text } }) => text.trim() && take(text, true)}
+        />
+      )}
       {inFront && (
-        <TypingScanner onRead={take} onSeparatorInField={(separator) => type(search.value + separator)} />
+        <TypingScanner
+          onRead={take}
+          onSeparatorInField={(separator) => search && type(search.value + separator)}
+        />
       )}
     </Stack>
   );
