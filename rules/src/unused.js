@@ -1,6 +1,6 @@
 // Plans for medicine that did not reach a patient. `rows` are all the ledger rows of one dispense.
 import Big from 'big.js';
-import { formatDose, formatQuantity } from './amounts.js';
+import { formatDose, formatQuantity, measureOf } from './amounts.js';
 import { MINUTE } from './calendar.js';
 import { accountFor, contentOf, hasDose, lesser, unitsForDose } from './doses.js';
 import { drawFrom, tooLittle } from './lots.js';
@@ -97,4 +97,22 @@ export function planStockWaste(compartment, { stock_lot_id: id, quantity }) {
   if (quantity > available)
     throw tooLittle(available, compartment.item, lot?.lot ? `lot ${lot.lot}` : 'that lot');
   return [{ type: 'waste', stock_lot_id: id, quantity, delta: -quantity }];
+}
+
+/**
+ * What most likely happens to the rest of a dispense: its `type`, and the amount to offer for a `return`
+ * and for a `waste`. That is what is spare, or else all that is out. What is opened or poured is wasted.
+ */
+export function suggestUnused({ spare, out, returnable }, item) {
+  const unit = contentOf(1, item);
+  const { poured } = measureOf(item);
+  const amount = new Big(spare === '0' ? out : spare);
+  const opened = amount.mod(unit);
+  const sealed = amount.minus(opened).div(unit).toNumber();
+  const byDose = opened.gt(0) || (hasDose(item) && item.restricted && !poured);
+  return {
+    type: returnable && opened.eq(0) && !poured ? 'return' : 'waste',
+    return: { quantity: Math.min(sealed, returnable) || 1 },
+    waste: byDose ? { dose: amount.toFixed() } : { quantity: sealed },
+  };
 }

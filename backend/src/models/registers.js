@@ -96,7 +96,8 @@ export function findRegisterCounts(db, selection, { after, limit, oldestFirst })
   const { userId, afterSeq, upToSeq } = selection;
   const { order, beyond } = reading(oldestFirst);
   return db.rows(sql`
-    select k.id, 'count' as type, k.handover, l.counted, l.expected as balance, l.counted_at as occurred_at,
+    select k.id, k.id as client_id, l.compartment_id, ${itemOf('l.item_id')} as item, 0 as quantity, 0 as delta,
+      'count' as type, k.handover, l.counted, l.expected as balance, l.counted_at as occurred_at,
       k.user_id, ${nameOf('k.user_id')} as user_name, ${signatureOf('k.id')} as signature,
       json_build_array(l.after_seq, k.n) as page_key
     from count_lines l join counts k on k.id = l.count_id

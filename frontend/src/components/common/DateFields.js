@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/clock';
 import { useTimeText } from '../../hooks/timeText';
 import { useMomentReader } from '../../hooks/typedTimes';
+import { ActionButton } from './ActionButton';
 import { CheckRow } from './CheckRow';
 import { Choices } from './Choices';
 import { Stack } from './Layout';
+import { Panel } from './Panel';
 import { TextField } from './TextField';
 
 // iOS's number pad has no slash or colon. Android falls back to its usual keyboard.
@@ -84,25 +86,21 @@ export function MomentField({ label, value, onChange, ahead, showErrors, error }
   );
 }
 
-/** For what was done on paper in an outage. Give it what `useLateEntry` gives. */
-export function LateEntryField({ entry, showErrors }) {
-  const { t } = useTranslation();
+/** For what was done on paper in an outage: a link, until it is needed. Give it what `useLateEntry` gives. */
+export function LateEntryField({ entry, showErrors, error }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'common.late' });
+  if (!entry.late)
+    return <ActionButton kind="plain" label={t('offer')} onPress={() => entry.setLate(true)} />;
   return (
-    <Stack gap="sm">
-      <CheckRow
-        label={t('common.late.label')}
-        hint={entry.late && t('common.late.hint')}
-        value={entry.late}
-        onChange={entry.setLate}
+    <Panel gap="sm">
+      <CheckRow value label={t('label')} hint={t('hint')} onChange={entry.setLate} />
+      <MomentField
+        label={t('when')}
+        value={entry.typed}
+        onChange={entry.setTyped}
+        showErrors={showErrors}
+        error={error}
       />
-      {entry.late && (
-        <MomentField
-          label={t('common.late.when')}
-          value={entry.typed}
-          onChange={entry.setTyped}
-          showErrors={showErrors}
-        />
-      )}
-    </Stack>
+    </Panel>
   );
 }

@@ -24,7 +24,8 @@ export function EntryList({ query, about, ...list }) {
   const { dayName, dayOf } = useTimeText();
   const { data, hasNextPage } = query;
   const lines = useMemo(() => {
-    const folded = data && foldEntries(data).map((line) => ({ ...line, day: dayOf(line.created_at) }));
+    const folded =
+      data && foldEntries(data).map((line) => ({ ...line, day: dayOf(line.created_at ?? line.occurred_at) }));
     // The rest of the last line's rows may be on the next page.
     return hasNextPage ? folded?.slice(0, -1) : folded;
   }, [data, hasNextPage, dayOf]);

@@ -133,13 +133,7 @@ export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
             />
           </Panel>
         )}
-        {form.lateEntry.late ? (
-          <Panel>
-            <LateEntryField entry={form.lateEntry} showErrors={tried} />
-          </Panel>
-        ) : (
-          <ActionButton kind="plain" label={t('lateLink')} onPress={() => form.lateEntry.setLate(true)} />
-        )}
+        <LateEntryField entry={form.lateEntry} showErrors={tried} />
       </NeedsConnection>
       {checkingPack && (
         <PackCheck item={item} onLot={takeScannedLot} onClose={() => setCheckingPack(false)} />
