@@ -85,3 +85,25 @@ test('of an archiving and a restock sent at once, only one goes through', async 
     assert.equal(quantity, archived ? 0 : 1);
   }
 });
+
+test("a unit's labels come 21 to a page, or one alone, and never for another unit's compartment", async () => {
+  const unit = await addUnit('Long cart');
+  const { id: itemId } = await pharmacist.post('/items', {
+    ...PARACETAMOL,
+    name: 'Παρακεταμόλη '.repeat(20),
+  });
+  const add = (_, index) =>
+    pharmacist.post(`/units/${unit.id}/compartments`, {
+      label: `D${index}`,
+      item_id: itemId,
+      par_level: 0,
+      max_level: 0,
+    });
+  const [first] = await Promise.all(Array.from({ length: 22 }, add));
+  const pages = async (query) =>
+    (await nurse.get(`/units/${unit.id}/labels${query}`)).toString('latin1').match(/\/Type \/Page\b/g).length;
+  assert.deepEqual([await pages(''), await pages(`?compartment_id=${first.id}`)], [2, 1]);
+  await assert.rejects(nurse.get(`/units/${ward.unit.id}/labels?compartment_id=${first.id}`), {
+    status: 404,
+  });
+});

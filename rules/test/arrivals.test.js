@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readArrival, typedArrival } from '../src/index.js';
+import { matchArrivingPack, readArrival, typedArrival, withScan } from '../src/index.js';
 
 const TABLETS = { kind: 'medicine', unit: 'tablet' };
 const scanned = typedArrival({ lot: 'K12', expiry: '2028-03-31', packSize: 28 });
@@ -32,4 +32,21 @@ test('a consumable needs no lot or expiry, but a date that was typed must be one
   const gloves = { kind: 'consumable', unit: 'pair' };
   assert.deepEqual(read({ lot: '', expiry: '' }, gloves).value, { quantity: 28, lot: null, expiry: null });
   assert.equal(read({ expiry: 'soon' }, gloves).value, undefined);
+});
+
+test("a pack's second code adds its lot, and a further scan never undoes a quantity", () => {
+  const first = { ...typedArrival({ packSize: 28 }), boxes: '3' };
+  const both = withScan(first, { lot: 'K12', expiry: '2028-03-31' });
+  assert.deepEqual(both, { ...scanned, boxes: '3' });
+  assert.deepEqual(withScan(both, { packSize: 1 }), both);
+});
+
+test('a code that may have lost its separators finds its product, and leaves the lot to be chosen', () => {
+  const things = [{ barcodes: [{ key: '09521234500018', pack_size: 28 }] }];
+  const pack = matchArrivingPack('01095212345000181728063010AB1234217K9P2X4M6Q', things);
+  assert.deepEqual([pack.matches, pack.packSize, pack.lot], [things, 28, undefined]);
+  assert.deepEqual(
+    pack.readings.map(({ lot }) => lot),
+    ['AB1234217K9P2X4M6Q', 'AB1234'],
+  );
 });

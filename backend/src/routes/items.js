@@ -6,7 +6,7 @@ import {
   MANAGERS,
   searchQuerySchema,
 } from '@twinlatch/rules';
-import { linkBarcode, unlinkBarcode } from '../services/barcodes.js';
+import { linkBarcode } from '../services/barcodes.js';
 import { changeItem, createItem, getItem, listItems } from '../services/items.js';
 import { NO_WARD, route } from './declare.js';
 
@@ -24,8 +24,5 @@ export const itemRoutes = [
   ),
   route.post('/items/:id/barcodes', { ...managers, body: barcodeSchema }, (ctx, { params, body }) =>
     linkBarcode(ctx, params.id, body),
-  ),
-  route.delete('/items/:id/barcodes/:barcodeId', managers, (ctx, { params }) =>
-    unlinkBarcode(ctx, params.id, params.barcodeId),
   ),
 ];

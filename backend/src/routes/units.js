@@ -1,4 +1,12 @@
-import { EVERYONE, MANAGERS, unitChangeSchema, unitQuerySchema, unitSchema } from '@twinlatch/rules';
+import {
+  EVERYONE,
+  labelQuerySchema,
+  MANAGERS,
+  unitChangeSchema,
+  unitQuerySchema,
+  unitSchema,
+} from '@twinlatch/rules';
+import { getShelfLabels } from '../services/labels.js';
 import { getUnit, getWardStock, listUnits } from '../services/stock.js';
 import { changeUnit, createUnit } from '../services/storage.js';
 import { route, wardOf } from './declare.js';
@@ -17,6 +25,11 @@ export const unitRoutes = [
   ),
   route.get('/units/:id', { roles: EVERYONE, ward: wardOf('unit') }, (ctx, { params }) =>
     getUnit(ctx, params.id),
+  ),
+  route.get(
+    '/units/:id/labels',
+    { roles: EVERYONE, ward: wardOf('unit'), query: labelQuerySchema },
+    (ctx, { params, query }) => getShelfLabels(ctx, params.id, query),
   ),
   route.patch(
     '/units/:id',

@@ -5,7 +5,7 @@ import { readPage } from '../lib/paging.js';
 import { changedFields, trimmed } from '../lib/tidy.js';
 import { recordEvent } from '../models/audit.js';
 import { findItem, findItems, insertItems, lockItems, updateItem } from '../models/items.js';
-import { setMainBarcode } from './barcodes.js';
+import { setBarcodes, setMainBarcode } from './barcodes.js';
 import { inTransaction } from './inTransaction.js';
 import { runOperation } from './operations.js';
 
@@ -30,11 +30,13 @@ export const createItem = (ctx, request) =>
     await insertItems(tx.db, [item]);
     await setMainBarcode(tx.db, { ...item, barcodes: [] }, item.barcode);
     await recordEvent(tx, 'item.created', { subjectId: item.id, details: { restricted: item.restricted } });
+    if (item.barcodes) await setBarcodes(tx, await findItem(tx.db, item.id), item.barcodes);
     return findItem(tx.db, item.id);
   });
 
-async function applyChange(op, id, { client_id: _id, witness: _witness, ...request }) {
+async function applyChange(op, id, { client_id: _id, witness: _witness, barcodes, ...request }) {
   await lockItems(op.db, [id]);
+  if (barcodes) await setBarcodes(op, await getItem(op, id), barcodes);
   const item = await getItem(op, id);
   const changes = asStored(request);
   const fields = changedFields(item, changes);

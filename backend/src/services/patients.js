@@ -2,6 +2,7 @@ import {
   badField,
   bandFollowsMrn,
   conflict,
+  DAY,
   isUnnamed,
   notFound,
   Refusal,
@@ -85,6 +86,9 @@ export const changePatient = (ctx, id, { discharged, ...request }) =>
     const changes = trimmed(request);
     if (discharged !== undefined)
       changes.discharged_at = discharged ? (patient.discharged_at ?? tx.now) : null;
+    // Within a day it is the same stay: the discharge was a mistake, or was called off.
+    if (discharged === false && patient.discharged_at && tx.now - patient.discharged_at > DAY)
+      changes.admitted_at = tx.now;
     if (changes.mrn && bandFollowsMrn(patient)) changes.wristband_code ??= changes.mrn;
     const known = { ...patient, ...changes };
     if (known.birth_date && !isUnnamed(known)) changes.emergency = false;

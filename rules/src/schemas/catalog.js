@@ -5,6 +5,8 @@ export const UNIT_TYPES = ['drug_cabinet', 'electronic_cabinet', 'med_cart', 'co
 
 const barcode = () => f.text(200);
 
+export const barcodeSchema = f.shape({ barcode: f.required(f.filled(barcode())), pack_size: f.quantity() });
+
 export const itemSchema = f.shape({
   name: f.required(f.filled(f.text(300))),
   form: f.text(80),
@@ -13,6 +15,7 @@ export const itemSchema = f.shape({
   restricted: f.required(f.flag()),
   unit: f.required(f.filled(f.text(40))),
   barcode: barcode().nullable(),
+  barcodes: f.list(f.required(barcodeSchema), 100),
   code: f.text(60).nullable(),
   dose_per_unit: f.dose().nullable(),
   dose_unit: f.filled(f.text(20)).nullable(),
@@ -23,14 +26,13 @@ export const itemChangeSchema = itemSchema
   .partial()
   .shape({ active: f.flag(), client_id: f.id(), witness: f.witness() });
 
-export const barcodeSchema = f.shape({ barcode: f.required(f.filled(barcode())), pack_size: f.quantity() });
-
 export const unitSchema = f.shape({
   name: f.required(f.filled(f.text(80))),
   type: f.required(f.oneOf(UNIT_TYPES)),
 });
 export const unitChangeSchema = unitSchema.partial().shape({ archived: f.flag() });
 export const unitQuerySchema = f.shape({ archived: f.oneOf(['true', 'false']) });
+export const labelQuerySchema = f.shape({ compartment_id: f.id() });
 
 export const compartmentSchema = f
   .shape({

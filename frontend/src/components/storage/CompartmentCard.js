@@ -1,0 +1,71 @@
+import { isLow, isUsable, itemTitle, quantityParts, usableQuantity } from '@twinlatch/rules';
+import { useTranslation } from 'react-i18next';
+import { dotted } from '../../utils/wording';
+import {
+  Disc,
+  Figure,
+  Inline,
+  LevelBar,
+  LotFlag,
+  MOST_LETTERS,
+  Panel,
+  Pill,
+  RestrictedPill,
+  Stack,
+  Strong,
+  Text,
+} from '../common';
+
+export const lotName = (t, { lot }) => (lot ? t('common.stock.lot', { lot }) : t('common.stock.noLot'));
+
+/** A compartment's item and usable stock, over a bar that sets it against par and max. */
+export function StockLevel({ compartment, today, about = compartment.item.form }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'storage' });
+  const { item, label, waiting, par_level: par, max_level: max } = compartment;
+  const usable = usableQuantity(compartment.lots, today);
+  const low = isLow(compartment, today);
+  const tone = item.restricted ? 'restricted' : 'action';
+  const levels = t('levels', { par: quantityParts(par, item).amount, max: quantityParts(max, item).amount });
+  return (
+    <Stack gap="sm">
+      <Inline>
+        <Disc text={label} tone={tone} />
+        <Stack grow gap="xxs">
+          <Text variant="heading">{itemTitle(item)}</Text>
+          <Text variant="caption">
+            {dotted(label.length > MOST_LETTERS && label, about, levels)}
+            {low && <Strong tone="warning">{` · ${t('low')}`}</Strong>}
+          </Text>
+        </Stack>
+        <Figure variant="figure" {...quantityParts(usable, item)} />
+      </Inline>
+      <LevelBar value={usable} max={max} mark={par} tone={low ? 'warning' : tone} />
+      {(item.restricted || waiting || !item.active) && (
+        <Inline wrap gap="xs">
+          <RestrictedPill item={item} />
+          {waiting && <Pill tone="warning" icon="cloud-upload" label={t('waiting')} />}
+          {!item.active && <Pill label={t('inactive')} />}
+        </Inline>
+      )}
+    </Stack>
+  );
+}
+
+export function CompartmentCard({ compartment, today, onPress }) {
+  const { t } = useTranslation();
+  const { item, lots } = compartment;
+  return (
+    <Panel gap="sm" onPress={onPress}>
+      <StockLevel compartment={compartment} today={today} />
+      {lots.some((lot) => lot.lot || lot.expiry) &&
+        lots.map((lot) => (
+          <Inline key={lot.id} wrap spread gap="xs">
+            <Text variant="caption" tone={isUsable(lot, today) ? undefined : 'danger'}>
+              {dotted(lotName(t, lot), quantityParts(lot.quantity, item).amount)}
+            </Text>
+            <LotFlag lot={lot} today={today} />
+          </Inline>
+        ))}
+    </Panel>
+  );
+}

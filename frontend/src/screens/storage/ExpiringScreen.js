@@ -1,0 +1,89 @@
+import { isDue, isExpired, isUsable, itemTitle, quantityParts, sortLots } from '@twinlatch/rules';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  Figure,
+  Inline,
+  LotFlag,
+  QueryList,
+  RestrictedPill,
+  Row,
+  RowGroup,
+  Screen,
+} from '../../components/common';
+import { placeName } from '../../components/stock/ItemIdentity';
+import { lotName } from '../../components/storage/CompartmentCard';
+import { useToday } from '../../hooks/clock';
+import { useShownStock } from '../../hooks/storage';
+import { dotted } from '../../utils/wording';
+
+/** Soonest first. A lot is `movable` if it can still be used and the ward keeps its item somewhere else too. */
+function dueLots(compartments, today) {
+  const keptElsewhere = ({ id, item_id: itemId }) =>
+    compartments.some((other) => other.item_id === itemId && other.id !== id);
+  return sortLots(
+    compartments.flatMap((compartment) =>
+      compartment.lots
+        .filter((lot) => isDue(lot, today))
+        .map((lot) => ({ ...lot, compartment, movable: isUsable(lot, today) && keptElsewhere(compartment) })),
+    ),
+  );
+}
+
+function DueLot({ lot, today, navigation }) {
+  const { t } = useTranslation();
+  const { compartment } = lot;
+  const { item } = compartment;
+  const remedy = (name, icon, screen) => {
+    const action = t(`storage.actions.${name}`);
+    return (
+      <ActionButton
+        grow
+        kind="plain"
+        icon={icon}
+        label={action}
+        spoken={t('storage.actionOn', { action, what: `${itemTitle(item)}, ${lotName(t, lot)}` })}
+        onPress={() => navigation.push(screen, { compartmentId: compartment.id, stockLotId: lot.id })}
+      />
+    );
+  };
+  return (
+    <RowGroup>
+      <Row
+        letters={compartment.label}
+        tone={item.restricted ? 'restricted' : 'action'}
+        title={itemTitle(item)}
+        pills={<RestrictedPill item={item} />}
+        caption={dotted(placeName(compartment), lotName(t, lot))}
+        trailing={<Figure {...quantityParts(lot.quantity, item)} />}
+        onPress={() => navigation.push('Compartment', { id: compartment.id })}
+      >
+        <LotFlag lot={lot} today={today} />
+      </Row>
+      <Inline gap="none">
+        {lot.movable && remedy('transfer', 'swap-horizontal', 'Transfer')}
+        {remedy('waste', 'trash-outline', 'WasteStock')}
+      </Inline>
+    </RowGroup>
+  );
+}
+
+export function ExpiringScreen({ navigation }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'storage.expiring' });
+  const today = useToday();
+  const stock = useShownStock();
+  const rows = useMemo(() => stock.data && dueLots(stock.data.compartments, today), [stock.data, today]);
+  return (
+    <Screen scroll={false} title={t('title')} subtitle={t('subtitle')}>
+      <QueryList
+        apart
+        query={stock}
+        rows={rows}
+        headingOf={(lot) => t(isExpired(lot, today) ? 'expired' : 'soon')}
+        empty={{ icon: 'checkmark', tone: 'success', title: t('emptyTitle'), message: t('emptyMessage') }}
+        renderRow={(lot) => <DueLot lot={lot} today={today} navigation={navigation} />}
+      />
+    </Screen>
+  );
+}
