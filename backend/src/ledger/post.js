@@ -113,10 +113,8 @@ export async function post(op, lines) {
     if (delta) lotChanges.set(id, (lotChanges.get(id) ?? 0) + delta);
   const ends = distinct(rows.map((row) => op.shelves.get(row.compartment_id)));
   const dosed = rows.filter((row) => row.restricted && row.dispense_id);
-  await Promise.all([
-    appendRows(op.db, { rows, lotChanges, ends }),
-    refreshOpenDoses(op.db, distinct(dosed.map((row) => row.dispense_id))),
-  ]);
+  appendRows(op.db, { rows, lotChanges, ends });
+  await refreshOpenDoses(op.db, distinct(dosed.map((row) => row.dispense_id)));
 
   // What resolves a discrepancy was on record already, as that discrepancy.
   const news = rows.filter((row) => !row.discrepancy_id);

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { GatheringSocket } from './gatheringSocket.js';
 
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
@@ -26,20 +27,20 @@ function queriesOn(client) {
 
 async function inTransaction(pool, begin, work) {
   const client = await pool.connect();
+  let firstFailure;
   let broken;
+  // A statement that fails aborts all behind it, COMMIT included, so nobody has to wait to hear that it worked.
+  const send = (statement) =>
+    void client.query(prepared(statement)).catch((error) => (firstFailure ??= error));
   try {
-    // Connections are pipelined, so BEGIN travels with the first statement of the work.
-    const [began, worked] = await Promise.allSettled([
-      client.query(begin),
-      (async () => work(queriesOn(client)))(),
-    ]);
-    if (began.reason ?? worked.reason) throw began.reason ?? worked.reason;
+    send({ text: begin });
+    const result = await work({ ...queriesOn(client), send });
     const { command } = await client.query('commit');
-    if (command !== 'COMMIT') throw new Error('The database rolled the transaction back.');
-    return worked.value;
+    if (firstFailure || command !== 'COMMIT') throw new Error('The database rolled the transaction back.');
+    return result;
   } catch (error) {
     await client.query('rollback').catch((failure) => (broken = failure));
-    throw error;
+    throw firstFailure ?? error;
   } finally {
     client.release(broken);
   }
@@ -47,10 +48,18 @@ async function inTransaction(pool, begin, work) {
 
 /**
  * A pool of connections with `rows`, `row` and `transaction`. `options` are pg's. Inside a transaction,
- * statements run in the order that they were called, even when they are awaited together.
+ * statements run in the order that they were called, even when they are awaited together, and `send` runs one
+ * without waiting for it.
  */
 export function openDatabase(options, log) {
-  const pool = new pg.Pool({ max: 16, connectionTimeoutMillis: 5000, ...options, types, pipeline: true });
+  const pool = new pg.Pool({
+    max: 16,
+    connectionTimeoutMillis: 5000,
+    ...options,
+    types,
+    pipeline: true,
+    stream: () => new GatheringSocket(),
+  });
   pool.on('error', (error) => log.warn(`An idle database connection was lost: ${error.message}`));
   // A connection lost while in use fails its query. With no listener it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}));

@@ -10,7 +10,7 @@ const COLUMNS = 'id ward_id requester_id witness_id method status statement crea
   ' ',
 );
 
-export const insertSignature = (db, signature) => db.rows(insertAll('signatures', COLUMNS, [signature]));
+export const insertSignature = (db, signature) => db.send(insertAll('signatures', COLUMNS, [signature]));
 
 export const findSignature = (db, id) =>
   db.row(sql`select ${SIGNATURE} from signatures s where s.id = ${id}`);

@@ -41,7 +41,7 @@ export const ENTRY_JOINS = sql`
 export function appendRows(db, { rows, lotChanges, ends }) {
   const stored = rows.map((row) => ({ ...row, hash: `\\x${row.hash}` }));
   const each = (field) => ends.map((end) => end[field]);
-  return db.rows(sql`
+  db.send(sql`
     with lots_changed as (
       update stock_lots s set quantity = s.quantity + d.delta
       from unnest(${[...lotChanges.keys()]}::uuid[], ${[...lotChanges.values()]}::int[]) d (id, delta) where s.id = d.id),

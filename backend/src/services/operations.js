@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { conflict, occurrence } from '@twinlatch/rules';
 import { fingerprintOf } from '../lib/fingerprint.js';
-import { claimOperation, findOperation } from '../models/operations.js';
+import { claimOperation, closeOperation, findOperation, isTakenId } from '../models/operations.js';
 import { insertSignature } from '../models/signatures.js';
 import { checkAsApproved, spendApproval } from './approvals.js';
 import { checkWitnessPin } from './pins.js';
@@ -68,17 +68,21 @@ export async function runOperation(ctx, body, { work, answer }) {
     await checkWitnessPin(ctx, body.witness);
   }
 
-  await ctx.db.transaction(async (db) => {
-    const claimed = await claimOperation(db, { id, userId: actor.id, wardId, fingerprint, now });
-    if (!claimed && (await isReplay(db, id, fingerprint))) return;
+  async function carryOut(db) {
+    claimOperation(db, { id, userId: actor.id, wardId, fingerprint, now });
 
     const approval = requestId && (await spendApproval({ ...ctx, db }, requestId, fingerprint));
     const op = beginOperation(ctx, db, { id, body, witnessId: approval ? approval.witness_id : pinOwnerId });
     await work(op);
     if (op.rehearsal) throw new Rehearsed(op);
     if (approval) checkAsApproved(approval, op.statement);
-    if (op.statement.length) await sign(op, approval ? 'request' : 'pin');
-  });
+    if (op.statement.length) sign(op, approval ? 'request' : 'pin');
+  }
+  try {
+    await ctx.db.transaction(carryOut);
+  } catch (error) {
+    if (!(isTakenId(error) && (await isReplay(ctx.db, id, fingerprint)))) throw error;
+  }
   return answer(ctx, id);
 }
 
@@ -87,6 +91,6 @@ export async function runOperation(ctx, body, { work, answer }) {
  * so that a request still on its way cannot be saved after the nurse has been told to start again.
  */
 export async function settleOperation({ db, actor, now }, id) {
-  await claimOperation(db, { id, userId: actor.id, wardId: null, fingerprint: null, now });
+  await closeOperation(db, { id, userId: actor.id, now });
   return { saved: Boolean((await findOperation(db, id)).fingerprint) };
 }
