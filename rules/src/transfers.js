@@ -79,6 +79,10 @@ function storeOf(from, today) {
   return store;
 }
 
+/** The lots, each with a quantity, that one compartment would give to top up another. */
+export const lotsToSpare = (from, to, today) =>
+  pickFor(to, [storeOf(from, today)], today).picks.map(({ lot, quantity }) => ({ ...lot, quantity }));
+
 /**
  * What a cart needs and where to take it from: `{ compartment, usable, picks: [{ from, lot, quantity }], short }`
  * for each compartment below par, or with `toMax` below its max. It is filled from what the ward's fixed

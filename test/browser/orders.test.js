@@ -27,7 +27,7 @@ async function typeArrival(phone, name, quantity) {
 test('checks 7 and 8: 17 are suggested, only another pharmacist can approve, and receiving adds 17', async () => {
   const shelf = await ward.stock(PARACETAMOL, 3);
   await rania.tab('Orders');
-  await rania.see('3 tablets left · par 5, max 20');
+  await rania.see('par 5, max 20');
   assert.equal(await rania.valueOf('Paracetamol'), '17');
   await rania.tap('Create order');
   await rania.tap('Submit');
@@ -115,7 +115,7 @@ test('a scanned pack fills its line, is flagged short-dated and awaits a counter
   await rania.tap('Add to delivery');
   await rania.scan(pack);
   await rania.tap('Update');
-  await rania.tap('Save, sign later');
+  await rania.tap('Save alone');
 
   await rania.see('20 received · 10 still due');
   await rania.see('Awaiting countersignature');

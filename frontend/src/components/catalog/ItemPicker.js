@@ -34,13 +34,11 @@ function ItemRow({ item, onPress }) {
   );
 }
 
-/** A screen on which to search or scan for one of the catalog's items that pass `only`, or to add one. */
-export function ItemPicker({ only, header, onChoose, ...screen }) {
+/** The props of a Chooser of the catalog's items that pass `only`. */
+export function useItemChoice(only) {
   const { t } = useTranslation(undefined, { keyPrefix: 'catalog' });
-  const navigation = useNavigation();
   const query = useCatalog();
   const wrongCode = useWrongCode();
-  const [scanning, setScanning] = useState(false);
   const rows = useMemo(() => query.data?.filter(only), [query.data, only]);
 
   function resolve(text) {
@@ -48,6 +46,16 @@ export function ItemPicker({ only, header, onChoose, ...screen }) {
     if (!item) return { problem: wrongCode(text, 'pack') };
     return only(item) ? { choice: item } : { problem: t('notListed', { item: itemTitle(item) }) };
   }
+
+  return { query, rows, resolve, textOf: itemSearchText, prompt: t('scan'), searchLabel: t('search') };
+}
+
+/** A screen on which to search or scan for one of those items, or to add one. */
+export function ItemPicker({ only, header, onChoose, ...screen }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'catalog' });
+  const navigation = useNavigation();
+  const choice = useItemChoice(only);
+  const [scanning, setScanning] = useState(false);
 
   const add = { icon: 'add', label: t('add'), onPress: () => navigation.push('ItemForm') };
   const scan = {
@@ -60,20 +68,15 @@ export function ItemPicker({ only, header, onChoose, ...screen }) {
   return (
     <Screen scroll={false} actions={[scan, add]} {...screen}>
       <Chooser
-        query={query}
-        rows={rows}
-        textOf={itemSearchText}
+        {...choice}
         camera={scanning}
-        prompt={t('scan')}
-        searchLabel={t('search')}
         header={header}
-        resolve={resolve}
         renderRow={(item, choose) => <ItemRow item={item} onPress={() => choose(item)} />}
         onChoose={(item) => {
           setScanning(false);
           onChoose(item);
         }}
-        empty={query.data?.length ? noMatch : bare}
+        empty={choice.query.data?.length ? noMatch : bare}
         noMatch={noMatch}
       />
     </Screen>

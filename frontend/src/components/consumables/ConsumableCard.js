@@ -1,36 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { isLow, itemTitle, needsPatient, quantityParts, usableLots, usableQuantity } from '@twinlatch/rules';
+import { formatQuantity, itemTitle, needsPatient, totalQuantity, usableLots } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../utils/wording';
-import { ActionButton, Disc, Figure, Inline, LevelBar, Panel, Stack, Text } from '../common';
+import { ActionButton, Inline, Notice, Panel, Text } from '../common';
+import { StockLevel } from '../storage/CompartmentCard';
 import { useTakeOne } from './useTakeOne';
 
-export function ConsumableCard({ compartment, today }) {
+/** Whatever a tap can add or remove goes beneath the buttons, so that Take one stays under the thumb. */
+export function ConsumableCard({ compartment, about, today }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'consumables' });
   const navigation = useNavigation();
   const { take, undo, count, saving } = useTakeOne(compartment);
   const { item } = compartment;
-  const usable = usableQuantity(compartment.lots, today);
-  const [first, second] = usableLots(compartment.lots, today);
+  const lots = usableLots(compartment.lots, today);
+  const [first, second] = lots;
+  const unusable = compartment.quantity - totalQuantity(lots);
   const button = (key) => ({ label: t(key), spoken: `${t(key)}: ${itemTitle(item)}` });
   const open = (screen) => () => navigation.navigate(screen, { compartmentId: compartment.id });
   return (
-    <Panel>
-      <Inline>
-        <Disc text={compartment.label} />
-        <Stack grow gap="none">
-          <Text variant="heading">{itemTitle(item)}</Text>
-          <Text variant="caption">{dotted(item.form)}</Text>
-        </Stack>
-        <Figure {...quantityParts(usable, item)} />
-      </Inline>
-      <LevelBar
-        value={usable}
-        max={compartment.max_level}
-        mark={compartment.par_level}
-        tone={isLow(compartment, today) ? 'warning' : 'action'}
-      />
-      {second && first.lot && <Text variant="note">{t('takeFirst', first)}</Text>}
+    <Panel gap="sm">
+      <StockLevel compartment={{ ...compartment, waiting: false }} today={today} about={about} />
       <Inline gap="sm" spread wrap>
         {count > 0 ? (
           <Inline gap="xs">
@@ -48,6 +36,17 @@ export function ConsumableCard({ compartment, today }) {
           <ActionButton kind="soft" {...button('take')} disabled={!first} onPress={take} />
         )}
       </Inline>
+      {second && first.lot && <Notice>{t('takeFirst', first)}</Notice>}
+      {unusable > 0 && (
+        <Notice tone="danger" action={{ ...button('waste'), onPress: open('WasteStock') }}>
+          {t('unusable', { quantity: formatQuantity(unusable, item) })}
+        </Notice>
+      )}
+      {compartment.waiting && (
+        <Notice tone="warning" icon="cloud-upload">
+          {t('waiting')}
+        </Notice>
+      )}
     </Panel>
   );
 }

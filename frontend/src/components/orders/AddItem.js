@@ -1,17 +1,16 @@
-import { itemSearchText, itemTitle, levelsOf, matchPack } from '@twinlatch/rules';
+import { itemTitle, levelsOf } from '@twinlatch/rules';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/clock';
-import { useCatalog } from '../../hooks/items';
 import { usePlacesOf, useWardLevels } from '../../hooks/orders';
-import { useWrongCode } from '../../hooks/scanning';
 import { useStock } from '../../hooks/stock';
 import { dotted } from '../../utils/wording';
+import { useItemChoice } from '../catalog/ItemPicker';
 import { Header, Overlay, Page, RestrictedPill, Row, toast } from '../common';
 import { Chooser } from '../scan/Chooser';
 import { levelsText } from './orderText';
 
-function ItemRow({ item, onPress }) {
+function StockedItemRow({ item, onPress }) {
   const { t } = useTranslation();
   const caption = dotted(item.form, levelsText(t, useWardLevels(item.id), item));
   return (
@@ -19,32 +18,23 @@ function ItemRow({ item, onPress }) {
   );
 }
 
+const isActive = (item) => item.active;
+
 function OrderableItems({ onChoose }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'orders.add' });
-  const catalog = useCatalog();
+  const { rows: active, ...choice } = useItemChoice(isActive);
   const compartments = useStock().data?.compartments;
-  const wrongCode = useWrongCode();
   const rows = useMemo(() => {
     const stocked = new Set(compartments?.map((compartment) => compartment.item_id));
-    const active = catalog.data?.filter((item) => item.active);
     return active && [true, false].flatMap((here) => active.filter((item) => stocked.has(item.id) === here));
-  }, [catalog.data, compartments]);
-
-  function resolve(text) {
-    const [choice] = matchPack(text, rows ?? []).matches;
-    return choice ? { choice } : { problem: wrongCode(text, 'pack') };
-  }
+  }, [active, compartments]);
   const nothing = { compact: true, icon: 'search', title: t('noMatchTitle'), message: t('noMatchMessage') };
   return (
     <Chooser
+      {...choice}
       camera={false}
-      query={catalog}
       rows={rows}
-      textOf={itemSearchText}
-      prompt={t('title')}
-      searchLabel={t('search')}
-      resolve={resolve}
-      renderRow={(item, choose) => <ItemRow item={item} onPress={() => choose(item)} />}
+      renderRow={(item, choose) => <StockedItemRow item={item} onPress={() => choose(item)} />}
       onChoose={onChoose}
       empty={nothing}
       noMatch={nothing}

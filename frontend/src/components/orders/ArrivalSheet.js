@@ -20,7 +20,9 @@ import { useStock } from '../../hooks/stock';
 import { dotted } from '../../utils/wording';
 import { ActionButton, Choices, Notice, NotLoaded, Sheet } from '../common';
 import { ArrivalFields } from '../restock/ArrivalFields';
+import { WhichLot } from '../restock/ScanAdvice';
 import { ItemHeading, placeName } from '../stock/ItemIdentity';
+import { typedAs } from './useDelivery';
 
 function PlaceChoice({ places, place, item, onChange }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'orders.receive' });
@@ -60,6 +62,7 @@ export function ArrivalSheet({ delivery }) {
     checkIncomingLot(item, value, known);
   });
 
+  const type = (next) => delivery.edit({ ...editing, typed: next });
   function keep() {
     setTried(true);
     if (!value || refusal) return;
@@ -75,7 +78,7 @@ export function ArrivalSheet({ delivery }) {
     </>
   );
   return (
-    <Sheet visible title={t('lotTitle')} onClose={() => delivery.edit(null)} footer={footer}>
+    <Sheet visible title={t('lotTitle')} onClose={delivery.dismiss} footer={footer}>
       <ItemHeading
         item={item}
         caption={dotted(
@@ -93,15 +96,24 @@ export function ArrivalSheet({ delivery }) {
         item={item}
         onChange={(placeId) => delivery.edit({ ...editing, placeId })}
       />
+      {editing.readings && <WhichLot readings={editing.readings} typed={typed} onChange={type} />}
       <ArrivalFields
         item={item}
         barcodes={line.barcodes}
         value={typed}
-        onChange={(next) => delivery.edit({ ...editing, typed: next })}
+        onChange={type}
         onScan={delivery.fillIn}
         showErrors={tried}
         errors={refusal?.fields}
       />
+      {/* Restricted stock is counted in, never taken on trust. */}
+      {!item.restricted && (total.quantity ?? 0) < due && (
+        <ActionButton
+          kind="plain"
+          label={t('allCame', { quantity: formatQuantity(due, item) })}
+          onPress={() => type({ ...typed, ...typedAs(due, item, typed.packSize) })}
+        />
+      )}
       {known?.held && (
         <Notice alert tone="danger">
           {t('held')}

@@ -1,4 +1,4 @@
-import { arrivingFor, formatQuantity, isShortDated, itemTitle, typedArrival } from '@twinlatch/rules';
+import { arrivingFor, formatQuantity, isShortDated, itemTitle } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/clock';
 import { usePlacesOf } from '../../hooks/orders';
@@ -44,7 +44,7 @@ export function DeliveryLine({ line, delivery, onEdit }) {
         pills={<RestrictedPill item={item} />}
         caption={item.form}
         trailing={<Disc icon={due > 0 ? 'add' : 'checkmark'} tone={due > 0 ? 'action' : 'success'} />}
-        onPress={() => onEdit({ line, typed: typedArrival() })}
+        onPress={() => onEdit(delivery.newLot(line))}
       >
         <Text variant="note" tone={tone}>
           {t(key, { amount: formatQuantity(Math.abs(due), item) })}

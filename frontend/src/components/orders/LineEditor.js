@@ -14,7 +14,7 @@ import {
   Stack,
   Text,
 } from '../common';
-import { levelsText } from './orderText';
+import { levelsParts, levelsText } from './orderText';
 
 /** Why the suggested figure is what it is. */
 function Reasons({ suggestion, wardLevels }) {
@@ -38,67 +38,80 @@ function Reasons({ suggestion, wardLevels }) {
     ));
 }
 
-/** A line from `useOrderLines`, over the stock that it would replenish. With no `onChange` it is only read. */
-export function LineEditor({ line, onChange }) {
+function Levels({ levels, item }) {
   const { t } = useTranslation();
+  if (!levels) return <Text variant="caption">{levelsText(t, levels, item)}</Text>;
+  const { usable, par_level: par, max_level: max } = levels;
+  const [left, limits] = levelsParts(t, levels, item);
+  return (
+    <>
+      <Text variant="note">{left}</Text>
+      <LevelBar value={usable} max={max} mark={par} tone={usable < par ? 'warning' : 'action'} />
+      <Text variant="caption">{limits}</Text>
+    </>
+  );
+}
+
+/** A line from `useOrderLines`, beside the stock that it would replenish. With no `onChange` it is only read. */
+export function LineEditor({ line, onChange }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'orders.line' });
   const styles = useStyles();
-  const { item, suggestion } = line;
+  const { item, suggestion, startQty } = line;
   const wardLevels = useWardLevels(item.id);
-  const levels = suggestion ?? wardLevels;
   const title = itemTitle(item);
   const leftOut = line.value === 0;
   return (
-    <Panel gap="sm">
-      {onChange ? (
-        <QuantityField
-          allowZero
-          showErrors
-          item={item}
-          label={title}
-          caption={item.form}
-          value={line.text}
-          onChange={onChange}
-        />
-      ) : (
-        <Inline>
-          <Stack grow gap="none">
-            <Text variant="heading">{title}</Text>
-            <Text variant="caption">{item.form}</Text>
-          </Stack>
-          <Figure {...quantityParts(line.value, item)} />
-        </Inline>
-      )}
-      {levels && (
-        <LevelBar
-          value={levels.usable}
-          max={levels.max_level}
-          mark={levels.par_level}
-          tone={levels.usable < levels.par_level ? 'warning' : 'action'}
-        />
-      )}
-      <Inline gap="xs" align="flex-end">
-        <Stack grow gap="xs">
-          <Text variant="caption">{levelsText(t, levels, item)}</Text>
-          <Inline wrap gap="xs">
-            <RestrictedPill item={item} />
-            {!item.active && <Pill tone="danger" label={t('orders.line.inactive')} />}
-            {suggestion && <Reasons suggestion={suggestion} wardLevels={wardLevels} />}
-            {leftOut && line.startQty > 0 && <Pill label={t('orders.line.leftOut')} />}
-          </Inline>
+    <Panel gap="xs">
+      <Inline gap="xs" align="flex-start">
+        <Stack grow gap="none">
+          <Text variant="heading" tone={leftOut ? 'muted' : 'text'}>
+            {title}
+          </Text>
+          {Boolean(item.form) && <Text variant="caption">{item.form}</Text>}
         </Stack>
-        {onChange && (!leftOut || line.startQty > 0) && (
+        {onChange && (!leftOut || startQty > 0) && (
           <Stack style={styles.corner}>
             <RoundButton
               kind="plain"
-              icon={leftOut ? 'arrow-undo-outline' : 'trash-outline'}
-              label={t(leftOut ? 'orders.line.putBack' : 'orders.line.remove', { item: title })}
-              onPress={() => onChange(leftOut ? quantityParts(line.startQty, item).amount : '0')}
+              icon={leftOut ? 'arrow-undo-outline' : 'close'}
+              label={t(leftOut ? 'putBack' : 'remove', { item: title })}
+              onPress={() => onChange(leftOut ? quantityParts(startQty, item).amount : '0')}
             />
           </Stack>
         )}
+      </Inline>
+      <Inline wrap>
+        <Stack gap="xxs" style={styles.levels}>
+          <Levels levels={suggestion ?? wardLevels} item={item} />
+        </Stack>
+        {onChange ? (
+          <Stack style={styles.amount}>
+            <QuantityField
+              unlabelled
+              allowZero
+              showErrors
+              item={item}
+              label={title}
+              value={line.text}
+              onChange={onChange}
+            />
+          </Stack>
+        ) : (
+          <Figure {...quantityParts(line.value, item)} />
+        )}
+      </Inline>
+      <Inline wrap gap="xs">
+        <RestrictedPill item={item} />
+        {!item.active && <Pill tone="danger" label={t('inactive')} />}
+        {suggestion && <Reasons suggestion={suggestion} wardLevels={wardLevels} />}
+        {leftOut && startQty > 0 && <Pill label={t('leftOut')} />}
       </Inline>
     </Panel>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ corner: { marginVertical: -space.md } }));
+const useStyles = makeStyles(({ space, size }) => ({
+  corner: { marginTop: -space.md, marginRight: -space.md },
+  levels: { flexGrow: 1, flexShrink: 1, flexBasis: size.touch * 2 },
+  amount: { maxWidth: '100%' },
+}));

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { itemTitle, mayApprove, orderStage } from '@twinlatch/rules';
+import { mayApprove, orderStage } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useOrders } from '../../hooks/orders';
 import { useUser } from '../../hooks/session';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted } from '../../utils/wording';
+import { dotted, shortName } from '../../utils/wording';
 import { Pill, QueryList, Row, Text } from '../common';
 import { STAGE_LOOKS } from './orderText';
 
@@ -13,7 +13,7 @@ function OrderRow({ order }) {
   const navigation = useNavigation();
   const { when } = useTimeText();
   const stage = orderStage(order);
-  const items = order.first_items.map(itemTitle).join(', ');
+  const items = order.first_items.map((item) => item.name).join(', ');
   const others = order.line_count - order.first_items.length;
   const standing = t(mayApprove(useUser(), order) ? 'list.yours' : `stages.${stage}`);
   return (
@@ -23,14 +23,13 @@ function OrderRow({ order }) {
       pills={<Pill tone={STAGE_LOOKS[stage].tone} label={standing} />}
       onPress={() => navigation.navigate('Order', { id: order.id })}
     >
-      <Text variant="note">{others ? t('list.andMore', { items, count: others }) : items}</Text>
-      <Text variant="caption">
-        {dotted(
-          order.created_by_name,
-          when(order.created_at),
-          stage === 'partial' && t('list.due', { count: order.line_count - order.filled_count }),
-        )}
-      </Text>
+      <Text>{others ? t('list.andMore', { items, count: others }) : items}</Text>
+      <Text variant="caption">{dotted(shortName(order.created_by_name), when(order.created_at))}</Text>
+      {stage === 'partial' && (
+        <Text variant="note" tone="warning">
+          {t('list.due', { count: order.line_count - order.filled_count })}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatQuantity, isShortDated, itemTitle } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
+import { makeStyles } from '../../theme';
 import { dotted } from '../../utils/wording';
 import { Pill, Row, RowGroup, Stack, Text } from '../common';
 import { lotText, STAGE_LOOKS } from './orderText';
@@ -27,16 +28,17 @@ function DeliveryFlag({ entries }) {
 
 function DeliveredLot({ entry }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { dayOf } = useTimeText();
   return (
-    <Stack gap="none">
+    <Stack gap="xxs" style={styles.lot}>
       <Text variant="note">
         {t('orders.delivery.line', {
           item: itemTitle(entry.item),
           quantity: formatQuantity(entry.quantity, entry.item),
         })}
       </Text>
-      <Text variant="caption">{dotted(entry.compartment_label, lotText(t, entry))}</Text>
+      <Text variant="caption">{lotText(t, entry) || t('common.stock.noLot')}</Text>
       {isShortDated(entry, dayOf(entry.created_at)) && <ShortDatedPill />}
     </Stack>
   );
@@ -68,3 +70,5 @@ export function OrderTimeline({ order }) {
   });
   return <RowGroup>{rows.reverse()}</RowGroup>;
 }
+
+const useStyles = makeStyles(({ space }) => ({ lot: { paddingTop: space.sm } }));

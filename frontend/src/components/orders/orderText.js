@@ -11,11 +11,19 @@ export const STAGE_LOOKS = {
   closed: { icon: 'archive', tone: 'neutral' },
 };
 
-/** "3 tablets left · par 5, max 20", from what `useWardLevels` gives. */
-export function levelsText(t, levels, item) {
-  if (!levels) return levels === null ? t('orders.line.noCompartment') : '';
+/** `['3 tablets left', 'par 5, max 20']` */
+export function levelsParts(t, levels, item) {
   const [par, max] = [levels.par_level, levels.max_level].map((level) => quantityParts(level, item).amount);
-  return t('orders.line.levels', { left: formatQuantity(levels.usable, item), par, max });
+  return [
+    t('orders.line.left', { quantity: formatQuantity(levels.usable, item) }),
+    t('storage.levels', { par, max }),
+  ];
+}
+
+/** Those in one line, from what `useWardLevels` gives. */
+export function levelsText(t, levels, item) {
+  if (levels === null) return t('orders.line.noCompartment');
+  return levels ? dotted(...levelsParts(t, levels, item)) : '';
 }
 
 /** "Lot K12 · expires 31 Mar 2028", with whichever of the two it has. */

@@ -3,9 +3,10 @@ import {
   isExpired,
   itemTitle,
   lotKey,
-  matchPack,
+  matchArrivingPack,
   quantityParts,
   typedArrival,
+  withScan,
 } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { useCatalog } from '../../hooks/items';
 import { useWrongCode } from '../../hooks/scanning';
 
 /** `quantity` as it would be typed with this pack in hand. */
-function typedAs(quantity, item, packSize) {
+export function typedAs(quantity, item, packSize) {
   const boxes = packSize > 1 ? Math.floor(quantity / packSize) : 0;
   const loose = quantity - boxes * packSize;
   return {
@@ -35,6 +36,7 @@ export function useDelivery(order) {
   const wrongCode = useWrongCode();
   const [lots, setLots] = useState([]);
   const [editing, setEditing] = useState(null);
+  const [unfinished, setUnfinished] = useState({});
 
   /** Another pack of a lot that is already in the delivery adds to it. */
   function lotFor(line, pack) {
@@ -48,15 +50,14 @@ export function useDelivery(order) {
       ...typedArrival(pack),
       ...typedAs((same?.arrival.qty ?? 0) + pack.packSize, line.item, pack.packSize),
     };
-    return { ...same, line, typed, replaces: same, scannedAgain: Boolean(same) };
+    return { ...same, line, typed, replaces: same, scannedAgain: Boolean(same), readings: pack.readings };
   }
 
   /** With a lot in hand, a scan can only fill in its label: the second code of a two-code pack does. */
   function fillIn(text) {
-    const pack = matchPack(text, [editing.line], { today });
-    if (!pack.lot || !(pack.secondCode || pack.matches.length)) return;
-    const { lot, expiry } = typedArrival(pack);
-    setEditing({ ...editing, typed: { ...editing.typed, lot, expiry: expiry || editing.typed.expiry } });
+    const { lot, expiry, readings, secondCode, matches } = matchArrivingPack(text, [editing.line], { today });
+    if (!secondCode && !matches.length) return;
+    setEditing({ ...editing, readings, typed: withScan({ ...editing.typed, lot: '' }, { lot, expiry }) });
   }
 
   function resolve(text) {
@@ -65,20 +66,26 @@ export function useDelivery(order) {
       if (!editing.typed.lot) fillIn(text);
       return {};
     }
-    const pack = matchPack(text, order.lines, { today });
+    const pack = matchArrivingPack(text, order.lines, { today });
     if (isExpired(pack, today))
       return { problem: t('orders.receive.expiredPack', { day: formatDay(pack.expiry) }) };
     if (pack.matches.length) return { choice: lotFor(pack.matches[0], pack) };
     if (pack.secondCode) return { problem: t('scan.secondCode') };
-    const [item] = matchPack(text, catalog).matches;
+    const [item] = matchArrivingPack(text, catalog).matches;
     return {
       problem: item ? t('orders.receive.notOnOrder', { item: itemTitle(item) }) : wrongCode(text, 'pack'),
     };
   }
 
+  /** What was typed into a sheet that is dismissed is there again when its line is tapped. */
+  function close(typed) {
+    setUnfinished({ ...unfinished, [editing.line.item_id]: typed });
+    setEditing(null);
+  }
+
   function finish(kept) {
     setLots([...lots.filter((lot) => lot !== editing.replaces), ...kept]);
-    setEditing(null);
+    close();
   }
 
   return {
@@ -86,6 +93,8 @@ export function useDelivery(order) {
     arrivals: lots.map((lot) => lot.arrival),
     editing,
     edit: setEditing,
+    newLot: (line) => ({ line, typed: unfinished[line.item_id] ?? typedArrival(), byHand: true }),
+    dismiss: () => close(editing.byHand ? editing.typed : undefined),
     resolve,
     fillIn,
     keep: (arrival) =>

@@ -1,7 +1,6 @@
 import { formatQuantity, quantityParts, readQuantity } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../hooks/connection';
 import { useLeave } from '../../hooks/navigation';
 import { useWard } from '../../hooks/session';
 import { useStock } from '../../hooks/stock';
@@ -10,13 +9,12 @@ import { useSaving } from '../witness/useSaving';
 
 /**
  * The amounts of one transfer, and its saving. `offers` are `{ key, item, lot, to, quantity }`, where the quantity
- * is a proposal. Gives them as `moves`, with what was typed and the `field` props to change it, and the `button`.
+ * is a proposal. Gives them as `moves`, with what was typed and the `field` props to change it, and a SaveButton's props.
  * `label` names the transfer, and `done` is said once it is saved.
  */
 export function useTransferForm(offers, { reason, label, done }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'transfers' });
   const ward = useWard();
-  const online = useOnline();
   const leave = useLeave();
   const lots = useStock().data.compartments.flatMap((compartment) => compartment.lots);
   const [typed, setTyped] = useState({});
@@ -56,13 +54,10 @@ export function useTransferForm(offers, { reason, label, done }) {
     return saving.save({ path: '/transfers', body: { ward_id: ward.id, lines, reason }, label, witnessed });
   }
 
-  const action = witnessed
-    ? { icon: 'people', label: t('toWitness') }
-    : { icon: 'swap-horizontal', label: t('move') };
   return {
     moves,
     unsaved: Object.keys(typed).length > 0,
-    button: { ...action, grow: true, busy: saving.busy, disabled: !online, onPress: save },
+    button: { label: t('move'), witnessed, busy: saving.busy, onPress: save },
     witnessStep: saving.witnessStep,
   };
 }

@@ -7,7 +7,8 @@ import { compartmentSearchText } from '../../components/stock/StockPicker';
 import { useToday } from '../../hooks/clock';
 import { useMatches } from '../../hooks/search';
 import { useWard } from '../../hooks/session';
-import { useStock } from '../../hooks/stock';
+import { useShownStock } from '../../hooks/storage';
+import { dotted } from '../../utils/wording';
 
 /** Every consumable on the ward, or those in `unitId`. They keep their shelf order, so no card moves under a thumb. */
 export function ConsumablesScreen({ route }) {
@@ -15,7 +16,7 @@ export function ConsumablesScreen({ route }) {
   const unitId = route.params?.unitId;
   const ward = useWard();
   const today = useToday();
-  const stock = useStock();
+  const stock = useShownStock();
   const [typed, setTyped] = useState('');
   const [onlyLow, setOnlyLow] = useState(false);
 
@@ -26,6 +27,7 @@ export function ConsumablesScreen({ route }) {
       ) ?? [],
     [stock.data, unitId],
   );
+  const spread = all.some((compartment) => compartment.unit_id !== all[0].unit_id);
   const low = all.filter((compartment) => isLow(compartment, today));
   const rows = useMatches(all, compartmentSearchText, typed).filter(
     (compartment) => !onlyLow || low.includes(compartment),
@@ -43,7 +45,13 @@ export function ConsumablesScreen({ route }) {
         apart
         query={stock}
         rows={rows}
-        renderRow={(compartment) => <ConsumableCard compartment={compartment} today={today} />}
+        renderRow={(compartment) => (
+          <ConsumableCard
+            compartment={compartment}
+            about={dotted(compartment.item.form, spread && compartment.unit_name)}
+            today={today}
+          />
+        )}
         header={
           all.length > 0 && (
             <>

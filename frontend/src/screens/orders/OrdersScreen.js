@@ -28,7 +28,7 @@ function ViewChoice({ view, onChange }) {
   return <Choices unlabelled label={t('label')} options={options} value={view} onChange={onChange} />;
 }
 
-export function OrdersScreen({ navigation, route }) {
+function WardOrders({ navigation, route }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'orders' });
   const ward = useWard();
   const mayOrder = isManager(useUser());
@@ -104,3 +104,6 @@ export function OrdersScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+// A tab outlives a change of ward, and amounts typed for one ward must not be ordered for the next.
+export const OrdersScreen = (props) => <WardOrders key={useWard().id} {...props} />;

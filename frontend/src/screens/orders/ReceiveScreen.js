@@ -80,6 +80,7 @@ function Receiving({ query }) {
     });
   }
 
+  const excesses = lastTry && saving.error?.code === 'more_than_ordered' && saving.error.details.lines;
   const screen = { title: t('act.receive'), subtitle: t('number', order) };
   if (order.status !== 'approved' && !delivery.lots.length) {
     const stage = orderStage(order);
@@ -111,23 +112,26 @@ function Receiving({ query }) {
       footer={delivery.lots.length > 0 && footer}
     >
       <NeedsConnection what={t('receive.what')}>
-        <Chooser
-          query={query}
-          rows={rows}
-          textOf={lineSearchText}
-          prompt={t('receive.prompt')}
-          searchLabel={t('receive.search')}
-          resolve={delivery.resolve}
-          onChoose={delivery.edit}
-          renderRow={(line, choose) => <DeliveryLine line={line} delivery={delivery} onEdit={choose} />}
-          noMatch={{ compact: true, icon: 'search', title: t('receive.noMatch') }}
-        />
+        {!saving.witnessStep && (
+          <Chooser
+            query={query}
+            rows={rows}
+            textOf={lineSearchText}
+            prompt={t('receive.prompt')}
+            searchLabel={t('receive.search')}
+            resolve={delivery.resolve}
+            onChoose={(lot) => !saving.busy && !excesses && delivery.edit(lot)}
+            header={restricted && <Notice tone="restricted">{t('receive.countersign')}</Notice>}
+            renderRow={(line, choose) => <DeliveryLine line={line} delivery={delivery} onEdit={choose} />}
+            noMatch={{ compact: true, icon: 'search', title: t('receive.noMatch') }}
+          />
+        )}
       </NeedsConnection>
       {delivery.editing && <ArrivalSheet delivery={delivery} />}
-      {lastTry && saving.error?.code === 'more_than_ordered' && (
+      {excesses && (
         <ExcessSheet
           order={order}
-          excesses={saving.error.details.lines}
+          excesses={excesses}
           onConfirm={() => save(lastTry.witnessed, true)}
           onClose={() => setLastTry(null)}
         />

@@ -43,7 +43,7 @@ function LowCard({ compartment, onOrder, today, navigation }) {
   const transfer = {
     label: t('actions.transfer'),
     spoken: t('actionOn', { action: t('actions.transfer'), what: itemTitle(item) }),
-    onPress: () => navigation.push('Transfer', { compartmentId: spare.id }),
+    onPress: () => navigation.push('Transfer', { compartmentId: spare.id, toId: id }),
   };
   return (
     <Panel gap="sm">

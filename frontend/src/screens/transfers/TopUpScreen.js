@@ -1,5 +1,5 @@
 import { planTopUp } from '@twinlatch/rules';
-import { useEffect, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
@@ -12,26 +12,27 @@ import {
 } from '../../components/common';
 import { DrawerNeed } from '../../components/transfers/DrawerNeed';
 import { useTransferForm } from '../../components/transfers/useTransferForm';
+import { SaveButton } from '../../components/witness/SaveButton';
 import { useToday } from '../../hooks/clock';
-import { useStock } from '../../hooks/stock';
+import { useShownStock } from '../../hooks/storage';
 
 const offersOf = ({ compartment: to, picks }) =>
   picks.map((pick) => ({ ...pick, key: to.id + pick.lot.id, item: to.item, to }));
 
 /** The ward's stock, once it has been read since the screen opened. The kept copy can be hours old. */
 function useFreshStock() {
-  const stock = useStock();
-  const { refetch } = stock;
+  const stock = useShownStock();
   const [keptAt] = useState(stock.dataUpdatedAt);
-  useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
   return stock.dataUpdatedAt === keptAt ? { ...stock, data: undefined } : stock;
 }
 
-function PickList({ cart, units, toMax, onToMax, navigation }) {
+function PickList({ cart, units, navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'transfers.topUp' });
   const today = useToday();
-  // Worked out once: the figures must not change while the nurse is away fetching them.
-  const [needs] = useState(() => planTopUp(cart, units, today, { toMax }));
+  const [toMax, setToMax] = useState(false);
+  // The figures must not change while the nurse is away fetching them.
+  const [opened] = useState({ cart, units, today });
+  const needs = useMemo(() => planTopUp(opened.cart, opened.units, opened.today, { toMax }), [opened, toMax]);
   const form = useTransferForm(needs.flatMap(offersOf), {
     reason: t('reason'),
     label: t('label', cart),
@@ -45,10 +46,10 @@ function PickList({ cart, units, toMax, onToMax, navigation }) {
       title={t('title')}
       subtitle={cart.name}
       unsaved={form.unsaved}
-      footer={form.moves.length > 0 && <ActionButton {...form.button} />}
+      footer={form.moves.length > 0 && <SaveButton {...form.button} />}
     >
       <NeedsConnection what={t('what')}>
-        <Choices unlabelled label={t('scope')} options={scopes} value={toMax} onChange={onToMax} />
+        <Choices unlabelled label={t('scope')} options={scopes} value={toMax} onChange={setToMax} />
         {form.moves.length > 0 && <Text variant="caption">{t('howTo')}</Text>}
         {needs.map((need) => (
           <DrawerNeed
@@ -82,19 +83,8 @@ function PickList({ cart, units, toMax, onToMax, navigation }) {
 export function TopUpScreen({ navigation, route }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'transfers.topUp' });
   const stock = useFreshStock();
-  const [toMax, setToMax] = useState(false);
   const cart = stock.data?.units.find((unit) => unit.id === route.params?.unitId);
-  if (cart)
-    return (
-      <PickList
-        key={toMax}
-        cart={cart}
-        units={stock.data.units}
-        toMax={toMax}
-        onToMax={setToMax}
-        navigation={navigation}
-      />
-    );
+  if (cart) return <PickList cart={cart} units={stock.data.units} navigation={navigation} />;
   return (
     <Screen title={t('title')}>
       <NeedsConnection what={t('what')}>

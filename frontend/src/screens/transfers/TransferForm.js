@@ -1,19 +1,12 @@
-import { formatQuantity, itemTitle, quantityParts, totalQuantity } from '@twinlatch/rules';
+import { formatQuantity, itemTitle, lotsToSpare, quantityParts, totalQuantity } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionButton,
-  Choices,
-  Facts,
-  NeedsConnection,
-  Notice,
-  Panel,
-  ReasonField,
-  Screen,
-} from '../../components/common';
+import { Choices, Facts, NeedsConnection, Notice, Panel, ReasonField, Screen } from '../../components/common';
 import { ItemHeading, placeName } from '../../components/stock/ItemIdentity';
 import { LotAmount } from '../../components/transfers/LotAmount';
 import { useTransferForm } from '../../components/transfers/useTransferForm';
+import { SaveButton } from '../../components/witness/SaveButton';
+import { useToday } from '../../hooks/clock';
 import { dotted } from '../../utils/wording';
 
 function Outcome({ from, to, moved }) {
@@ -39,21 +32,32 @@ function Outcome({ from, to, moved }) {
 }
 
 /** `lots` are the usable ones in `from`, and `places` the other compartments of its item. */
-export function TransferForm({ from, lots, places, stockLotId, ...screen }) {
+export function TransferForm({ from, lots, places, stockLotId, wantingId, ...screen }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'transfers' });
   const { item } = from;
-  const [toId, setToId] = useState(null);
+  const today = useToday();
+  const [proposed] = useState(() => {
+    const wanting = places.find((place) => place.id === wantingId);
+    return wanting ? lotsToSpare(from, wanting, today) : lots.filter((lot) => lot.id === stockLotId);
+  });
+  const [toId, setToId] = useState(wantingId);
   const [reason, setReason] = useState('');
   const to = places.length === 1 ? places[0] : places.find((place) => place.id === toId);
   const form = useTransferForm(
-    lots.map((lot) => ({ key: lot.id, item, lot, to, quantity: lot.id === stockLotId ? lot.quantity : 0 })),
+    lots.map((lot) => ({
+      key: lot.id,
+      item,
+      lot,
+      to,
+      quantity: proposed.find(({ id }) => id === lot.id)?.quantity ?? 0,
+    })),
     { reason, label: t('label', { item: itemTitle(item) }), done: to && t('done', { place: placeName(to) }) },
   );
   const moved = totalQuantity(form.moves);
   const left = from.quantity - totalQuantity(lots);
 
   return (
-    <Screen {...screen} unsaved={form.unsaved} footer={<ActionButton {...form.button} />}>
+    <Screen {...screen} unsaved={form.unsaved} footer={<SaveButton {...form.button} />}>
       <NeedsConnection what={t('what')}>
         <Panel>
           <ItemHeading item={item} caption={dotted(item.form, t('from', { place: placeName(from) }))} />

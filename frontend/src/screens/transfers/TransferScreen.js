@@ -5,7 +5,7 @@ import { Message, NotLoaded, Row, RowGroup, Screen, Section } from '../../compon
 import { StockPicker } from '../../components/stock/StockPicker';
 import { useToday } from '../../hooks/clock';
 import { useUser, useWard } from '../../hooks/session';
-import { useStock } from '../../hooks/stock';
+import { useShownStock } from '../../hooks/storage';
 import { TransferForm } from './TransferForm';
 
 function NowhereToGo({ from, units, navigation }) {
@@ -33,12 +33,15 @@ function NowhereToGo({ from, units, navigation }) {
   );
 }
 
-/** Moves stock out of `compartmentId`, or out of one that the user picks. `stockLotId` proposes all of that lot. */
+/**
+ * Moves stock out of `compartmentId`, or out of one that the user picks.
+ * `stockLotId` proposes all of that lot, and `toId` what that compartment needs.
+ */
 export function TransferScreen({ navigation, route }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'transfers' });
-  const { compartmentId, stockLotId } = route.params ?? {};
+  const { compartmentId, stockLotId, toId } = route.params ?? {};
   const today = useToday();
-  const stock = useStock();
+  const stock = useShownStock();
   const [pickedId, setPickedId] = useState(null);
   const screen = {
     title: t('title'),
@@ -61,7 +64,16 @@ export function TransferScreen({ navigation, route }) {
   const lots = usableLots(from.lots, today);
   const places = stock.data.compartments.filter((other) => other.item_id === from.item_id && other !== from);
   if (lots.length && places.length)
-    return <TransferForm {...screen} from={from} lots={lots} places={places} stockLotId={stockLotId} />;
+    return (
+      <TransferForm
+        {...screen}
+        from={from}
+        lots={lots}
+        places={places}
+        stockLotId={stockLotId}
+        wantingId={toId}
+      />
+    );
 
   const waste = from.quantity > 0 && {
     label: t('noneUsable.waste'),
