@@ -11,9 +11,10 @@ export default {
   icon: './assets/icon.png',
   // A browser prefers the second address. With neither, it calls the server that the page came from.
   extra: { apiUrl: process.env.API_URL, webApiUrl: process.env.WEB_API_URL },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, buildNumber: '1', supportsTablet: true },
   android: {
     package: APP_ID,
+    versionCode: 1,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
