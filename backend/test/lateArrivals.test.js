@@ -52,13 +52,43 @@ test('if the books were adjusted before it arrived, a discrepancy opens to give 
   assert.equal(await ward.balance(shelf), 6);
 });
 
+test('an entry dated before a count that agreed without it opens a discrepancy', async () => {
+  const shelf = await ward.stock(MORPHINE, 8);
+  const claimedAt = moment();
+  await count(shelf, 8);
+  await nurse.dispense(dose(shelf, 1, { late: true, occurred_at: claimedAt, witness: pharmacist.witness }));
+  assert.deepEqual(
+    (await openOn(shelf)).map((open) => [open.kind, open.difference]),
+    [['late_entry', 1]],
+  );
+});
+
+test('reversing the entry behind a difference explains it, and reversing a late arrival brings it back', async () => {
+  const reverse = ({ id }) => nurse.operate(`/transactions/${id}/reverse`, { reason: 'Entered by mistake' });
+  const shelf = await ward.stock(PARACETAMOL, 8);
+  const [wrongPatient, neverTaken] = [
+    await nurse.dispense(dose(shelf, 1)),
+    await nurse.dispense(dose(shelf, 2)),
+  ];
+  await count(shelf, 7);
+  await reverse(neverTaken);
+  await reverse(wrongPatient);
+  assert.deepEqual(await outstandingOn(shelf), [0]);
+
+  const short = await ward.stock(PARACETAMOL, 8);
+  const takenAt = moment();
+  await count(short, 6);
+  await reverse(await nurse.dispense(dose(short, 2, { queued: true, occurred_at: takenAt })));
+  assert.deepEqual(await outstandingOn(short), [-2]);
+});
+
 test('a refused dispense is resolved onto the patient’s history, under its nurse and its time', async () => {
   const shelf = await ward.stock(PARACETAMOL, 1);
   const takenAt = moment();
   const open = await refused('dispense', dose(shelf, 3, { occurred_at: takenAt, reason: 'Headache' }));
   assert.deepEqual([open.patient.name, await historyOf(shelf)], ['Elena Horvat', []]);
 
-  await resolve(open);
+  const { resolution_id: entryId } = await resolve(open);
   const [{ type, quantity, user_name: by, occurred_at: at, reason, queued }] = await historyOf(shelf);
   assert.deepEqual(
     [type, quantity, by, at, reason, queued],
@@ -74,6 +104,9 @@ test('a refused dispense is resolved onto the patient’s history, under its nur
     ],
   );
   assert.equal((await nurse.get(`/units/${ward.unit.id}`)).lock_state, 'locked');
+
+  await pharmacist.operate(`/transactions/${entryId}/reverse`, { reason: 'Wrong patient' });
+  assert.equal(await ward.balance(shelf), 1);
 });
 
 test('a refused dispense of an expired lot names that lot, though a fresh one has come in since', async () => {

@@ -33,7 +33,9 @@ export function planReversal(rows, related, { user, now }) {
       'A return or waste was recorded against this dispense. Correct that first.',
     );
   }
-  return rows.map((row) => ({
+  // Stock that was adjusted in to bear a dispense can only go once that dispense is back.
+  const inTurn = [...rows].sort((a, b) => (a.type === 'count_adjust') - (b.type === 'count_adjust'));
+  return inTurn.map((row) => ({
     type: 'reversal',
     reverses_id: row.id,
     reverses: row.type,

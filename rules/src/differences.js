@@ -9,7 +9,7 @@ const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
 export const totalOutstanding = (discrepancies) => sum(discrepancies.map(({ outstanding }) => outstanding));
 
 /** What is left of a difference once `others` in the same direction have had their share. */
-function remainderOf(difference, others) {
+export function remainderOf(difference, others) {
   const sign = Math.sign(difference);
   const covered = sum(others.filter((other) => Math.sign(other) === sign));
   return Math.abs(covered) >= Math.abs(difference) ? 0 : difference - covered;

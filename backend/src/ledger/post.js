@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { conflict, decimal, needsWitnessFirst, tooLittle, UNLOCK_MS } from '@twinlatch/rules';
-import { distinct, groupBy } from '../lib/tidy.js';
+import { distinct } from '../lib/tidy.js';
 import { findStockLots } from '../models/lots.js';
 import { appendRows, ROW_FIELDS } from '../models/transactions.js';
 import { hashRow } from './hashChain.js';
 import { refreshOpenDoses } from './openDoses.js';
-import { allowForPastMovement } from './pastMovements.js';
+import { allowForPostedRows } from './pastMovements.js';
 import { attest } from './witnessGuard.js';
 
 const BLANK_ROW = Object.fromEntries(ROW_FIELDS.map((field) => [field, null]));
@@ -115,10 +115,6 @@ export async function post(op, lines) {
   const dosed = rows.filter((row) => row.restricted && row.dispense_id);
   appendRows(op.db, { rows, lotChanges, ends });
   await refreshOpenDoses(op.db, distinct(dosed.map((row) => row.dispense_id)));
-
-  // What resolves a discrepancy was on record already, as that discrepancy.
-  const news = rows.filter((row) => !row.discrepancy_id);
-  for (const moved of groupBy(news, (row) => row.compartment_id).values())
-    await allowForPastMovement(op, { ...moved[0], delta: moved.reduce((sum, row) => sum + row.delta, 0) });
+  await allowForPostedRows(op, rows);
   return rows;
 }

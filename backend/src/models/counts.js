@@ -42,6 +42,14 @@ export const findMovedSince = (db, lines) =>
           where d.compartment_id = w.compartment_id and d.status = 'resolved' and d.resolved_at > w.at) since) m
     order by w.position`);
 
+/** A compartment's first count after `moment`, if that raised nothing. */
+export const findQuietCountAfter = (db, compartmentId, moment) =>
+  db.row(sql`
+    select compartment_id, item_id, count_id, counted_at as observed_at from (
+      select * from count_lines where compartment_id = ${compartmentId} and counted_at > ${moment}
+      order by counted_at limit 1) first_line
+    where difference = 0`);
+
 export const findCount = (db, id) =>
   db.row(sql`
     select ${COUNT}, (

@@ -44,9 +44,9 @@ export const findDiscrepancy = (db, id) =>
         select json_build_object('requester_name', ${nameOf('s.requester_id')}, 'created_at', s.created_at,
           'statement', ${readableColumn('s.statement')})
         from signatures s where s.id = d.operation_id) end as signature,
-      d.status = 'open' and exists (
+      d.status = 'open' and d.outstanding > 0 and exists (
         select from transactions where compartment_id = d.compartment_id and occurred_at > d.created_at
-          and (type = 'reversal' or (type = 'restock' and d.outstanding > 0))) as corrected_since,
+          and type = 'restock') as restocked_since,
       (select coalesce(json_agg(json_build_object('id', o.id, 'note', o.note, 'photo_path', o.photo_path,
           'user_name', ${nameOf('o.user_id')}, 'created_at', o.created_at) order by o.n), '[]')
         from discrepancy_notes o where o.discrepancy_id = d.id) as notes

@@ -1,5 +1,5 @@
 import { conflict, planReversal } from '@twinlatch/rules';
-import { lockShelves, post } from '../ledger/index.js';
+import { allowForReversalOf, lockShelves, post } from '../ledger/index.js';
 import { distinct } from '../lib/tidy.js';
 import { lockBag } from '../models/bags.js';
 import { openDiscrepancies } from '../models/discrepancies.js';
@@ -55,6 +55,7 @@ async function reverse(op, id, reason) {
   else if (rows[0].type === 'dispense') await checkBagsKept(op, rows[0].dispense_id, 'reversal');
   if (order) await settleReceipts(op, order, { kind: 'corrected', reason });
   await answerSignature(op.db, id, { status: 'void' }, op.now);
+  await allowForReversalOf(op, rows);
   if (rows.every((row) => row.type === 'count_adjust')) await reopenDifference(op, rows, reason);
 }
 

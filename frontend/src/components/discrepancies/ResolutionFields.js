@@ -54,9 +54,9 @@ function LotFields({ discrepancy: { item, outstanding }, resolution, tried }) {
   );
 }
 
-function questionOf({ kind, outstanding }) {
+function questionOf({ kind, outstanding, details }) {
   if (kind === 'refused_entry') return 'entry';
-  if (kind === 'late_entry') return 'twice';
+  if (kind === 'late_entry' && details.follows) return 'twice';
   return outstanding > 0 ? 'surplus' : 'shortage';
 }
 

@@ -93,9 +93,7 @@ export function Advice({ discrepancy }) {
           {t(outstanding ? 'discrepancies.advice.changed' : 'discrepancies.advice.explained', { left })}
         </Notice>
       )}
-      {outstanding !== 0 && discrepancy.corrected_since && (
-        <Notice tone="warning">{t('discrepancies.advice.corrected')}</Notice>
-      )}
+      {discrepancy.restocked_since && <Notice tone="warning">{t('discrepancies.advice.restocked')}</Notice>}
       {outstanding !== 0 && totalOutstanding(others) === -outstanding && (
         <Notice icon="swap-vertical">{t('discrepancies.advice.cancels')}</Notice>
       )}

@@ -1,4 +1,5 @@
 import { formatChange, formatQuantity, quantityParts } from '@twinlatch/rules';
+import { placeName } from '../stock/ItemIdentity';
 
 export const KIND_ICONS = {
   count: 'clipboard',
@@ -16,12 +17,13 @@ export const KIND_ICONS = {
 function varietyOf({ kind, handover, details }) {
   if (kind === 'count' && handover) return 'handover';
   if (kind === 'refused_entry') return `refused_${details.request.type}`;
+  if (kind === 'late_entry' && details.follows) return 'booked_twice';
   return details.skip_reason === 'damaged' ? 'damaged_lot' : kind;
 }
 
 export const kindName = (t, discrepancy) => t(`discrepancies.kinds.${varietyOf(discrepancy)}.name`);
 
-export const placeOf = ({ unit_name: unit, compartment_label: label }) => label && `${unit}, ${label}`;
+export const placeOf = ({ unit_name, compartment_label: label }) => label && placeName({ unit_name, label });
 
 /** What happened, in a sentence. */
 export function storyOf(t, discrepancy) {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../../utils/wording';
 import { ActionButton, Figure, LevelBar, Notice, Row, RowGroup, Section, Text } from '../common';
+import { placeName } from '../stock/ItemIdentity';
 import { formatMoney } from './figures';
 
 const SHOWN_AT_FIRST = 3;
@@ -35,8 +36,6 @@ export function Finding({ name, rows, renderRow, frame: Frame = RowGroup }) {
     </Section>
   );
 }
-
-export const placeName = (place) => `${place.unit_name}, ${place.label}`;
 
 const worth = (t, { cost }) => cost && t('insights.worth', { amount: formatMoney(cost) });
 

@@ -5,9 +5,9 @@ import { useOnline } from '../../hooks/connection';
 import { useSetLevels } from '../../hooks/insights';
 import { dotted } from '../../utils/wording';
 import { ActionButton, Icon, Inline, Panel, Pill, Stack, Text, toast } from '../common';
-import { ItemHeading } from '../stock/ItemIdentity';
+import { ItemHeading, placeName } from '../stock/ItemIdentity';
 import { formatMoney } from './figures';
-import { Finding, placeName } from './Findings';
+import { Finding } from './Findings';
 
 function LevelChange({ level, proposal: { current, proposed, item } }) {
   const { t } = useTranslation();

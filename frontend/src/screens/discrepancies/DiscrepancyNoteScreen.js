@@ -1,8 +1,8 @@
 import { itemTitle } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, NeedsConnection, Screen, toast } from '../../components/common';
+import { NeedsConnection, Screen, toast } from '../../components/common';
 import { EvidenceFields, useSavingWithEvidence } from '../../components/discrepancies/Evidence';
-import { useOnline } from '../../hooks/connection';
+import { SaveButton } from '../../components/witness/SaveButton';
 import { useDiscrepancy } from '../../hooks/discrepancies';
 import { useLeave } from '../../hooks/navigation';
 
@@ -10,7 +10,6 @@ export function DiscrepancyNoteScreen({ route }) {
   const { t } = useTranslation();
   const { id } = route.params;
   const leave = useLeave();
-  const online = useOnline();
   const item = useDiscrepancy(id).data?.item;
   const { save, busy, started, fields } = useSavingWithEvidence({
     onSaved() {
@@ -24,15 +23,7 @@ export function DiscrepancyNoteScreen({ route }) {
       title={t('discrepancies.note.title')}
       subtitle={item && itemTitle(item)}
       unsaved={started}
-      footer={
-        <ActionButton
-          grow
-          label={t('discrepancies.note.save')}
-          busy={busy}
-          disabled={!online}
-          onPress={submit}
-        />
-      }
+      footer={<SaveButton label={t('discrepancies.note.save')} busy={busy} onPress={submit} />}
     >
       <NeedsConnection what={t('discrepancies.note.what')}>
         <EvidenceFields

@@ -1,20 +1,13 @@
 import { isManager } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionButton,
-  NotLoaded,
-  Notice,
-  QueryList,
-  RowGroup,
-  Screen,
-  Section,
-} from '../../components/common';
+import { ActionButton, NotLoaded, Notice, RowGroup, Screen, Section } from '../../components/common';
 import { DiscrepancyRow } from '../../components/discrepancies/DiscrepancyRow';
 import { Inquiry } from '../../components/discrepancies/Inquiry';
-import { MovementRow } from '../../components/discrepancies/MovementRow';
 import { Notes, Resolution } from '../../components/discrepancies/Notes';
 import { Advice, Summary } from '../../components/discrepancies/Summary';
 import { kindName } from '../../components/discrepancies/wording';
+import { EntryList } from '../../components/entries/EntryList';
+import { EntryRow } from '../../components/entries/EntryRow';
 import { Statement } from '../../components/witness/Statement';
 import { useDiscrepancy, useMovementsSinceAgreed } from '../../hooks/discrepancies';
 import { useUser } from '../../hooks/session';
@@ -66,7 +59,7 @@ export function DiscrepancyScreen({ navigation, route }) {
     );
   }
 
-  const isLater = (entry) => new Date(entry.created_at) > new Date(discrepancy.observed_at);
+  const isLater = (line) => new Date(line.created_at) > new Date(discrepancy.observed_at);
   const refetch = () => Promise.all([query.refetch(), movements.refetch()]);
   const footer = (
     <>
@@ -93,16 +86,16 @@ export function DiscrepancyScreen({ navigation, route }) {
   };
   return (
     <Screen scroll={false} title={t('discrepancies.one')} subtitle={kindName(t, discrepancy)} footer={footer}>
-      <QueryList
+      <EntryList
         // Once resolved, it starts again from the top, where the outcome is.
         key={discrepancy.status}
         query={{ ...movements, refetch }}
         header={<Findings discrepancy={discrepancy} />}
-        headingOf={(entry) =>
-          t(isLater(entry) ? 'discrepancies.inquiry.after' : 'discrepancies.inquiry.before')
+        headingOf={(line) =>
+          t(isLater(line) ? 'discrepancies.inquiry.after' : 'discrepancies.inquiry.before')
         }
-        headingNote={t('discrepancies.inquiry.columns')}
-        renderRow={(entry) => <MovementRow entry={entry} />}
+        about="compartment"
+        renderRow={(line) => <EntryRow dated line={line} about="compartment" />}
         empty={discrepancy.compartment && nothingMoved}
       />
     </Screen>

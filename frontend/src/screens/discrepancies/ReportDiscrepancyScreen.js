@@ -1,12 +1,12 @@
 import { readQuantity } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, NeedsConnection, Panel, QuantityField, Screen, toast } from '../../components/common';
+import { NeedsConnection, Panel, QuantityField, Screen, toast } from '../../components/common';
 import { EvidenceFields, useSavingWithEvidence } from '../../components/discrepancies/Evidence';
-import { ItemHeading } from '../../components/stock/ItemIdentity';
+import { ItemHeading, placeName } from '../../components/stock/ItemIdentity';
 import { StockPicker } from '../../components/stock/StockPicker';
+import { SaveButton } from '../../components/witness/SaveButton';
 import { currentTime } from '../../hooks/clock';
-import { useOnline } from '../../hooks/connection';
 import { useStock } from '../../hooks/stock';
 import { dotted } from '../../utils/wording';
 
@@ -14,7 +14,6 @@ const NOT_COUNTED = { text: '' };
 
 export function ReportDiscrepancyScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const online = useOnline();
   const givenId = route.params?.compartmentId;
   const [chosenId, setChosenId] = useState(givenId);
   const [figure, setFigure] = useState(NOT_COUNTED);
@@ -55,22 +54,11 @@ export function ReportDiscrepancyScreen({ navigation, route }) {
     <Screen
       {...frame}
       onStepBack={givenId ? undefined : () => choose(null)}
-      footer={
-        <ActionButton
-          grow
-          label={t('discrepancies.report.send')}
-          busy={busy}
-          disabled={!online}
-          onPress={submit}
-        />
-      }
+      footer={<SaveButton label={t('discrepancies.report.send')} busy={busy} onPress={submit} />}
     >
       <NeedsConnection what={what}>
         <Panel>
-          <ItemHeading
-            item={item}
-            caption={dotted(item.form, `${compartment.unit_name}, ${compartment.label}`)}
-          />
+          <ItemHeading item={item} caption={dotted(item.form, placeName(compartment))} />
           <QuantityField
             plain
             allowZero

@@ -1,25 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import {
-  ActionButton,
-  Message,
-  NeedsConnection,
-  NotLoaded,
-  Panel,
-  Screen,
-  toast,
-} from '../../components/common';
+import { Message, NeedsConnection, NotLoaded, Panel, Screen, toast } from '../../components/common';
 import { EvidenceFields, useSavingWithEvidence } from '../../components/discrepancies/Evidence';
 import { ResolutionFields } from '../../components/discrepancies/ResolutionFields';
 import { Advice, DifferenceHeading } from '../../components/discrepancies/Summary';
 import { useResolution } from '../../components/discrepancies/useResolution';
-import { useOnline } from '../../hooks/connection';
+import { SaveButton } from '../../components/witness/SaveButton';
 import { useDiscrepancy } from '../../hooks/discrepancies';
 import { useLeave } from '../../hooks/navigation';
 
 function ResolveForm({ discrepancy }) {
   const { t } = useTranslation();
   const leave = useLeave();
-  const online = useOnline();
   const resolution = useResolution(discrepancy);
   const { id, restricted } = discrepancy;
   // If a colleague resolves it first, what was typed here can still be kept as a note.
@@ -42,8 +33,8 @@ function ResolveForm({ discrepancy }) {
         onPress: () => save({ path: `/discrepancies/${id}/notes`, label: t('discrepancies.note.what') }),
       }
     : {
-        label: t(restricted ? 'discrepancies.resolve.toWitness' : 'discrepancies.resolve.save'),
-        icon: restricted ? 'people' : undefined,
+        label: t('discrepancies.resolve.save'),
+        witnessed: restricted,
         onPress: () =>
           save(body && { path: `/discrepancies/${id}/resolve`, body, label: what, witnessed: restricted }),
       };
@@ -51,7 +42,7 @@ function ResolveForm({ discrepancy }) {
     <Screen
       title={t('discrepancies.resolve.action')}
       unsaved={started}
-      footer={<ActionButton grow {...button} busy={busy} disabled={!online} />}
+      footer={<SaveButton {...button} busy={busy} />}
     >
       <NeedsConnection what={what}>
         <Panel gap="sm">
