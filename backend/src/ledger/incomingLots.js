@@ -22,7 +22,7 @@ async function agreeOnExpiry(db, incoming, known) {
 export async function shelveLots(op, arrivals) {
   const incoming = arrivals.map(({ shelf, lot, expiry }) => {
     const label = { lot: lot?.trim() || null, expiry: expiry ?? null };
-    return { ...label, key: storedLotKey(label), item_id: shelf.item_id, item: shelf.item };
+    return { key: storedLotKey(label), item_id: shelf.item_id, item: shelf.item, ...label };
   });
   const wanted = new Map();
   for (const lot of incoming) {
