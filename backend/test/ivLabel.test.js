@@ -41,8 +41,8 @@ function scanPages(pdf) {
 }
 
 async function bagOf(count, item) {
-  const shelf = await ward.stock(item);
-  return ward.prepare({ additives: Array.from({ length: count }, () => additive(shelf, '750')) });
+  const shelves = await Promise.all(Array.from({ length: count }, () => ward.stock(item)));
+  return ward.prepare({ additives: shelves.map((shelf) => additive(shelf, '750')) });
 }
 
 test('a bag with six additives fits one 100 × 50 mm label, whose QR holds its code and nothing else', async () => {

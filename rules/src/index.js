@@ -14,6 +14,7 @@ export * from './items.js';
 export * from './iv/bags.js';
 export * from './iv/bedside.js';
 export * from './iv/contents.js';
+export * from './iv/ending.js';
 export * from './iv/ingredients.js';
 export * from './iv/labelCode.js';
 export * from './iv/registration.js';

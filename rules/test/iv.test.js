@@ -6,18 +6,21 @@ import {
   accountFor,
   attempt,
   bagAlert,
-  baseTitle,
   convertDose,
+  drawFrom,
   freeForBags,
   HOUR,
+  isAdditive,
   LABEL_CODE_BYTES,
   makeLabelCode,
   measureIngredient,
   planBag,
   planIngredientWaste,
   readLabelCode,
+  recipeOf,
   shareLeft,
   sortBags,
+  splitAdditive,
   startBlocks,
 } from '../src/index.js';
 
@@ -119,6 +122,33 @@ test('a bag opens the fewest ampoules that hold each dose, and never more than t
   });
 });
 
+test('a dose split over lots fits each of them, and is said once and whole', () => {
+  holds(tenths(900), fc.integer({ min: 1, max: 4 }), fc.boolean(), (dose, first, stated) => {
+    const item = { ...morphine, name: 'Morphine', dose_per_unit: stated ? '10' : null };
+    const draws = drawFrom(
+      [first, 2, 9].map((quantity) => ({ quantity })),
+      Math.ceil(dose / 10),
+    );
+    const parts = splitAdditive({ item, dose, unit: 'mg' }, draws, item);
+    assert.ok(parts.every((part) => part.dose > 0 && part.dose <= part.quantity * 10));
+    const { additives } = recipeOf({ base: { item: saline }, additives: parts });
+    assert.deepEqual(
+      additives.map(({ title }) => title),
+      [`Morphine ${dose} mg`],
+    );
+  });
+});
+
+test('a medicine for the mouth is not offered as an additive', () => {
+  const offered = (form) => isAdditive({ kind: 'medicine', form, unit: 'each' });
+  assert.deepEqual(['1 mL ampoule', '', 'Oral solution', 'Film-coated tablets'].map(offered), [
+    true,
+    true,
+    false,
+    false,
+  ]);
+});
+
 test('waste out of a bag comes off what was given, and never closes the open rest of its ampoule', () => {
   holds(tenths(500), fc.integer({ min: 0, max: 120 }), fc.boolean(), (dose, left, wasteRest) => {
     const [, ingredient] = plan([dose], { waste_rest: wasteRest });
@@ -154,7 +184,8 @@ test('bags sort by what cannot wait', () => {
 });
 
 test('a base is named with its volume once, and a concentration is not taken for one', () => {
-  const title = (strength, form) => baseTitle({ name: 'Glucose', strength, form });
+  const title = (strength, form) =>
+    recipeOf(bagWith({ base: { item: { name: 'Glucose', strength, form } } })).base.title;
   assert.deepEqual(
     [title('5%', '0.5 L bag'), title('5% 500 mL', 'Bag'), title('50 mg/5 mL', 'Bag')],
     ['Glucose 5%, 500 mL', 'Glucose 5% 500 mL', 'Glucose 50 mg/5 mL'],

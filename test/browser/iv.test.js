@@ -10,7 +10,10 @@ const ward = await openIvWard(hospital);
 const { nurse, colleague, patient: elena } = ward;
 const tomas = await ward.admit({ name: 'Tomas Lind', mrn: '0051177', birth_date: '1971-09-02' });
 const vials = await ward.stock(CEFUROXIME, [{ lot: 'CX51', quantity: 20 }]);
-const morphine = await ward.stock(MORPHINE);
+await ward.stock(MORPHINE, [
+  { lot: 'OLD', expiry: ward.day(90), quantity: 1 },
+  { lot: 'NEW', quantity: 9 },
+]);
 const browser = await openBrowser(hospital);
 const phone = await browser.phone(ward.pharmacist);
 
@@ -104,13 +107,14 @@ test('a recall flags the running bag on Home and stops the waiting one, until it
   await phone.see('Recall this lot');
 });
 
-test('a morphine bag is counted and witnessed, and what is left at its stop is witnessed waste', async () => {
+test('a morphine bag from two lots is counted and witnessed, and what is left at its stop is witnessed waste', async () => {
   await phone.open('');
   await beginBag(tomas, 'Morphine', '16');
   await phone.tick('The other 4 mg');
   await phone.fill('Count', '10');
   await witnessWaste();
   await phone.see('Bag registered');
+  await phone.see('Morphine 16 mg');
   const bag = await ward.start(await latestBag());
 
   await phone.open(`bag?id=${bag.id}`);
@@ -121,8 +125,13 @@ test('a morphine bag is counted and witnessed, and what is left at its stop is w
   await phone.see('To be wasted: Morphine 4 mg');
   await witnessWaste();
   await phone.see('25 mL of 100 mL was left');
-  const { account } = await nurse.get(`/dispenses/${bag.additives[0].dispense_id}`);
-  assert.deepEqual([account.given, account.wasted, await ward.balance(morphine)], ['12', '8', 8]);
+  const dispenses = await Promise.all(
+    bag.additives.map((part) => nurse.get(`/dispenses/${part.dispense_id}`)),
+  );
+  assert.deepEqual(
+    dispenses.map(({ account }) => `${account.given} + ${account.wasted}`),
+    ['7.5 + 2.5', '4.5 + 5.5'],
+  );
 });
 
 test('a vial already dispensed is asked about and not taken twice, and a lost line loses nothing', async () => {

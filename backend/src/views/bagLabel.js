@@ -1,5 +1,6 @@
-import { additiveTitle, baseTitle, formatDay, formatMoment } from '@twinlatch/rules';
+import { formatDay, formatMoment, recipeOf } from '@twinlatch/rules';
 import { points, renderPdf } from '../lib/pdf.js';
+import { distinct } from '../lib/tidy.js';
 
 const PAGE = { width: points(100), height: points(50) };
 const MARGIN = points(3);
@@ -16,20 +17,24 @@ const rule = {
 // A line break between a dose and its unit invites a misreading.
 const keepUnits = (text) => text.replace(/(\d) (?=\D)/g, '$1\u00a0');
 
-const ingredient = (title, { lot }, bold) => ({
-  text: [{ text: keepUnits(title), bold }, lot ? `  lot\u00a0${lot}` : ''],
+const ingredient = ({ title, parts }, bold) => ({
+  text: [
+    { text: keepUnits(bold ? title : `in ${title}`), bold },
+    ...distinct(parts.map(({ lot }) => (lot ? `  lot\u00a0${lot}` : ''))),
+  ],
   margin: [0, 0.5],
 });
 
 function contents(bag, fontSize) {
-  const { patient, additives, base } = bag;
+  const { patient } = bag;
+  const { additives, base } = recipeOf(bag);
   const born = patient.birth_date ? `Born ${formatDay(patient.birth_date)}` : 'Birth date not known';
   return [
     { text: patient.name, bold: true, fontSize: fontSize + 3 },
     `${born} · MRN\u00a0${patient.mrn}`,
     structuredClone(rule),
-    ...additives.map((additive) => ingredient(additiveTitle(additive), additive, true)),
-    ingredient(`${additives.length ? 'in ' : ''}${baseTitle(base.item)}`, base, !additives.length),
+    ...additives.map((additive) => ingredient(additive, true)),
+    ingredient(base, !additives.length),
     structuredClone(rule),
     {
       text: `Prepared ${formatMoment(bag.prepared_at, bag.time_zone)} by ${bag.prepared_by_name}`,

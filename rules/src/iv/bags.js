@@ -1,11 +1,10 @@
 // A bag here is as the API gives it, with its `base`, `additives` and `patient`.
-import Big from 'big.js';
-import { decimal, formatDose } from '../amounts.js';
+import { formatDose } from '../amounts.js';
 import { HOUR, MINUTE } from '../calendar.js';
-import { hasDose } from '../doses.js';
+import { hasDose, sum } from '../doses.js';
 import { itemTitle } from '../items.js';
-import { badField, conflict } from '../refusal.js';
-import { planIngredientWaste, shareLeft } from './contents.js';
+import { totalQuantity } from '../lots.js';
+import { badField } from '../refusal.js';
 import { convertDose } from './ingredients.js';
 import { latestBagExpiry } from './registration.js';
 
@@ -26,13 +25,36 @@ export function baseVolume(item) {
 }
 
 /** "Sodium chloride 0.9%, 100 mL" */
-export function baseTitle(item) {
+function baseTitle(item) {
   const volume = VOLUME.test(itemTitle(item)) ? null : baseVolume(item);
   return volume ? `${itemTitle(item)}, ${formatDose(volume, 'mL')}` : itemTitle(item);
 }
 
-/** "Cefuroxime 1.5 g". The stock strength is left out: beside the dose it could be read as one. */
-export const additiveTitle = ({ item, dose, unit }) => `${item.name} ${formatDose(dose, unit)}`;
+/**
+ * A bag's contents as they are said: `{ base, additives }`, each with its `title` and its `parts`, one for each lot.
+ * A drug is named once with its whole dose, and without its stock strength, which could be read as the dose.
+ */
+export function recipeOf(bag) {
+  const drugs = new Map();
+  for (const part of bag.additives) {
+    const key = part.item.id + part.unit;
+    drugs.set(key, [...(drugs.get(key) ?? []), part]);
+  }
+  const additives = [...drugs.values()].map((parts) => {
+    const [{ item, unit }] = parts;
+    const dose = sum(parts.map((part) => part.dose)).toFixed();
+    return {
+      item,
+      dose,
+      unit,
+      quantity: totalQuantity(parts),
+      parts,
+      title: `${item.name} ${formatDose(dose, unit)}`,
+    };
+  });
+  const { item, quantity } = bag.base;
+  return { base: { item, quantity, parts: [bag.base], title: baseTitle(item) }, additives };
+}
 
 /** A lot's expiry can be mended after the bag was made, so the label's time is not the last word. */
 export function bagExpiry(bag) {
@@ -66,72 +88,4 @@ export function timeAfter(at, earlier, step) {
   if (since - at > ORDER_SLACK_MS)
     throw badField('occurred_at', 'time_out_of_order', `That is before the bag was ${step}.`);
   return at < since ? since : at;
-}
-
-const NOT_NOW = {
-  prepared: 'This bag has not been started.',
-  running: 'This bag is running. Stop it first.',
-  completed: 'This bag has already been stopped.',
-  discarded: 'This bag has already been discarded.',
-};
-const wrongStatus = ({ status }) => conflict(`bag_${status}`, NOT_NOW[status]);
-
-/** Nothing blocks a stop. Unless a restricted bag is said to have `emptied`, its rest is then due as waste. */
-export function planStop(bag, { emptied }, at) {
-  if (bag.status !== 'running') throw wrongStatus(bag);
-  const stoppedAt = timeAfter(at, bag.started_at, 'started');
-  const rest = emptied ? 'none' : 'due';
-  return {
-    status: 'completed',
-    stopped_at: stoppedAt,
-    ended_at: stoppedAt,
-    rest: bag.restricted ? rest : null,
-  };
-}
-
-export function checkVolumeLeft({ left_ml: left, volume_ml: volume }) {
-  if (!left) throw badField('left_ml', 'volume_required', 'Enter how much is left in the bag.');
-  if (!volume) throw badField('volume_ml', 'volume_required', 'Enter how much the full bag held.');
-  if (new Big(left).gt(volume))
-    throw badField('left_ml', 'more_than_full', 'That is more than the full bag held.');
-}
-
-function wasteOf(ingredients, dispenses, amountWasted) {
-  const lines = [];
-  for (const ingredient of ingredients) {
-    const { dispense_id: id, restricted } = ingredient;
-    const planned = planIngredientWaste(dispenses.get(id), ingredient, amountWasted(ingredient.amount));
-    lines.push(...planned.map((line) => ({ ...line, dispense_id: id, restricted })));
-  }
-  return lines;
-}
-
-/**
- * Plans throwing away a bag that was never hung, or what is left of a restricted one that was stopped.
- * Gives the `event` for its timeline, its `changes`, and ledger `lines` against its `dispenses`.
- */
-export function planDiscard(bag, request, { dispenses, now }) {
-  if (bag.status === 'prepared') {
-    const lines = wasteOf(ingredientsOf(bag), dispenses, (amount) => amount);
-    return { event: 'discarded', changes: { status: 'discarded', ended_at: now }, volumes: {}, lines };
-  }
-  if (bag.status !== 'completed' || !bag.restricted) throw wrongStatus(bag);
-  if (bag.rest === 'wasted') throw conflict('rest_wasted', 'What was left of this bag is already on record.');
-
-  checkVolumeLeft(request);
-  const volumes = { left_ml: decimal(request.left_ml), volume_ml: decimal(request.volume_ml) };
-  const restricted = ingredientsOf(bag).filter((ingredient) => ingredient.restricted);
-  const lines = wasteOf(restricted, dispenses, (amount) => shareLeft(amount, volumes));
-  return { event: 'wasted', changes: { rest: 'wasted' }, volumes, lines };
-}
-
-/** What becomes of a bag when its registration or its discard (`operationId`) is reversed in the ledger. */
-export function planBagReversal(bag, operationId, now) {
-  if (operationId !== bag.id) {
-    const changes = bag.started_at ? { rest: 'due' } : { status: 'prepared', ended_at: null };
-    return { event: 'restored', changes };
-  }
-  if (bag.started_at)
-    throw conflict('bag_started', 'This bag has been hung, so what went into it cannot be reversed.');
-  return { event: 'cancelled', changes: { status: 'discarded', cancelled: true, ended_at: now } };
 }

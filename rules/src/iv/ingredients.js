@@ -3,7 +3,7 @@ import { DECIMAL, formatDose, measureOf } from '../amounts.js';
 import { planDose } from '../dispensing.js';
 import { contentOf, hasDose, unitsForDose } from '../doses.js';
 import { itemTitle } from '../items.js';
-import { checkUsable, isLot, tooLittle } from '../lots.js';
+import { checkUsable, isLot, tooLittle, totalQuantity } from '../lots.js';
 import { conflict, notFound, Refusal } from '../refusal.js';
 import { formatAccounted } from '../unused.js';
 import { freeForBags } from './contents.js';
@@ -59,6 +59,22 @@ export function measureIngredient(wanted, item) {
   }
   const quantity = wanted.quantity ?? (dose ? unitsForDose(dose, item) : unitsPoured(wanted, item));
   return { dose, quantity, amount: dose ?? contentOf(quantity, item).toFixed() };
+}
+
+/**
+ * An additive names one lot, so a dose that needs several `draws` becomes one additive for each. Every unit
+ * but the last is used whole. With no stated content, the dose is shared out by quantity.
+ */
+export function splitAdditive(wanted, draws, item) {
+  const content = hasDose(item) && convertDose(item.dose_per_unit, item.dose_unit, wanted.unit);
+  const each = content ? new Big(content) : new Big(wanted.dose).div(totalQuantity(draws));
+  let left = new Big(wanted.dose);
+  return draws.map(({ id, lot, quantity }, index) => {
+    const dose = index === draws.length - 1 ? left : each.times(quantity).round(6);
+    left = left.minus(dose);
+    const counted = index ? undefined : wanted.counted;
+    return { ...wanted, stock_lot_id: id, lot, quantity, dose: dose.toFixed(), counted };
+  });
 }
 
 function checkItem(wanted, item) {

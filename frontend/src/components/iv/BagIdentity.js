@@ -1,7 +1,8 @@
-import { additiveTitle, bagAlert, bagExpiry, baseTitle } from '@twinlatch/rules';
+import { bagAlert, bagExpiry, formatQuantity, recipeOf } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
-import { Inline, Pill, RestrictedPill, Row, Stack, Text } from '../common';
+import { unbroken } from '../../utils/wording';
+import { Disc, Icon, Inline, Panel, Pill, RestrictedPill, Stack, Text } from '../common';
 import { identityLine } from '../patients/PatientIdentity';
 
 export const ALERT_LOOKS = {
@@ -18,14 +19,16 @@ const STATUS_LOOKS = {
   discarded: { tone: 'neutral', icon: 'trash' },
 };
 
-/** A bag's ingredients in the order that they are said, each with its `title`: "Cefuroxime 1.5 g", "in Sodium chloride…". */
-export const spokenIngredients = (t, { base, additives }) => [
-  ...additives.map((additive) => ({ ...additive, title: additiveTitle(additive) })),
-  {
-    ...base,
-    title: additives.length ? t('iv.inBase', { base: baseTitle(base.item) }) : baseTitle(base.item),
-  },
-];
+/** A bag's recipe in the order that it is said: "Cefuroxime 1.5 g", "in Sodium chloride 0.9%, 100 mL". */
+export function spokenIngredients(t, bag) {
+  const { base, additives } = recipeOf(bag);
+  const last = additives.length ? { ...base, title: t('iv.inBase', { base: base.title }) } : base;
+  return [...additives, last].map((line) => ({ ...line, title: unbroken(line.title) }));
+}
+
+/** "Lot CX51 · 2 vials from C5" */
+export const partLine = (t, { item, lot, quantity, linked, compartment_label: place }) =>
+  t(linked ? 'iv.partLinked' : 'iv.part', { lot, place, quantity: formatQuantity(quantity, item) });
 
 export function BagContents({ bag, variant }) {
   const { t } = useTranslation();
@@ -46,6 +49,7 @@ export function BagPills({ bag, now }) {
   const { duration, time } = useTimeText();
   const alert = bagAlert(bag, now);
   const { status } = bag;
+  const state = alert && status === 'prepared' ? 'notHung' : status;
   const words = {
     left: duration(Math.abs(bagExpiry(bag) - now)),
     ran: bag.started_at && duration(new Date(bag.stopped_at ?? now) - new Date(bag.started_at)),
@@ -54,23 +58,26 @@ export function BagPills({ bag, now }) {
   return (
     <Inline wrap gap="xs">
       {alert && <Pill {...ALERT_LOOKS[alert]} label={t(alert, words)} />}
-      {!(alert && status === 'prepared') && (
-        <Pill tone={STATUS_LOOKS[status].tone} label={t(bag.cancelled ? 'cancelled' : status, words)} />
-      )}
+      <Pill tone={STATUS_LOOKS[status].tone} label={t(bag.cancelled ? 'cancelled' : state, words)} />
       {alert !== 'waste_due' && <RestrictedPill item={bag} />}
     </Inline>
   );
 }
 
-export function BagRow({ bag, now, onPress }) {
+export function BagPanel({ bag, now, onPress }) {
   const { t } = useTranslation();
-  const look = ALERT_LOOKS[bagAlert(bag, now)] ?? STATUS_LOOKS[bag.status];
   return (
-    <Row {...look} title={bag.patient.name} caption={identityLine(t, bag.patient)} onPress={onPress}>
-      <Stack gap="sm">
-        <BagContents bag={bag} variant="note" />
-        <BagPills bag={bag} now={now} />
-      </Stack>
-    </Row>
+    <Panel gap="sm" onPress={onPress}>
+      <Inline>
+        <Disc {...(ALERT_LOOKS[bagAlert(bag, now)] ?? STATUS_LOOKS[bag.status])} />
+        <Stack grow gap="none">
+          <Text variant="heading">{bag.patient.name}</Text>
+          <Text variant="caption">{identityLine(t, bag.patient)}</Text>
+        </Stack>
+        <Icon name="chevron-forward" size="inline" />
+      </Inline>
+      <BagContents bag={bag} />
+      <BagPills bag={bag} now={now} />
+    </Panel>
   );
 }

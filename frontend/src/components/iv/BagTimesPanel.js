@@ -4,6 +4,7 @@ import { useUser } from '../../hooks/session';
 import { useTimeText } from '../../hooks/timeText';
 import { ActionButton, Choices, Inline, MomentField, Panel, Rule, Text } from '../common';
 import { ColleagueSheet } from '../witness/WitnessChoice';
+import { NowOrEarlier } from './NowOrEarlier';
 import { BAG_HOURS, TYPED_EXPIRY } from './useBagTimes';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'iv.times' }).t;
@@ -12,7 +13,7 @@ function PreparedFields({ times: { typed, change }, showErrors }) {
   const t = useWords();
   const user = useUser();
   const { preparer, earlier } = typed;
-  const [open, setOpen] = useState(earlier || preparer.id !== user.id);
+  const [open, setOpen] = useState(Boolean(earlier) || preparer.id !== user.id);
   const [searching, setSearching] = useState(false);
 
   if (!open) {
@@ -44,20 +45,12 @@ function PreparedFields({ times: { typed, change }, showErrors }) {
         value={preparer.id}
         onChange={(id) => choose(people.find((person) => person.id === id))}
       />
-      <Choices
+      <NowOrEarlier
         label={t('when')}
-        options={[false, true].map((value) => ({ value, label: t(`earlier.${value}`) }))}
         value={earlier}
         onChange={(value) => change({ earlier: value })}
+        showErrors={showErrors}
       />
-      {earlier && (
-        <MomentField
-          label={t('preparedDay')}
-          value={typed.prepared}
-          onChange={(prepared) => change({ prepared })}
-          showErrors={showErrors}
-        />
-      )}
       {searching && <ColleagueSheet title={t('who')} onChoose={choose} onClose={() => setSearching(false)} />}
     </>
   );
@@ -65,7 +58,7 @@ function PreparedFields({ times: { typed, change }, showErrors }) {
 
 export function BagTimesPanel({ times, lots, showErrors }) {
   const t = useWords();
-  const { when } = useTimeText();
+  const { moment } = useTimeText();
   const { typed, change } = times;
   const { problem, shortened, fields } = times.read(lots);
   const isTyped = typed.hours === TYPED_EXPIRY;
@@ -81,7 +74,9 @@ export function BagTimesPanel({ times, lots, showErrors }) {
         value={typed.hours}
         onChange={(hours) => change({ hours })}
         error={!isTyped && error}
-        hint={!isTyped && fields && t(shortened ? 'shortened' : 'expires', { when: when(fields.expires_at) })}
+        hint={
+          !isTyped && fields && t(shortened ? 'shortened' : 'expires', { when: moment(fields.expires_at) })
+        }
         hintTone={shortened ? 'warning' : 'action'}
       />
       {isTyped && (

@@ -77,69 +77,70 @@ function DoseFields({ ingredient: { entry, item, unit, doseText }, onChange, sho
   );
 }
 
-function WhatToTake({ ingredient: { item, source, quantity, earlierLot } }) {
+function WhatToTake({ ingredient: { item, source, draws, earlierLot } }) {
   const t = useWords();
   const today = useToday();
-  const taking = quantity ? 'take' : 'lot';
+  const words = ({ lot, quantity }) =>
+    source.shelf ? t('take', { lot, quantity: formatQuantity(quantity, item) }) : t('linked', { lot });
   return (
     <>
-      <Inline wrap spread gap="xs">
-        <Text variant="label" tone="action">
-          {t(source.shelf ? taking : 'linked', {
-            lot: source.lot,
-            quantity: quantity && formatQuantity(quantity, item),
-          })}
-        </Text>
-        <LotFlag lot={source} today={today} />
-      </Inline>
+      {(source.shelf ? draws : [source]).map((draw, index) => (
+        <Inline key={index} wrap spread gap="xs">
+          <Text variant="label">{words(draw)}</Text>
+          <LotFlag lot={draw} today={today} />
+        </Inline>
+      ))}
       {earlierLot && <Notice tone="warning">{t('earlierLot', { lot: earlierLot.lot })}</Notice>}
     </>
   );
 }
 
 /** One ingredient of a bag being made. `action` is the round button that changes or removes it. */
-export function IngredientPanel({ patient, action, error, ...form }) {
+export function IngredientPanel({ patient, action, error, onLayout, ...form }) {
   const { t } = useTranslation();
   const { ingredient, onChange, showErrors } = form;
   const { entry, item, isBase, source, rest, problem = error } = ingredient;
   return (
-    <Panel gap="sm">
-      <Inline gap="sm" align="flex-start">
-        <Stack grow>
-          <ItemHeading item={item} caption={dotted(item.form, source?.shelf && placeName(source.shelf))} />
-        </Stack>
-        <RoundButton {...action} />
-      </Inline>
-      {!isBase && <LastDispenseNote patient={patient} item={item} />}
-      {!isBase && <LookAlikeNote item={item} />}
-      <SourceChoice {...form} />
-      {!isBase && <DoseFields {...form} />}
-      {source && <WhatToTake ingredient={ingredient} />}
-      {Boolean(problem || !ingredient.sources.length) && (
-        <Notice alert tone="danger">
-          {problem ?? t('iv.ingredient.notStocked')}
-        </Notice>
-      )}
-      {rest && (
-        <CheckRow
-          label={t('dispense.wasteRest', { rest: formatDose(rest, item.dose_unit) })}
-          hint={!entry.wasteRest && t('dispense.staysOpen')}
-          value={entry.wasteRest}
-          onChange={(wasteRest) => onChange({ wasteRest })}
-        />
-      )}
-      {ingredient.takesCount && (
-        <QuantityField
-          plain
-          allowZero
-          label={t('dispense.count', { label: source.shelf.label })}
-          caption={t('dispense.countCaption')}
-          item={item}
-          value={entry.count}
-          onChange={(count) => onChange({ count })}
-          showErrors={showErrors}
-        />
-      )}
-    </Panel>
+    <Stack onLayout={onLayout}>
+      <Panel gap="sm">
+        <Inline gap="sm" align="flex-start">
+          <Stack grow>
+            <ItemHeading item={item} caption={dotted(item.form, source?.shelf && placeName(source.shelf))} />
+          </Stack>
+          <RoundButton {...action} />
+        </Inline>
+        {!isBase && <LastDispenseNote patient={patient} item={item} />}
+        {!isBase && <LookAlikeNote item={item} />}
+        <SourceChoice {...form} />
+        {!isBase && <DoseFields {...form} />}
+        {source && <WhatToTake ingredient={ingredient} />}
+        {Boolean(problem || !ingredient.sources.length) && (
+          <Notice alert tone="danger">
+            {problem ?? t('iv.ingredient.notStocked')}
+          </Notice>
+        )}
+        {rest && (
+          <CheckRow
+            label={t('dispense.wasteRest', { rest: formatDose(rest, item.dose_unit) })}
+            hint={!entry.wasteRest && t('dispense.staysOpen')}
+            value={entry.wasteRest}
+            onChange={(wasteRest) => onChange({ wasteRest })}
+          />
+        )}
+        {ingredient.takesCount && entry.recounting && <Notice tone="warning">{t('dispense.recount')}</Notice>}
+        {ingredient.takesCount && (
+          <QuantityField
+            plain
+            allowZero
+            label={t('dispense.count', { label: source.shelf.label })}
+            caption={t('dispense.countCaption')}
+            item={item}
+            value={entry.count}
+            onChange={(count) => onChange({ count })}
+            showErrors={showErrors}
+          />
+        )}
+      </Panel>
+    </Stack>
   );
 }

@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../hooks/connection';
 import { useMomentReader } from '../../hooks/typedTimes';
-import { Choices, ConfirmSheet, MomentField, Notice, Stack, Text, toast } from '../common';
+import { Choices, ConfirmSheet, Notice, Stack, Text, toast } from '../common';
 import { useSaving } from '../witness/useSaving';
 import { BagContents } from './BagIdentity';
+import { NowOrEarlier } from './NowOrEarlier';
 
 /** Records a stop. It asks for no scan and no witness, and takes the real time if that was earlier. */
 export function StopSheet({ bag, visible, onClose, onStopped }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'iv.stop' });
   const online = useOnline();
   const readMoment = useMomentReader();
-  const [earlier, setEarlier] = useState(false);
-  const [typed, setTyped] = useState({ time: '' });
+  const [earlier, setEarlier] = useState();
   const [emptied, setEmptied] = useState();
   const [tried, setTried] = useState(false);
   const { save, busy, error } = useSaving({
@@ -23,11 +23,10 @@ export function StopSheet({ bag, visible, onClose, onStopped }) {
     },
   });
   const unanswered = bag.restricted && emptied === undefined;
-  const yesOrNo = (key) => [false, true].map((value) => ({ value, label: t(`${key}.${value}`) }));
 
   function stop() {
     setTried(true);
-    const at = earlier ? readMoment(typed).value : undefined;
+    const at = earlier && readMoment(earlier).value;
     if (unanswered || (earlier && !at)) return;
     const body = { action: 'stop', emptied, occurred_at: at };
     save({ path: `/iv/${bag.id}/administer`, body, label: t('label', { code: bag.label_code }) });
@@ -49,20 +48,17 @@ export function StopSheet({ bag, visible, onClose, onStopped }) {
         <Text variant="heading">{bag.patient.name}</Text>
         <BagContents bag={bag} />
       </Stack>
-      <Choices label={t('when')} options={yesOrNo('earlier')} value={earlier} onChange={setEarlier} />
-      {earlier && (
-        <MomentField
-          label={t('day')}
-          value={typed}
-          onChange={setTyped}
-          showErrors={tried}
-          error={error?.fields?.occurred_at}
-        />
-      )}
+      <NowOrEarlier
+        label={t('when')}
+        value={earlier}
+        onChange={setEarlier}
+        showErrors={tried}
+        error={error?.fields?.occurred_at}
+      />
       {bag.restricted && (
         <Choices
           label={t('anyLeft')}
-          options={yesOrNo('emptied')}
+          options={[true, false].map((value) => ({ value, label: t(`emptied.${value}`) }))}
           value={emptied}
           onChange={setEmptied}
           hint={emptied === false && t('leftHint')}

@@ -17,7 +17,7 @@ import {
   Stack,
   Text,
 } from '../common';
-import { ItemHeading } from '../stock/ItemIdentity';
+import { ItemHeading, placeName } from '../stock/ItemIdentity';
 import { LotUses } from './TraceRows';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'iv.trace' }).t;
@@ -78,7 +78,7 @@ export function TracedLot({ lot, onHold }) {
               <Row
                 key={share.stock_lot_id}
                 letters={share.compartment_label}
-                title={`${share.unit_name}, ${share.compartment_label}`}
+                title={placeName({ ...share, label: share.compartment_label })}
                 caption={share.ward_name}
                 trailing={<Figure {...quantityParts(share.quantity, item)} />}
               />

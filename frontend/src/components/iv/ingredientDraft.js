@@ -11,7 +11,7 @@ import {
   readDecimal,
   readQuantity,
   sortLots,
-  takeFromShelf,
+  splitAdditive,
   usableLots,
 } from '@twinlatch/rules';
 
@@ -52,12 +52,11 @@ function chooseSource(entry, ward) {
   const nearest = stocked.find(({ shelf }) => shelf.id === entry.placeId) ?? stocked[0];
   // Only the nurse knows whether the pack in their hand is the one already dispensed, so then nothing is assumed.
   const source = entry.source || dispensed.length ? sources.find(({ key }) => key === entry.source) : nearest;
-
-  const shelf =
-    source?.shelf ?? (!sources.length && (shelves.find(({ id }) => id === entry.placeId) ?? shelves[0]));
-  const scanned = source?.lot ?? entry.scannedLot;
-  const picked = shelf ? attempt(() => pickLots(shelf, 1, { today: ward.today, scanned })) : {};
-  return { sources, source, refusal: picked.refusal, earlierLot: picked.value?.passedOver[0] };
+  // With nothing to choose from, the shelf is still asked, since its refusal says why.
+  const shelf = sources.length
+    ? source?.shelf
+    : (shelves.find(({ id }) => id === entry.placeId) ?? shelves[0]);
+  return { sources, source, shelf };
 }
 
 function readAmounts(entry, source) {
@@ -70,48 +69,48 @@ function readAmounts(entry, source) {
   return { doseText, unit, amounts: sound ? { dose, unit, quantity } : null };
 }
 
-/** What an entry amounts to on the `ward` as it is now. `fields` are its part of the request, once it is complete. */
+function requestParts({ entry, item, isBase, source, draws, rest }, amounts, counted) {
+  const wanted = {
+    ...amounts,
+    item_id: item.id,
+    lot: source.lot,
+    stock_lot_id: source.stock_lot_id,
+    dispense_id: source.dispense_id,
+    waste_rest: rest && entry.wasteRest ? true : undefined,
+    counted,
+  };
+  return isBase || !source.shelf ? [wanted] : splitAdditive(wanted, draws, item);
+}
+
+/** What an entry amounts to on the `ward` as it is now. Once it is complete it has `parts` for the request, one a lot. */
 export function resolveEntry(entry, ward, { isBase }) {
   const { item } = entry;
-  const { source, refusal, ...choice } = chooseSource(entry, ward);
-  const { amounts, ...shown } = isBase ? { amounts: { quantity: 1 } } : readAmounts(entry, source);
-  const fromShelf = Boolean(source?.shelf);
-  const witnessed = item.restricted && fromShelf;
+  const { sources, source, shelf } = chooseSource(entry, ward);
+  const { amounts, ...typed } = isBase ? { amounts: { quantity: 1 } } : readAmounts(entry, source);
+  const { quantity = 1, amount } = amounts ? measureIngredient(amounts, item) : {};
+  const scanned = source?.lot ?? entry.scannedLot;
+  const { value: picked, refusal } = shelf
+    ? attempt(() => pickLots(shelf, quantity, { today: ward.today, scanned }))
+    : {};
 
-  const measure = amounts && attempt(() => measureIngredient(amounts, item)).value;
-  const spare = witnessed && measure && contentOf(measure.quantity, item).minus(measure.amount);
-  const rest = spare && spare.gt(0) ? spare.toFixed() : null;
-  const takesCount = witnessed && !ward.past;
+  const witnessed = item.restricted && !source?.dispense_id;
+  const spare = witnessed && picked && amount && contentOf(quantity, item).minus(amount);
+  const takesCount = witnessed && Boolean(source) && !ward.past;
   const counted = takesCount ? readQuantity(entry.count, item).value : undefined;
-
-  const wanted = source &&
-    amounts && {
-      ...amounts,
-      item_id: item.id,
-      lot: source.lot,
-      stock_lot_id: source.stock_lot_id,
-      dispense_id: source.dispense_id,
-      waste_rest: rest && entry.wasteRest ? true : undefined,
-      counted,
-    };
-  const taken =
-    wanted && fromShelf
-      ? attempt(() => takeFromShelf(wanted, { shelves: [source.shelf], today: ward.today }, []))
-      : {};
-  const problem = (refusal ?? taken.refusal)?.message;
-  const complete = wanted && !problem && (!takesCount || counted !== undefined);
-  return {
-    ...choice,
-    ...shown,
+  const ingredient = {
+    ...typed,
     entry,
     item,
     isBase,
+    sources,
     source,
-    quantity: measure?.quantity,
-    rest,
     witnessed,
     takesCount,
-    problem,
-    fields: complete ? wanted : null,
+    draws: picked?.draws ?? [],
+    earlierLot: picked?.passedOver[0],
+    rest: spare && spare.gt(0) ? spare.toFixed() : null,
+    problem: refusal?.message,
   };
+  const complete = source && amounts && !refusal && (!takesCount || counted !== undefined);
+  return { ...ingredient, parts: complete ? requestParts(ingredient, amounts, counted) : null };
 }

@@ -4,7 +4,7 @@ import { currentTime, useNow } from '../../hooks/clock';
 import { useUser, useWard } from '../../hooks/session';
 import { useMomentReader } from '../../hooks/typedTimes';
 
-export const BAG_HOURS = [1, 4, 12, 24];
+export const BAG_HOURS = [1, 4, 8, 12, 24];
 export const TYPED_EXPIRY = 'typed';
 
 // A save that got no answer must be sent again word for word, so "just now" stands still this long.
@@ -22,15 +22,13 @@ export function useBagTimes(copied) {
   const firstTry = useRef(0);
   const [typed, setTyped] = useState({
     preparer: user,
-    earlier: false,
-    prepared: { time: '' },
     hours: copied && hoursOf(copied),
     expires: { time: '' },
   });
 
   /** A life chosen in hours is `shortened` to fit the `lots`. A typed time is never changed. */
   function read(lots, now = shownNow) {
-    const preparedAt = typed.earlier ? readMoment(typed.prepared).value : now.toISOString();
+    const preparedAt = typed.earlier ? readMoment(typed.earlier).value : now.toISOString();
     if (!typed.hours) return { problem: 'choose' };
     const isTyped = typed.hours === TYPED_EXPIRY;
     const wanted = isTyped

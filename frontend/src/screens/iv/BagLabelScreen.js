@@ -1,4 +1,3 @@
-import { formatQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
@@ -13,12 +12,11 @@ import {
   Text,
   useExport,
 } from '../../components/common';
-import { spokenIngredients } from '../../components/iv/BagIdentity';
+import { partLine, spokenIngredients } from '../../components/iv/BagIdentity';
 import { OpenRestNotices } from '../../components/iv/BagNotices';
 import { identityLine } from '../../components/patients/PatientIdentity';
 import { useBag } from '../../hooks/bags';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted } from '../../utils/wording';
 
 function LabelPanel({ bag }) {
   const { t } = useTranslation();
@@ -36,15 +34,10 @@ function LabelPanel({ bag }) {
         <Text variant="section">{bag.patient.name}</Text>
         <Text variant="caption">{identityLine(t, bag.patient)}</Text>
       </Stack>
-      {spokenIngredients(t, bag).map(({ title, item, lot, quantity, compartment_label: place }, index) => (
+      {spokenIngredients(t, bag).map(({ title, parts }, index) => (
         <Stack key={index} gap="none">
           <Text variant="heading">{title}</Text>
-          <Text variant="caption">
-            {dotted(
-              t('common.stock.lot', { lot }),
-              t('iv.label.from', { quantity: formatQuantity(quantity, item), place }),
-            )}
-          </Text>
+          <Text variant="caption">{parts.map((part) => partLine(t, part)).join('\n')}</Text>
         </Stack>
       ))}
       <Rule />
@@ -93,6 +86,7 @@ export function BagLabelScreen({ navigation, route }) {
           {t('iv.label.registeredAdvice')}
         </Notice>
       )}
+      {fresh === 'miscounted' && <Notice tone="warning">{t('dispense.receipt.countDiffers')}</Notice>}
       <Loaded query={query}>
         {(bag) => (
           <>

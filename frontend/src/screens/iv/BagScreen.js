@@ -1,9 +1,10 @@
-import { bagExpiry, formatQuantity, isOpenBag, startBlocks } from '@twinlatch/rules';
+import { bagExpiry, isOpenBag, startBlocks } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   ActionTiles,
+  Inline,
   Loaded,
   Pill,
   Row,
@@ -11,9 +12,8 @@ import {
   Screen,
   Section,
   Text,
-  Stack,
 } from '../../components/common';
-import { ALERT_LOOKS, BagPills, spokenIngredients } from '../../components/iv/BagIdentity';
+import { ALERT_LOOKS, BagPills, partLine, spokenIngredients } from '../../components/iv/BagIdentity';
 import { BagNotices } from '../../components/iv/BagNotices';
 import { BagTimeline } from '../../components/iv/BagTimeline';
 import { StopSheet } from '../../components/iv/StopSheet';
@@ -23,33 +23,31 @@ import { useNow } from '../../hooks/clock';
 import { useWard } from '../../hooks/session';
 import { useTimeText } from '../../hooks/timeText';
 import { makeStyles } from '../../theme';
-import { dotted } from '../../utils/wording';
 
 function Contents({ bag, now, onTrace }) {
   const { t } = useTranslation();
-  const { when } = useTimeText();
+  const { moment } = useTimeText();
   const styles = useStyles();
   return (
     <RowGroup>
-      <Stack gap="sm" style={styles.state}>
+      <Inline wrap spread gap="sm" style={styles.state}>
         <BagPills bag={bag} now={now} />
         {isOpenBag(bag) && (
-          <Text variant="caption">{t('iv.times.expires', { when: when(bagExpiry(bag)) })}</Text>
+          <Text variant="caption">{t('iv.times.expires', { when: moment(bagExpiry(bag)) })}</Text>
         )}
-      </Stack>
-      {spokenIngredients(t, bag).map(({ title, item, lot, quantity, linked, held }, index) => (
-        <Row
-          key={index}
-          title={title}
-          caption={dotted(
-            t('common.stock.lot', { lot }),
-            formatQuantity(quantity, item),
-            linked && t('iv.bag.linked'),
-          )}
-          pills={held && <Pill {...ALERT_LOOKS.held} label={t('common.stock.held')} />}
-          onPress={() => onTrace(lot)}
-        />
-      ))}
+      </Inline>
+      {spokenIngredients(t, bag).map(({ title, parts }, index) => {
+        const held = parts.find((part) => part.held);
+        return (
+          <Row
+            key={index}
+            title={title}
+            caption={parts.map((part) => partLine(t, part)).join('\n')}
+            pills={held && <Pill {...ALERT_LOOKS.held} label={t('common.stock.held')} />}
+            onPress={() => onTrace((held ?? parts[0]).lot)}
+          />
+        );
+      })}
     </RowGroup>
   );
 }

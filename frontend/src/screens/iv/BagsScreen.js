@@ -1,7 +1,7 @@
 import { bagAlert, sortBags } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Choices, Notice, QueryList, Screen } from '../../components/common';
-import { BagRow } from '../../components/iv/BagIdentity';
+import { BagPanel } from '../../components/iv/BagIdentity';
 import { useBags } from '../../hooks/bags';
 import { useNow } from '../../hooks/clock';
 import { useOnline } from '../../hooks/connection';
@@ -55,12 +55,13 @@ export function BagsScreen({ navigation, route }) {
       footer={footer}
     >
       <QueryList
+        apart
         query={query}
         rows={open || query.data}
         header={header}
         headingOf={headingOf}
         renderRow={(bag) => (
-          <BagRow bag={bag} now={now} onPress={() => navigation.navigate('Bag', { id: bag.id })} />
+          <BagPanel bag={bag} now={now} onPress={() => navigation.navigate('Bag', { id: bag.id })} />
         )}
         empty={{ icon: 'water', title: t(`${show}.emptyTitle`), message: t(`${show}.emptyMessage`) }}
       />

@@ -83,15 +83,17 @@ function LabelPanel({ bag, blocks, wearer }) {
       <Text variant="caption">{t('labelFor')}</Text>
       <Person icon="water" tone="danger" patient={bag.patient} other={wearer} />
       <Rule />
-      <BagContents bag={bag} />
-      <Facts
-        bare
-        facts={[
-          [t('recalled'), recalled.join('\n'), 'danger'],
-          bag.started_at && [t('started'), when(bag.started_at), 'danger'],
-          blocks.includes('bag_expired') && [t('expired'), when(bagExpiry(bag)), 'danger'],
-        ]}
-      />
+      <Stack gap="xs">
+        <BagContents bag={bag} />
+        <Facts
+          bare
+          facts={[
+            [t('recalled'), recalled.join('\n'), 'danger'],
+            bag.started_at && [t('started'), when(bag.started_at), 'danger'],
+            blocks.includes('bag_expired') && [t('expired'), when(bagExpiry(bag)), 'danger'],
+          ]}
+        />
+      </Stack>
     </Panel>
   );
 }

@@ -1,16 +1,7 @@
-import {
-  attempt,
-  baseVolume,
-  checkVolumeLeft,
-  formatAccounted,
-  ingredientsOf,
-  readDecimal,
-  shareLeft,
-} from '@twinlatch/rules';
+import { attempt, baseVolume, checkVolumeLeft, readDecimal, restrictedLeft } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  ActionButton,
   DoseField,
   NeedsConnection,
   Notice,
@@ -23,9 +14,9 @@ import {
 } from '../../components/common';
 import { BagContents } from '../../components/iv/BagIdentity';
 import { PatientPanel } from '../../components/patients/PatientIdentity';
+import { SaveButton } from '../../components/witness/SaveButton';
 import { useSaving } from '../../components/witness/useSaving';
 import { useBag } from '../../hooks/bags';
-import { useOnline } from '../../hooks/connection';
 import { useLeave } from '../../hooks/navigation';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'iv.discard' }).t;
@@ -40,7 +31,6 @@ function readVolumes({ left, volume }) {
 function VolumeFields({ bag, typed, change, showErrors }) {
   const t = useWords();
   const { volumes, problem } = readVolumes(typed);
-  const wasted = ({ item, amount }) => `${item.name} ${formatAccounted(shareLeft(amount, volumes), item)}`;
   const field = (name) => ({
     unit: 'mL',
     label: t(name),
@@ -54,12 +44,7 @@ function VolumeFields({ bag, typed, change, showErrors }) {
       <DoseField {...field('volume')} caption={t('volumeCaption')} />
       {volumes && (
         <Notice tone="restricted">
-          {t('amounts', {
-            amounts: ingredientsOf(bag)
-              .filter(({ restricted }) => restricted)
-              .map(wasted)
-              .join(', '),
-          })}
+          {t('amounts', { amounts: restrictedLeft(bag, volumes).join(', ') })}
         </Notice>
       )}
     </>
@@ -68,7 +53,6 @@ function VolumeFields({ bag, typed, change, showErrors }) {
 
 function DiscardForm({ bag }) {
   const t = useWords();
-  const online = useOnline();
   const leave = useLeave();
   const [kind] = useState(bag.started_at ? 'rest' : 'whole');
   const [typed, setTyped] = useState({ reason: '', left: '', volume: baseVolume(bag.base.item) ?? '' });
@@ -89,15 +73,12 @@ function DiscardForm({ bag }) {
     if (body) saving.save({ path: `/iv/${bag.id}/discard`, body, witnessed: bag.restricted, label });
   }
 
-  const action = bag.restricted
-    ? { icon: 'people', label: t('toWitness') }
-    : { icon: 'trash', label: t('save') };
   return (
     <Screen
       title={t(`${kind}.title`)}
       subtitle={bag.label_code}
       unsaved={Boolean(reason || typed.left)}
-      footer={<ActionButton grow {...action} busy={saving.busy} disabled={!online} onPress={save} />}
+      footer={<SaveButton label={t('save')} witnessed={bag.restricted} busy={saving.busy} onPress={save} />}
     >
       <NeedsConnection what={t('what')}>
         <PatientPanel patient={bag.patient} />

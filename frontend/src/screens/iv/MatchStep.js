@@ -1,4 +1,5 @@
 import { bagAlert, bagExpiry } from '@twinlatch/rules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
@@ -12,12 +13,14 @@ import {
   toast,
 } from '../../components/common';
 import { BagContents } from '../../components/iv/BagIdentity';
+import { NowOrEarlier } from '../../components/iv/NowOrEarlier';
 import { PatientPanel } from '../../components/patients/PatientIdentity';
 import { useSaving } from '../../components/witness/useSaving';
 import { useNow } from '../../hooks/clock';
 import { useOnline } from '../../hooks/connection';
 import { useLeave } from '../../hooks/navigation';
 import { useTimeText } from '../../hooks/timeText';
+import { useMomentReader } from '../../hooks/typedTimes';
 
 /** What is about to be hung. The server checks once more at the start, and may still answer with `onBlocked`. */
 export function MatchStep({ bag, codes, onBlocked, ...screen }) {
@@ -26,7 +29,10 @@ export function MatchStep({ bag, codes, onBlocked, ...screen }) {
   const online = useOnline();
   const now = useNow();
   const leave = useLeave();
-  const { save, busy } = useSaving({
+  const readMoment = useMomentReader();
+  const [earlier, setEarlier] = useState();
+  const [tried, setTried] = useState(false);
+  const { save, busy, error } = useSaving({
     onSaved() {
       toast.done(t('start.done', { name: bag.patient.name }));
       leave();
@@ -36,12 +42,14 @@ export function MatchStep({ bag, codes, onBlocked, ...screen }) {
       return Boolean(details?.blocks);
     },
   });
-  const start = () =>
-    save({
-      path: `/iv/${bag.id}/administer`,
-      body: { action: 'start', ...codes },
-      label: t('start.operation', { code: bag.label_code }),
-    });
+
+  function start() {
+    setTried(true);
+    const at = earlier && readMoment(earlier).value;
+    if (earlier && !at) return;
+    const body = { action: 'start', ...codes, occurred_at: at };
+    save({ path: `/iv/${bag.id}/administer`, body, label: t('start.operation', { code: bag.label_code }) });
+  }
 
   return (
     <Screen
@@ -81,6 +89,19 @@ export function MatchStep({ bag, codes, onBlocked, ...screen }) {
             </Notice>
           )}
         </Panel>
+        {earlier ? (
+          <Panel>
+            <NowOrEarlier
+              label={t('start.when')}
+              value={earlier}
+              onChange={setEarlier}
+              showErrors={tried}
+              error={error?.fields?.occurred_at}
+            />
+          </Panel>
+        ) : (
+          <ActionButton kind="plain" label={t('start.late')} onPress={() => setEarlier({ time: '' })} />
+        )}
       </NeedsConnection>
     </Screen>
   );

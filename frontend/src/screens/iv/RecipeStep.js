@@ -7,39 +7,42 @@ import { BagTimesPanel } from '../../components/iv/BagTimesPanel';
 import { resolveEntry } from '../../components/iv/ingredientDraft';
 import { IngredientPanel } from '../../components/iv/IngredientPanel';
 import { PatientPanel } from '../../components/patients/PatientIdentity';
+import { SaveButton } from '../../components/witness/SaveButton';
 import { useSaving } from '../../components/witness/useSaving';
 import { useLinkable } from '../../hooks/bags';
 import { useToday } from '../../hooks/clock';
-import { useOnline } from '../../hooks/connection';
 import { useStock } from '../../hooks/stock';
 import { buzzSaved } from '../../services/haptics';
+import { useLook } from '../../theme';
 
-function requestFor(patient, [base, ...additives], times) {
+function requestFor(patient, ingredients, times) {
+  const [base, ...additives] = ingredients.flatMap(({ parts }) => parts);
   return {
     patient_id: patient.id,
-    base_lot_id: base.fields.stock_lot_id,
-    base_dispense_id: base.fields.dispense_id,
-    base_counted: base.fields.counted,
-    additives: additives.map(({ fields }) => fields),
+    base_lot_id: base.stock_lot_id,
+    base_dispense_id: base.dispense_id,
+    base_counted: base.counted,
+    additives,
     ...times,
   };
 }
 
 /** `onPick` asks for another patient, base or additive to be chosen. */
-export function RecipeStep({ patient, entries, setEntries, times, onPick, ...screen }) {
+export function RecipeStep({ patient, entries, setEntries, times, justAdded, onPick, ...screen }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'iv.register' });
   const navigation = useNavigation();
-  const online = useOnline();
+  const { space } = useLook();
   const today = useToday();
   const stock = useStock();
   const linkable = useLinkable(patient.id);
   const scroll = useRef(null);
-  const recounted = useRef(false);
+  const toShow = useRef(justAdded);
+  const countDiffers = useRef(false);
   const [tried, setTried] = useState(false);
   const saving = useSaving({
     onSaved({ data }) {
       buzzSaved();
-      navigation.replace('BagLabel', { id: data.id, fresh: 'yes' });
+      navigation.replace('BagLabel', { id: data.id, fresh: countDiffers.current ? 'miscounted' : 'yes' });
     },
   });
 
@@ -47,23 +50,30 @@ export function RecipeStep({ patient, entries, setEntries, times, onPick, ...scr
     compartments: stock.data?.compartments ?? [],
     linkable: linkable.data ?? [],
     today,
-    past: times.typed.earlier,
+    past: Boolean(times.typed.earlier),
   };
   const ingredients = entries.map((entry, index) => resolveEntry(entry, ward, { isBase: index === 0 }));
   const lots = ingredients.flatMap(({ source }) => source ?? []);
   const witnessed = ingredients.some((ingredient) => ingredient.witnessed);
 
+  function showIfNew({ nativeEvent: { layout } }) {
+    if (toShow.current) scroll.current?.scrollTo({ y: layout.y - space.huge, animated: false });
+    toShow.current = false;
+  }
+
   function beforeWitness(preview) {
-    if (!preview.count_differs || recounted.current) return true;
-    recounted.current = true;
-    setEntries(entries.map((entry) => ({ ...entry, count: '' })));
-    toast.failed(t('recount'));
+    countDiffers.current = preview.count_differs;
+    if (!preview.count_differs || entries.some((entry) => entry.recounting)) return true;
+    setEntries(entries.map((entry) => ({ ...entry, count: '', recounting: true })));
+    setTried(false);
+    toast.note(t('recount'));
     return false;
   }
 
   function save() {
+    if (!linkable.data) return linkable.refetch();
     setTried(true);
-    const unfinished = ingredients.find(({ fields }) => !fields);
+    const unfinished = ingredients.find(({ parts }) => !parts);
     const timeFields = times.readForSaving(lots);
     if (unfinished) return toast.note(t('unfinished', { item: unfinished.item.name }));
     if (!timeFields) return scroll.current.scrollToEnd();
@@ -88,14 +98,12 @@ export function RecipeStep({ patient, entries, setEntries, times, onPick, ...scr
         action={action}
         error={saving.error?.fields?.[index ? `additives[${index - 1}]` : 'base_lot_id']}
         showErrors={tried}
+        onLayout={index === entries.length - 1 ? showIfNew : undefined}
         onChange={(changes) => setEntries(others({ ...ingredient.entry, ...changes }))}
       />
     );
   };
 
-  const action = witnessed
-    ? { icon: 'people', label: t('toWitness') }
-    : { icon: 'checkmark', label: t('save') };
   const changePatient = (
     <RoundButton icon="swap-horizontal" label={t('changePatient')} onPress={() => onPick('patient')} />
   );
@@ -104,15 +112,7 @@ export function RecipeStep({ patient, entries, setEntries, times, onPick, ...scr
       {...screen}
       unsaved
       scrollRef={scroll}
-      footer={
-        <ActionButton
-          grow
-          {...action}
-          busy={saving.busy}
-          disabled={!online || !linkable.data}
-          onPress={save}
-        />
-      }
+      footer={<SaveButton label={t('save')} witnessed={witnessed} busy={saving.busy} onPress={save} />}
     >
       <NeedsConnection what={t('what')}>
         <PatientPanel patient={patient} trailing={changePatient} />

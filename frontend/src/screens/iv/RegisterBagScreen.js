@@ -1,4 +1,4 @@
-import { ingredientsOf, isAdditive } from '@twinlatch/rules';
+import { ingredientsOf, isAdditive, recipeOf } from '@twinlatch/rules';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NeedsConnection, NotLoaded, Screen } from '../../components/common';
@@ -24,8 +24,9 @@ function NewBag({ patientId, copied }) {
   const times = useBagTimes(copied);
   const [chosen, setChosen] = useState(null);
   // The base comes first.
-  const [entries, setEntries] = useState(copied ? ingredientsOf(copied).map(copiedEntry) : []);
+  const [entries, setEntries] = useState(copied ? ingredientsOf(recipeOf(copied)).map(copiedEntry) : []);
   const [picking, setPicking] = useState(null);
+  const [justAdded, setJustAdded] = useState(false);
 
   const patient = patients.rows?.find(({ id }) => id === (chosen?.id ?? patientId)) ?? chosen;
   const step = picking ?? (!patient ? 'patient' : (!entries.length && 'base') || 'recipe');
@@ -45,12 +46,14 @@ function NewBag({ patientId, copied }) {
         entries={entries}
         setEntries={setEntries}
         times={times}
+        justAdded={justAdded}
         onPick={setPicking}
       />
     );
 
   function choose(choice) {
     setPicking(null);
+    setJustAdded(step === 'additive');
     if (step === 'patient') setChosen(choice);
     else if (step === 'base') setEntries([chosenEntry(choice), ...entries.slice(1)]);
     else setEntries([...entries, chosenEntry(choice)]);
