@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, MINUTE, SECOND } from '@twinlatch/rules';
 import { apiClient } from '../../dev/lib/apiClient.js';
-import { LINES } from '../support/phone.js';
+import { LINES, spoiling } from '../support/phone.js';
 import { openScene } from './scene.js';
 
 const { hospital, ward, phoneOf, tablets, dose, dispensed, movePhoneClock } = await openScene();
@@ -81,6 +81,26 @@ test('an entry outlives its author’s session, holds nobody up, and goes when t
     [colleague.id, nurse.id],
   );
   assert.equal(await ward.balance(shelf), 8);
+});
+
+test('a pharmacist can report the entries of someone who will never sign in again, unless they were saved', async () => {
+  const shelf = await tablets();
+  const mei = await ward.hire('Mei Tanaka', 'nurse');
+  const phone = await phoneOf(mei);
+  phone.line = LINES.losesAnswer;
+  const entries = [await phone.record(dose(shelf, 1)), await phone.record(dose(shelf, 2))];
+  await ward.admin.patch(`/users/${mei.id}`, { active: false });
+  await phone.reconnect();
+  await phone.signIn(ward.pharmacist);
+
+  const report = ({ id }) => phone.device.queue.report(id, phone.api(), `Unsent ${id}`);
+  await report(entries[0]);
+  phone.line = spoiling('/discrepancies', LINES.losesAnswer);
+  await assert.rejects(report(entries[1]), { reason: 'timeout' });
+  await phone.reconnect();
+  await report(entries[1]);
+  const raised = await nurse.get(`/discrepancies?ward_id=${ward.id}`);
+  assert.deepEqual([raised.map((one) => one.report), phone.waiting()], [[`Unsent ${entries[1].id}`], []]);
 });
 
 test('someone with no PIN does not strand their entries by locking', async () => {

@@ -27,7 +27,7 @@ export function createDevice(services) {
   const reads = createReads(vault);
   const session = createSession({ services, roster, connection });
   const idleLock = createIdleLock({ vault, lock: session.actions.lock });
-  const queue = createQueue({ vault, reads, connection, session });
+  const queue = createQueue({ vault, reads, connection, session, newId: services.newId });
   const doubts = createDoubts({ vault, reads });
   const drafts = createDrafts(vault);
   const state = roster.store.getState;

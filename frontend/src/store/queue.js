@@ -17,7 +17,7 @@ const isVerdict = (error) => error instanceof Refusal && ![401, 423].includes(er
  * One that is `tried` may already be saved.
  * One with a `refusal` was turned down without becoming a discrepancy, and waits for a person.
  */
-export function createQueue({ vault, reads, connection, session }) {
+export function createQueue({ vault, reads, connection, session, newId }) {
   const records = createRecords('queue', { vault, makeRoom: reads.makeRoom });
   const { credentials } = session;
   const inOrder = createLane();
@@ -147,11 +147,19 @@ export function createQueue({ vault, reads, connection, session }) {
       await drain();
     },
 
-    /** Removes an entry once `account(entry)` has put it on the record some other way. */
-    handOver: (id, account) =>
+    /** Has the caller of `api` report an entry that cannot be sent as a discrepancy, and lets it go. */
+    report: (id, api, note) =>
       inOrder(async () => {
         if (!records.find(id)) return;
-        await account(records.find(id));
+        const { reportId, about, refusal } = await records.put({ reportId: newId(), ...records.find(id) });
+        // Its author's session may have ended just after the entry was saved.
+        const { saved } = await api.post(`/operations/${id}/settle`);
+        if (refusal || !saved)
+          await api.post('/discrepancies', {
+            client_id: reportId,
+            compartment_id: about.compartment_id,
+            note,
+          });
         await records.remove(id);
       }),
 
