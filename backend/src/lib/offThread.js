@@ -6,12 +6,12 @@ const MAX_WAITING = 8;
 const TIME_LIMIT_MS = 2 * MINUTE;
 
 // One thread, at a low priority: files can wait for each other, and a dispense must wait for none of them.
-const openThread = () =>
+const openThread = (idleTimeout) =>
   new Piscina({
     filename: new URL('./offThreadWorker.js', import.meta.url).href,
     minThreads: 0,
     maxThreads: 1,
-    idleTimeout: 10 * SECOND,
+    idleTimeout,
     niceIncrement: 10,
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: 8 },
   });
@@ -37,8 +37,9 @@ async function runOn(pool, moduleUrl, name, ...args) {
 /**
  * Calls a module's exported function on another thread, and gives its result. Arguments and result are
  * plain data or bytes, which arrive there as a Uint8Array. A Refusal thrown there is thrown here.
+ * The thread ends soon after its work, since only that gives its memory back.
  */
-export const offThread = runOn.bind(null, openThread());
+export const offThread = runOn.bind(null, openThread(SECOND));
 
 /** The same on a second thread, for a small file that a patient is waiting on. */
-export const offThreadAtOnce = runOn.bind(null, openThread());
+export const offThreadAtOnce = runOn.bind(null, openThread(10 * SECOND));
