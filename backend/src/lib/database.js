@@ -1,9 +1,11 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import { GatheringSocket } from './gatheringSocket.js';
 
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
 const MAX_PREPARED = 1000;
+const GIVE_WAY_MS = 20;
 
 const types = new pg.TypeOverrides();
 // A date stays text: as a Date it would shift with the server's time zone.
@@ -80,6 +82,11 @@ export function openDatabase(options, log) {
     transaction,
     /** Several reads that see the database at one instant, and block no writer. */
     snapshot: (work) => inTransaction(pool, 'begin isolation level repeatable read read only', work),
+    /** For a long read, between its batches: pauses for a moment if any other request is at work. */
+    async giveWay() {
+      await setImmediate();
+      if (pool.totalCount > pool.idleCount) await setTimeout(GIVE_WAY_MS);
+    },
     close: () => pool.end(),
   };
 }

@@ -12,9 +12,9 @@ import { openRegister, readLines } from './register.js';
 import { checkRecent } from './verification.js';
 
 const PDF_VIEW = new URL('../views/registerPdf.js', import.meta.url);
-const MAX_PDF_LINES = 50_000;
+const MAX_PDF_LINES = 30_000;
 // Small, since a dispense that arrives while a batch is being worded waits for it.
-const BATCH = 50;
+const BATCH = 25;
 
 async function* batchesOf(db, selection) {
   let lines = [];
@@ -25,6 +25,7 @@ async function* batchesOf(db, selection) {
       oldestFirst: true,
     });
     yield lines;
+    await db.giveWay();
   } while (lines.length === BATCH);
 }
 

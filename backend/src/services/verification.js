@@ -6,7 +6,7 @@ import {
   saveVerification,
 } from '../models/verifications.js';
 
-const BATCH = 500;
+const BATCH = 200;
 export const RECENT_ROWS = 250;
 // Rows start at 1, but one that was slipped in need not.
 const BEFORE_ANY_ROW = -(2 ** 31);
@@ -15,6 +15,7 @@ async function* rowsOf(db, compartmentId, upTo) {
   for (let after = BEFORE_ANY_ROW; after < upTo;) {
     const rows = await findChainRows(db, compartmentId, { after, upTo, limit: BATCH });
     yield* rows;
+    await db.giveWay();
     after = rows.at(-1)?.seq ?? upTo;
   }
 }

@@ -1,7 +1,7 @@
 // Drawn with PDFKit, a page at a time. pdfmake lays a whole table out in memory, which years of lines outgrow.
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { FONTS } from '../lib/pdf.js';
+import { FONTS } from '../lib/pdfFonts.js';
 
 const PAGE = { width: 842, height: 595, margin: 36 };
 const WIDTH = PAGE.width - 2 * PAGE.margin;
@@ -16,6 +16,10 @@ const COLORS = {
   band: '#eef0f7',
 };
 const SIZES = { title: 15, place: 9.5, body: 8, note: 6.8 };
+
+// PDFKit keeps the layout of every word that it sets in an embedded font, and no two entry numbers are alike.
+const FIGURE_FONTS = { normal: 'Helvetica', bold: 'Helvetica-Bold' };
+const isFigure = (text) => /^[\d.]+$/.test(text);
 
 const COLUMNS = [
   { key: 'number', title: 'Entry', width: 38, align: 'right' },
@@ -41,13 +45,14 @@ const TITLES = {
 function stack(doc, texts, { x, y, width, align }) {
   let height = 0;
   for (const { text, size, color, bold } of texts.filter((part) => part.text)) {
-    doc.font(bold ? 'bold' : 'normal', size);
+    const weight = bold ? 'bold' : 'normal';
+    doc.font(isFigure(text) ? FIGURE_FONTS[weight] : weight, size);
     const slack = width - doc.widthOfString(text);
     // Nearly every cell fits on one line, and is set several times faster without the line breaker.
-    const [left, options] =
-      slack < 0 ? [x, { width, align }] : [x + (align ? slack : 0), { lineBreak: false }];
-    if (y !== undefined) doc.fillColor(color).text(text, left, y + height, options);
-    height += slack < 0 ? doc.heightOfString(text, options) : doc.currentLineHeight(true);
+    const [left, flow] = slack < 0 ? [x, { width, align }] : [x + (align ? slack : 0), { lineBreak: false }];
+    if (y !== undefined)
+      doc.fillColor(color).text(text, left, y + height + size, { ...flow, baseline: 'alphabetic' });
+    height += slack < 0 ? doc.heightOfString(text, flow) : doc.currentLineHeight(true);
   }
   return height;
 }

@@ -1,5 +1,5 @@
 // What the register's PDF, its CSV and the verify command all say in the same words.
-import { formatMoment, formatQuantity, secondSigner } from '@twinlatch/rules';
+import { formatAccounted, formatMoment, quantityParts, secondSigner } from '@twinlatch/rules';
 
 const PROBLEMS = {
   missing: (seq) => `Entry ${seq} is missing.`,
@@ -27,17 +27,20 @@ const ACTIONS = {
 
 export const actionText = (line) => ACTIONS[line.type](line);
 
-function countNote({ counted, balance, delta = 0, type }, item) {
-  const expected = balance - delta;
-  const outcome = counted === expected ? 'agreed' : `the books had ${formatQuantity(expected, item)}`;
-  return `Counted ${formatQuantity(counted, item)}${type === 'count' ? '' : ' first'}: ${outcome}`;
+function countNote({ counted, balance, delta }, item) {
+  const [found, expected] = [counted, balance - delta].map(
+    (quantity) => quantityParts(quantity, item).amount,
+  );
+  return `Counted ${found}: ${found === expected ? 'agreed' : `the books had ${expected}`}`;
 }
 
 export const notesOf = (line, { item, time_zone: timeZone }) =>
   [
     line.problem && `DAMAGED: ${problemText(line.problem)}`,
     line.reason,
-    Number.isInteger(line.counted) && countNote(line, item),
+    Number.isInteger(line.counted) && !line.late && countNote(line, item),
+    Number(line.account?.open) > 0 &&
+      `${formatAccounted(line.account.open, item)} of this dispense is still open`,
     line.late && `Late entry, written ${formatMoment(line.created_at, timeZone)}`,
     line.reversed_by && 'Corrected by a later entry',
   ].filter(Boolean);

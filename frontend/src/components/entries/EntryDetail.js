@@ -11,7 +11,7 @@ import { useTimeText } from '../../hooks/timeText';
 import { dotted } from '../../utils/wording';
 import { Facts, Panel } from '../common';
 import { ItemHeading, placeName } from '../stock/ItemIdentity';
-import { amountOf, doseOf } from './entryText';
+import { amountOf, countDiffered, doseOf } from './entryText';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'activity.facts' }).t;
 
@@ -48,7 +48,7 @@ function LinePanel({ line }) {
           counted !== null && [
             t('counted'),
             formatQuantity(counted, item),
-            counted === line.balance - delta ? undefined : 'danger',
+            countDiffered(line) ? 'danger' : undefined,
           ],
           [t('balance'), formatQuantity(line.balance, item)],
         ]}

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatChange, quantityParts, secondSigner } from '@twinlatch/rules';
+import { formatChange, itemTitle, quantityParts, secondSigner } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
+import { currentTime } from '../../hooks/clock';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted } from '../../utils/wording';
+import { dotted, unbroken } from '../../utils/wording';
 import { Figure, Inline, Pill, Row, Strong, Text } from '../common';
-import { actionOf, amountOf, doseOf, signersOf, signOf, titleOf } from './entryText';
+import { actionOf, amountOf, countDiffered, doseOf, signersOf, signOf } from './entryText';
 
 const FLAG_TONES = {
   damaged: 'danger',
   disowned: 'danger',
   disputed: 'danger',
+  countDiffered: 'danger',
   awaiting: 'restricted',
   corrected: 'warning',
   late: 'warning',
@@ -20,6 +22,7 @@ export function LineFlags({ line }) {
   const flags = [
     line.rows.some((row) => row.problem) && 'damaged',
     secondSigner(line).state,
+    countDiffered(line) && 'countDiffered',
     line.reversed_by && 'corrected',
     line.late && 'late',
   ].filter((flag) => FLAG_TONES[flag]);
@@ -49,59 +52,63 @@ function dosing(t, line) {
 }
 
 function inCompartment(t, line, at) {
-  const dose = dosing(t, line);
   const lots =
     line.lots.length > 0 && t('activity.lots', { count: line.lots.length, lots: line.lots.join(', ') });
   const action = line.patient_name && line.type !== 'dispense' && actionOf(t, line);
   return {
     title: line.patient_name ?? actionOf(t, line),
-    caption: dotted(at, action, dose ?? (line.delta ? lots : amountOf(line))),
-    signers: signersOf(t, line),
+    what: dotted(at, action, dosing(t, line) ?? (line.delta ? lots : amountOf(line))),
+    who: signersOf(t, line),
     trailing: <ChangeAndBalance delta={line.delta} balance={line.balance} item={line.item} />,
   };
 }
 
-function amongItems(t, line, at, about) {
-  const patient = about !== 'patient' && line.patient_name;
+function amongItems(t, line, at, patient) {
   const plainDose = patient && line.type === 'dispense' && !line.iv_id;
+  const [amount, ...unit] = amountOf(line).split(/\s/);
   return {
-    title: about === 'dose' ? dotted(actionOf(t, line), amountOf(line)) : titleOf(line),
-    caption:
-      about === 'dose'
-        ? dotted(at, dosing(t, line) ?? line.reason)
-        : dotted(!plainDose && actionOf(t, line), patient, at, dosing(t, line)),
-    signers: signersOf(t, line),
+    title: unbroken(itemTitle(line.item)),
+    what: dotted(!plainDose && actionOf(t, line), patient, dosing(t, line)),
+    who: dotted(at, signersOf(t, line)),
+    trailing: <Figure variant="heading" amount={amount} unit={unit.join(' ')} />,
+    ...(line.restricted && line.type === 'dispense' && { tone: 'restricted' }),
   };
 }
+
+const LAYOUTS = {
+  ward: (t, line, at) => amongItems(t, line, at, line.patient_name),
+  patient: amongItems,
+  compartment: inCompartment,
+  dose: (t, line, at) => ({
+    title: dotted(actionOf(t, line), amountOf(line)),
+    what: dotted(at, dosing(t, line) ?? line.reason),
+    who: signersOf(t, line),
+  }),
+};
 
 /**
  * One line of `foldEntries`, which opens its entry. `about` is what its list is already about: a patient,
  * a dose, or a compartment, whose rows show the change and balance. `dated` is for a list with no day headings.
  */
-export function EntryRow({ line, about, dated }) {
+export function EntryRow({ line, about = 'ward', dated }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dayOf, time, when } = useTimeText();
-  const doneAnotherDay = dayOf(line.occurred_at) !== dayOf(line.created_at);
-  const at = (dated || doneAnotherDay ? when : time)(line.occurred_at);
-  const { caption, signers, ...row } = (about === 'compartment' ? inCompartment : amongItems)(
-    t,
-    line,
-    at,
-    about,
-  );
+  const impliedDay = dayOf(dated ? currentTime() : line.created_at);
+  const at = (dayOf(line.occurred_at) === impliedDay ? time : when)(line.occurred_at);
+  const { what, who, ...row } = LAYOUTS[about](t, line, at);
   const open = Number(line.account?.open) > 0 && doseOf(line.account.open, line);
   return (
     <Row
-      {...row}
       {...(open ? { icon: 'hourglass', tone: 'restricted' } : signOf(line))}
+      {...row}
       onPress={() => navigation.push('Entry', { id: line.client_id })}
     >
       <Text variant="caption">
-        {open ? `${caption}, ` : caption}
+        {open ? `${what}, ` : what}
         {open && <Strong tone="restricted">{t('activity.dose.open', { dose: open })}</Strong>}
       </Text>
-      <Text variant="caption">{signers}</Text>
+      <Text variant="caption">{who}</Text>
       <LineFlags line={line} />
     </Row>
   );

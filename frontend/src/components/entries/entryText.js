@@ -48,3 +48,7 @@ export function signersOf(t, line) {
     witness: name && shortName(name),
   });
 }
+
+/** Whether the count before a dispense was not what the books had. A late entry's is of another time. */
+export const countDiffered = ({ type, counted, late, balance, delta }) =>
+  type === 'dispense' && counted !== null && !late && counted !== balance - delta;

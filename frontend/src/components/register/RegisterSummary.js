@@ -15,11 +15,9 @@ const useWords = () => useTranslation(undefined, { keyPrefix: 'register.integrit
 
 export function LastCounted({ register: { last_counted_at: at } }) {
   const { t } = useTranslation();
-  const { when } = useTimeText();
+  const { ago } = useTimeText();
   return (
-    <Text variant="caption">
-      {at ? t('register.counted', { when: when(at) }) : t('register.neverCounted')}
-    </Text>
+    <Text variant="caption">{at ? t('register.counted', { ago: ago(at) }) : t('register.neverCounted')}</Text>
   );
 }
 

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatAccounted, totalQuantity } from '@twinlatch/rules';
+import { formatAccounted, itemTitle, quantityParts, totalQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted, shortName } from '../../utils/wording';
-import { Inline, Pill, Row, Text } from '../common';
-import { titleOf } from '../entries/entryText';
+import { dotted, shortName, unbroken } from '../../utils/wording';
+import { Figure, Inline, Pill, Row, Text } from '../common';
 
 export const quantityTaken = ({ entries }) =>
   totalQuantity(entries.filter((entry) => entry.type === 'dispense'));
@@ -28,7 +27,8 @@ export function DispenseRow({ dispense, now, withPatient = true }) {
     <Row
       icon={(isOpen && 'hourglass') || (dispense.iv_id ? 'water' : 'medkit')}
       tone={dispense.restricted ? 'restricted' : 'action'}
-      title={titleOf({ item, quantity: quantityTaken(dispense) })}
+      title={unbroken(itemTitle(item))}
+      trailing={<Figure variant="heading" {...quantityParts(quantityTaken(dispense), item)} />}
       caption={withPatient && patient && t('patient', patient)}
       onPress={() => navigation.navigate('Unused', { dispenseId: dispense.dispense_id })}
     >
