@@ -14,7 +14,7 @@ const tablets = await ward.stock(PARACETAMOL, 10);
 const morphine = await ward.stock(MORPHINE, 12);
 
 const browser = await openBrowser(hospital);
-const phone = await browser.phone(neighbour, { camera: false });
+const phone = await browser.phone(neighbour, { camera: false, serviceWorkers: 'allow' });
 const { page } = phone;
 await phone.tap('Lock');
 await phone.signIn(nurse);

@@ -150,6 +150,7 @@ export function createDevice(services) {
     actions: session.actions,
     noteActivity: idleLock.noteActivity,
     openForm: createOperations({ ...parts, newId: services.newId }),
+    newId: services.newId,
     takeOver: services.soleInstance.takeOver,
     catchUp,
     start,

@@ -154,6 +154,7 @@ export function createSession({ services, roster, connection }) {
     clearNotice: () => roster.store.setState({ notice: null }),
 
     async signIn() {
+      if (!(await connection.check())) throw new Unreachable('offline');
       const grant = await services.signIn();
       if (!grant) return;
       const { data } = await exchange(post('/auth/session', grant));

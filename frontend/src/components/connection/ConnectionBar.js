@@ -45,7 +45,7 @@ export function ConnectionBar() {
 }
 
 const useStyles = makeStyles(({ space, radius, size }) => ({
-  frame: { paddingHorizontal: space.lg, paddingTop: space.md },
+  frame: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

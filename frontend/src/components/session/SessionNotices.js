@@ -3,27 +3,28 @@ import { useUnsentByAuthor } from '../../hooks/queue';
 import { useSessionNotice } from '../../hooks/session';
 import { Notice } from '../common';
 
-/** What anyone who picks up the device may be told. It names no patient, drug or ward. */
-export function SessionNotices({ problem }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'session' });
+/** A sign-in's `problem`, or else why the app signed out or locked by itself. */
+export function SessionNotice({ problem }) {
+  const { t } = useTranslation();
   const notice = useSessionNotice();
+  if (!problem && !notice) return null;
+  return (
+    <Notice alert tone={problem ? 'danger' : 'warning'}>
+      {problem ?? t(`session.notices.${notice}`)}
+    </Notice>
+  );
+}
+
+/** For anyone who picks up the device, so it names no patient, drug or ward. */
+export function UnsentNotices() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'session' });
   const authors = useUnsentByAuthor();
   const count = authors.flatMap(({ stranded, entries }) => (stranded ? [] : entries)).length;
-  return (
-    <>
-      {Boolean(problem || notice) && (
-        <Notice alert tone={problem ? 'danger' : 'warning'}>
-          {problem ?? t(`notices.${notice}`)}
-        </Notice>
-      )}
-      {count > 0 && <Notice icon="cloud-upload">{t('unsent', { count })}</Notice>}
-      {authors
-        .filter(({ stranded }) => stranded)
-        .map(({ id, name, entries }) => (
-          <Notice key={id} icon="cloud-upload">
-            {t('stranded', { name, count: entries.length })}
-          </Notice>
-        ))}
-    </>
-  );
+  const lines = [
+    count > 0 && t('unsent', { count }),
+    ...authors.map(
+      ({ stranded, name, entries }) => stranded && t('stranded', { name, count: entries.length }),
+    ),
+  ].filter(Boolean);
+  return lines.length ? <Notice icon="cloud-upload">{lines.join(' ')}</Notice> : null;
 }

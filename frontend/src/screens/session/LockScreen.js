@@ -15,7 +15,7 @@ import {
   Text,
 } from '../../components/common';
 import { PeopleStrip } from '../../components/session/PeopleStrip';
-import { SessionNotices } from '../../components/session/SessionNotices';
+import { SessionNotice, UnsentNotices } from '../../components/session/SessionNotices';
 import { useEmailSignIn } from '../../components/session/useEmailSignIn';
 import { useOnline } from '../../hooks/connection';
 import { useDevicePeople, useSessionActions, useDeviceTask, useUser } from '../../hooks/session';
@@ -104,12 +104,13 @@ export function LockScreen() {
       hero={hero}
       footer={<ActionButton grow {...byEmail.button} kind={kind} label={t('session.byEmail')} />}
     >
-      <SessionNotices problem={byEmail.problem} />
+      <SessionNotice problem={byEmail.problem} />
       {chosen ? (
         <Unlocking key={chosen.id} person={chosen} />
       ) : (
         <Everyone people={people} onChoose={setChosenId} />
       )}
+      <UnsentNotices />
     </Page>
   );
 }

@@ -32,13 +32,12 @@ function Standing({ isEmpty }) {
   const t = useWords();
   const connected = isEmpty ? 'clear' : 'sending';
   const standing = useOnline() ? connected : 'offline';
+  const [title, message] = [t(`${standing}.title`), t(`${standing}.message`)];
+  if (isEmpty) return <Message {...STANDINGS[standing]} title={title} message={message} />;
   return (
-    <Message
-      {...STANDINGS[standing]}
-      compact={!isEmpty}
-      title={t(`${standing}.title`)}
-      message={t(`${standing}.message`)}
-    />
+    <Notice {...STANDINGS[standing]} title={title}>
+      {message}
+    </Notice>
   );
 }
 

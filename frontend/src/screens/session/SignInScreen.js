@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Notice } from '../../components/common';
-import { SessionNotices } from '../../components/session/SessionNotices';
+import { SessionNotice, UnsentNotices } from '../../components/session/SessionNotices';
 import { useEmailSignIn } from '../../components/session/useEmailSignIn';
 import { Welcome } from '../../components/session/Welcome';
 import { useOnline } from '../../hooks/connection';
@@ -26,7 +26,8 @@ export function SignInScreen() {
   if (hasPeople && !notice) return <LockScreen />;
   return (
     <Welcome title={t('welcome')} message={t('invitation')}>
-      <SessionNotices problem={byEmail.problem} />
+      <SessionNotice problem={byEmail.problem} />
+      <UnsentNotices />
       {!online && (
         <Notice tone="warning" icon="cloud-offline">
           {t('signInOffline')}
