@@ -23,7 +23,8 @@ export const isWholePackCode = (text) => text.trim().length >= 13 && Boolean(rea
 
 function lotProblem(lot, item) {
   if (!lot) return needsLot(item) ? 'empty' : undefined;
-  if (isWholePackCode(lot)) return 'barcode';
+  const [added = ''] = /01\d{14}|\d{13}$/.exec(lot) ?? [];
+  if (isWholePackCode(lot) || isWholePackCode(added)) return 'barcode';
   return lot.length > MAX_LOT_LENGTH ? 'too_long' : undefined;
 }
 

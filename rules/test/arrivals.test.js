@@ -17,6 +17,7 @@ test('one wrong field is named, and leaves nothing to save', () => {
   const cases = [
     [{ lot: ' ' }, 'lot', 'empty'],
     [{ lot: '01095212345000181728063010AB1234' }, 'lot', 'barcode'],
+    [{ lot: 'K129521234500018' }, 'lot', 'barcode'],
     [{ expiry: '31/4/28' }, 'expiry', 'impossible'],
     [{ boxes: '0' }, 'quantity', 'empty'],
     [{ loose: 'x' }, 'quantity', 'unreadable'],

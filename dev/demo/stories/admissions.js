@@ -6,7 +6,8 @@ export function plan(demo) {
     const ward = demo[row.ward];
     const nurse = demo.random.pick(ward.nurses);
 
-    demo.on(Number(row.admitted), `00:${10 + index}`, async () => {
+    // `admitted` is the first day on which they are there from midnight.
+    demo.on(Number(row.admitted) + 1, `${demo.random.between(11, 22)}:${10 + 2 * index}`, async () => {
       const patient = await nurse.post('/patients', { ward_id: ward.id, mrn, name, birth_date, allergies });
       demo.patients[key] = { ...patient, avoids: words(row.avoids) };
       ward.patients.push(demo.patients[key]);

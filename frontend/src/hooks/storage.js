@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { SECOND } from '@twinlatch/rules';
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 import { useRead, useWrite, withData } from './api';
 import { useInFront } from './navigation';
 import { useWard } from './session';
@@ -12,7 +11,10 @@ const LOCK_POLL_MS = 10 * SECOND;
 export function useShownStock() {
   const stock = useStock();
   const { refetch } = stock;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  const inFront = useInFront();
+  useEffect(() => {
+    if (inFront) refetch({ cancelRefetch: false });
+  }, [inFront, refetch]);
   return stock;
 }
 

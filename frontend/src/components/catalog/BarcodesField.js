@@ -1,28 +1,53 @@
 import { attempt, barcodeKey, formatQuantity, productCode } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Inline, Labelled, RoundButton, Sheet, Stack, Text } from '../common';
+import { ActionButton, Inline, Labelled, RoundButton, Stack, Text } from '../common';
 import { Scanner } from '../scan/Scanner';
 import { PackSizeSheet } from './PackSizeSheet';
 
-/** An item's barcodes, as a list of `{ barcode, pack_size }`. */
-export function BarcodesField({ item, value, onChange, error }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'catalog.barcodes' });
-  const [typed, setTyped] = useState(null);
-  const [problem, setProblem] = useState(null);
-  const [sizing, setSizing] = useState(null);
+const useWords = () => useTranslation(undefined, { keyPrefix: 'catalog.barcodes' }).t;
 
-  function type(text) {
-    setTyped(text);
-    setProblem(null);
+function BarcodeReader({ onRead, onCancel }) {
+  const t = useWords();
+  const [typed, setTyped] = useState('');
+  const codeIn = (text) => attempt(() => productCode(text));
+  const entered = codeIn(typed).value;
+
+  function onScan(text) {
+    const { value, refusal } = codeIn(text);
+    return refusal ? refusal.message : onRead(value);
   }
 
-  function take(text) {
-    const { value: barcode, refusal } = attempt(() => productCode(text));
-    if (refusal) return refusal.message;
-    type(null);
+  return (
+    <>
+      <Scanner
+        prompt={t('prompt')}
+        onScan={onScan}
+        search={{ label: t('type'), icon: 'barcode-outline', value: typed, onChange: setTyped }}
+      />
+      <Inline>
+        <ActionButton grow kind="plain" label={t('cancel')} onPress={onCancel} />
+        <ActionButton
+          grow
+          kind="soft"
+          label={t('next')}
+          disabled={!entered}
+          onPress={() => onRead(entered)}
+        />
+      </Inline>
+    </>
+  );
+}
+
+/** An item's barcodes, as a list of `{ barcode, pack_size }`. */
+export function BarcodesField({ item, value, onChange, error }) {
+  const t = useWords();
+  const [adding, setAdding] = useState(false);
+  const [sizing, setSizing] = useState(null);
+
+  function take(barcode) {
+    setAdding(false);
     setSizing(value.find((known) => barcodeKey(known.barcode) === barcodeKey(barcode)) ?? { barcode });
-    return null;
   }
 
   function keep(packSize) {
@@ -56,29 +81,12 @@ export function BarcodesField({ item, value, onChange, error }) {
           </Inline>
         ))}
         {!value.length && <Text variant="caption">{t('none')}</Text>}
-        <ActionButton kind="soft" icon="scan" label={t('add')} onPress={() => type('')} />
+        {adding ? (
+          <BarcodeReader onRead={take} onCancel={() => setAdding(false)} />
+        ) : (
+          <ActionButton kind="soft" icon="scan" label={t('add')} onPress={() => setAdding(true)} />
+        )}
       </Stack>
-      <Sheet
-        visible={typed !== null}
-        title={t('add')}
-        onClose={() => type(null)}
-        footer={
-          <ActionButton
-            grow
-            label={t('next')}
-            disabled={!typed?.trim()}
-            onPress={() => setProblem(take(typed))}
-          />
-        }
-      >
-        <Labelled error={problem}>
-          <Scanner
-            prompt={t('prompt')}
-            onScan={take}
-            search={{ label: t('type'), icon: 'barcode-outline', value: typed ?? '', onChange: type }}
-          />
-        </Labelled>
-      </Sheet>
       {sizing && (
         <PackSizeSheet
           barcode={sizing.barcode}

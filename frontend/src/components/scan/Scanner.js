@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { Fragment, useCallback, useEffect, useRef, useState } from 'react';
 import { useInFront } from '../../hooks/navigation';
 import { useNoteActivity } from '../../hooks/session';
 import { buzzRefused, tick } from '../../services/haptics';
@@ -45,8 +45,10 @@ export function Scanner({ prompt, onScan, search, camera = true }) {
     search.onChange(text);
   }
 
+  // With no field it may show nothing at all, and must then leave no gap.
+  const Frame = search ? Stack : Fragment;
   return (
-    <Stack>
+    <Frame>
       {camera && !search?.value && <Viewfinder prompt={prompt} onRead={onCameraRead} running={inFront} />}
       {problem?.prompt === prompt && (
         <Notice alert tone="danger">
@@ -66,6 +68,6 @@ export function Scanner({ prompt, onScan, search, camera = true }) {
           onSeparatorInField={(separator) => search && type(search.value + separator)}
         />
       )}
-    </Stack>
+    </Frame>
   );
 }

@@ -1,6 +1,6 @@
 import { itemTitle, quantityParts, usableQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../utils/wording';
+import { dotted, unbroken } from '../../utils/wording';
 import { Figure, Inline, Pill, RestrictedPill, Row, Stack, Text } from '../common';
 
 /** "Drug cabinet, A1" */
@@ -11,7 +11,7 @@ export function ItemHeading({ item, caption = item.form }) {
   return (
     <Stack gap="xxs">
       <Inline wrap spread gap="xs">
-        <Text variant="section">{itemTitle(item)}</Text>
+        <Text variant="section">{unbroken(itemTitle(item))}</Text>
         <RestrictedPill item={item} />
       </Inline>
       {Boolean(caption) && <Text variant="caption">{caption}</Text>}
@@ -34,7 +34,7 @@ export function CompartmentRow({ compartment, today, ...row }) {
     <Row
       letters={label}
       tone={item.restricted ? 'restricted' : 'action'}
-      title={itemTitle(item)}
+      title={unbroken(itemTitle(item))}
       caption={dotted(item.form, placeName(compartment))}
       pills={pills}
       trailing={

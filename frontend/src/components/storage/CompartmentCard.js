@@ -1,6 +1,6 @@
 import { isLow, isUsable, itemTitle, quantityParts, usableQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../utils/wording';
+import { dotted, unbroken } from '../../utils/wording';
 import {
   Disc,
   Figure,
@@ -19,7 +19,7 @@ import {
 export const lotName = (t, { lot }) => (lot ? t('common.stock.lot', { lot }) : t('common.stock.noLot'));
 
 /** A compartment's item and usable stock, over a bar that sets it against par and max. */
-export function StockLevel({ compartment, today, about = compartment.item.form }) {
+export function StockLevel({ compartment, today }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'storage' });
   const { item, label, waiting, par_level: par, max_level: max } = compartment;
   const usable = usableQuantity(compartment.lots, today);
@@ -31,10 +31,10 @@ export function StockLevel({ compartment, today, about = compartment.item.form }
       <Inline>
         <Disc text={label} tone={tone} />
         <Stack grow gap="xxs">
-          <Text variant="heading">{itemTitle(item)}</Text>
+          <Text variant="heading">{unbroken(itemTitle(item))}</Text>
           <Text variant="caption">
-            {dotted(label.length > MOST_LETTERS && label, about, levels)}
-            {low && <Strong tone="warning">{` · ${t('low')}`}</Strong>}
+            {dotted(label.length > MOST_LETTERS && label, item.form, levels)}
+            {low && <Strong tone="warning">{` ·\u00a0${t('low')}`}</Strong>}
           </Text>
         </Stack>
         <Figure variant="figure" {...quantityParts(usable, item)} />

@@ -1,14 +1,15 @@
-import { SECOND } from '@twinlatch/rules';
+import { HOUR, SECOND } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/clock';
+import { currentTime, useNow } from '../../hooks/clock';
 import { useUnlockedUntil } from '../../hooks/storage';
 import { countdown } from '../../utils/wording';
 import { Pill, Strong } from '../common';
 
 function useLock(unit) {
   const { t } = useTranslation();
-  const left = useUnlockedUntil(unit) - useNow(SECOND);
+  const left = useUnlockedUntil(unit) - currentTime();
   const open = left > 0;
+  useNow(open ? SECOND : HOUR);
   return { open, words: open ? t('storage.unlockedFor', { left: countdown(left) }) : t('storage.locked') };
 }
 

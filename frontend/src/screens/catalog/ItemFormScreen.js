@@ -19,6 +19,7 @@ import {
 } from '../../components/common';
 import { SaveButton } from '../../components/witness/SaveButton';
 import { useItemToEdit } from '../../hooks/items';
+import { dotted } from '../../utils/wording';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'catalog.form' }).t;
 
@@ -36,7 +37,7 @@ function ItemForm({ item }) {
   return (
     <Screen
       title={t(item ? 'editTitle' : 'newTitle')}
-      subtitle={t('subtitle')}
+      subtitle={dotted(item?.strength, item?.form, t('subtitle'))}
       unsaved={form.unsaved}
       footer={<SaveButton label={t('save')} witnessed={lifting} busy={form.busy} onPress={form.submit} />}
     >

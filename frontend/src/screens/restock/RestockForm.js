@@ -1,10 +1,9 @@
-import { formatDay, formatQuantity, isExpired, isLot, itemTitle, needsLot } from '@twinlatch/rules';
+import { formatDay, formatQuantity, isExpired, itemTitle, needsLot } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   CheckRow,
-  Choices,
   ConfirmSheet,
   NeedsConnection,
   Notice,
@@ -13,14 +12,14 @@ import {
   toast,
 } from '../../components/common';
 import { ArrivalFields } from '../../components/restock/ArrivalFields';
+import { ArrivalNotes, Destination } from '../../components/restock/Destination';
 import { UnlinkedBarcode, WhichLot } from '../../components/restock/ScanAdvice';
 import { useRestockForm } from '../../components/restock/useRestockForm';
 import { Scanner } from '../../components/scan/Scanner';
-import { ItemHeading, placeName } from '../../components/stock/ItemIdentity';
+import { placeName } from '../../components/stock/ItemIdentity';
 import { useSaving } from '../../components/witness/useSaving';
 import { useToday } from '../../hooks/clock';
 import { useOnline } from '../../hooks/connection';
-import { dotted } from '../../utils/wording';
 
 /** What is more likely a slip of the finger than the truth, and so gets a question. */
 function doubtAbout(arrival, { max_level: max }, today) {
@@ -43,12 +42,10 @@ export function RestockForm({ places, scan, found: wasFound, onBack, onSaved }) 
   const form = useRestockForm(compartment, scan);
   const { value } = form;
   const saving = useSaving({ onSaved: (saved, { body }) => onSaved({ compartment, body, saved }) });
-  const total = compartment.quantity + (value?.quantity ?? 0);
   const facts = value && {
     label,
     item: itemTitle(item),
     quantity: formatQuantity(value.quantity, item),
-    total: formatQuantity(total, item),
     max: formatQuantity(compartment.max_level, item),
     day: value.expiry && formatDay(value.expiry),
   };
@@ -108,7 +105,8 @@ export function RestockForm({ places, scan, found: wasFound, onBack, onSaved }) 
     label: t('scanPack'),
     onPress: () => form.setScanning(true),
   };
-  const held = places.some(({ lots }) => lots.some((lot) => lot.held && isLot(lot, form.typed.lot)));
+  const conflicts =
+    saving.error?.code === 'lot_expiry_conflict' && saving.error.details.entered === value?.expiry;
 
   function scanIntoField(text) {
     const problem = form.onScan(text);
@@ -126,23 +124,7 @@ export function RestockForm({ places, scan, found: wasFound, onBack, onSaved }) 
     >
       <NeedsConnection what={t('what')} when={item.restricted}>
         <Panel gap="sm">
-          <ItemHeading
-            item={item}
-            caption={dotted(
-              item.form,
-              placeId && t('holds', { label, quantity: formatQuantity(compartment.quantity, item) }),
-            )}
-          />
-          {places.length > 1 && (
-            <Choices
-              label={t('into')}
-              options={places.map((place) => ({ value: place.id, label: placeName(place) }))}
-              value={placeId}
-              onChange={setPlaceId}
-              error={tried && !placeId && t('choosePlace')}
-            />
-          )}
-          {!item.active && <Notice tone="warning">{t('inactive')}</Notice>}
+          <Destination places={places} chosenId={placeId} onChoose={setPlaceId} showErrors={tried} />
           {Boolean(form.scan.unlinked) && (
             <UnlinkedBarcode barcode={form.scan.unlinked} item={item} onLinked={form.onLinked} />
           )}
@@ -165,10 +147,9 @@ export function RestockForm({ places, scan, found: wasFound, onBack, onSaved }) 
             onChange={form.change}
             onScan={scanIntoField}
             showErrors={tried}
-            errors={saving.error?.details?.entered === value?.expiry ? saving.error?.fields : undefined}
+            errors={conflicts ? saving.error.fields : undefined}
           />
-          {held && <Notice tone="danger">{t('held')}</Notice>}
-          {placeId && value && total > compartment.max_level && <Notice>{t('overMax', facts)}</Notice>}
+          <ArrivalNotes places={places} chosenId={placeId} arrival={value} conflicts={conflicts} />
           <CheckRow label={t('found')} hint={t('foundHint')} value={found} onChange={setFound} />
         </Panel>
         {item.restricted && <Notice tone="restricted">{t('countersign')}</Notice>}

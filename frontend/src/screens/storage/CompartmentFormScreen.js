@@ -49,8 +49,8 @@ function Levels({ form, item }) {
 function CompartmentForm({ unit, id, suggested, navigation }) {
   const t = useWords();
   const leave = useLeave();
-  const saving = useSaveCompartment(unit.id, id);
   const [known] = useState(() => unit.compartments.find((compartment) => compartment.id === id));
+  const saving = useSaveCompartment(unit.id, known?.id);
   const [item, setItem] = useState(known?.item ?? suggested);
   const [choosing, setChoosing] = useState(!item);
   const shown = (level) => (known ? quantityParts(known[level], known.item).amount : '');

@@ -6,17 +6,19 @@ import {
   Figure,
   Inline,
   LotFlag,
+  MOST_LETTERS,
   QueryList,
   RestrictedPill,
   Row,
   RowGroup,
   Screen,
+  Stack,
 } from '../../components/common';
-import { placeName } from '../../components/stock/ItemIdentity';
 import { lotName } from '../../components/storage/CompartmentCard';
 import { useToday } from '../../hooks/clock';
 import { useShownStock } from '../../hooks/storage';
-import { dotted } from '../../utils/wording';
+import { makeStyles } from '../../theme';
+import { dotted, unbroken } from '../../utils/wording';
 
 /** Soonest first. A lot is `movable` if it can still be used and the ward keeps its item somewhere else too. */
 function dueLots(compartments, today) {
@@ -33,13 +35,13 @@ function dueLots(compartments, today) {
 
 function DueLot({ lot, today, navigation }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { compartment } = lot;
   const { item } = compartment;
   const remedy = (name, icon, screen) => {
     const action = t(`storage.actions.${name}`);
     return (
       <ActionButton
-        grow
         kind="plain"
         icon={icon}
         label={action}
@@ -53,15 +55,20 @@ function DueLot({ lot, today, navigation }) {
       <Row
         letters={compartment.label}
         tone={item.restricted ? 'restricted' : 'action'}
-        title={itemTitle(item)}
+        title={unbroken(itemTitle(item))}
         pills={<RestrictedPill item={item} />}
-        caption={dotted(placeName(compartment), lotName(t, lot))}
+        caption={dotted(
+          compartment.unit_name,
+          compartment.label.length > MOST_LETTERS && compartment.label,
+          lotName(t, lot),
+        )}
         trailing={<Figure {...quantityParts(lot.quantity, item)} />}
         onPress={() => navigation.push('Compartment', { id: compartment.id })}
-      >
-        <LotFlag lot={lot} today={today} />
-      </Row>
-      <Inline gap="none">
+      />
+      <Inline wrap gap="none" style={styles.remedies}>
+        <Stack style={styles.flag}>
+          <LotFlag lot={lot} today={today} />
+        </Stack>
         {lot.movable && remedy('transfer', 'swap-horizontal', 'Transfer')}
         {remedy('waste', 'trash-outline', 'WasteStock')}
       </Inline>
@@ -87,3 +94,8 @@ export function ExpiringScreen({ navigation }) {
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ space, size }) => ({
+  remedies: { paddingLeft: space.lg, paddingRight: space.sm },
+  flag: { flexGrow: 1, minHeight: size.touch, justifyContent: 'center' },
+}));

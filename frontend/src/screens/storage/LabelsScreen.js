@@ -15,6 +15,7 @@ import {
 } from '../../components/common';
 import { WithUnit } from '../../components/storage/WithUnit';
 import { useOnline } from '../../hooks/connection';
+import { unbroken } from '../../utils/wording';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'storage' }).t;
 
@@ -28,7 +29,7 @@ function ShelfLabel({ compartment, large }) {
         <QrCode small={!large} value={compartmentCode(compartment)} label={t('labels.qrOf', { label })} />
         <Stack grow={!large} gap="xxs">
           <Text variant="figure">{label}</Text>
-          <Text variant="heading">{itemTitle(item)}</Text>
+          <Text variant="heading">{unbroken(itemTitle(item))}</Text>
           <Text variant="caption">{item.form}</Text>
           <RestrictedPill item={item} />
         </Stack>

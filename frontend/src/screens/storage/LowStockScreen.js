@@ -20,7 +20,7 @@ import { useShownStock } from '../../hooks/storage';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'storage' }).t;
 
-/** The emptiest first, each with the compartment that has most of the same item to `spare`, if any has. */
+/** Unit by unit and the emptiest first, each with the compartment that has most of the same item to `spare`, if any has. */
 function lowCompartments(compartments, today) {
   const usable = ({ lots }) => usableQuantity(lots, today);
   const surplus = (compartment) => usable(compartment) - compartment.par_level;
@@ -30,7 +30,9 @@ function lowCompartments(compartments, today) {
       .sort((a, b) => surplus(b) - surplus(a))[0];
   return compartments
     .filter((compartment) => isLow(compartment, today))
-    .sort((a, b) => usable(a) / a.par_level - usable(b) / b.par_level)
+    .sort(
+      (a, b) => a.unit_name.localeCompare(b.unit_name) || usable(a) / a.par_level - usable(b) / b.par_level,
+    )
     .map((compartment) => ({ ...compartment, spare: spareFor(compartment) }));
 }
 
@@ -48,7 +50,7 @@ function LowCard({ compartment, onOrder, today, navigation }) {
   return (
     <Panel gap="sm">
       <Tappable onPress={() => navigation.push('Compartment', { id })}>
-        <StockLevel compartment={compartment} today={today} about={compartment.unit_name} />
+        <StockLevel compartment={compartment} today={today} />
       </Tappable>
       {unusable + onOrder > 0 && (
         <Inline wrap gap="xs">
@@ -95,6 +97,7 @@ export function LowStockScreen({ navigation }) {
         apart
         query={stock}
         rows={rows}
+        headingOf={(compartment) => compartment.unit_name}
         empty={{
           icon: 'checkmark',
           tone: 'success',
