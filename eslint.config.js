@@ -23,7 +23,7 @@ const zones = [
   { target: ['frontend/src', 'frontend/index.js'], from: ['backend', 'dev', 'test', 'bench'] },
 ];
 
-const app = ['frontend/src/**', 'frontend/index.js', 'frontend/test/**', 'dev/app/index.js'];
+const app = ['frontend/src/**', 'frontend/index.js', 'frontend/test/**', 'dev/app/*.js'];
 
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'frontend/android/', 'frontend/ios/'] },
