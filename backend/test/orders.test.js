@@ -32,7 +32,8 @@ test("an item's low compartments make one line, and an item out of use makes non
   const shelf = await ward.stock(PARACETAMOL, 3);
   await ward.stock(shelf.item, 1, { par_level: 2, max_level: 4 });
   await ward.stock(shelf.item, 6);
-  assert.equal((await suggestionFor(shelf)).qty, 17 + 3);
+  const { qty, elsewhere } = await suggestionFor(shelf);
+  assert.deepEqual([qty, elsewhere], [17 + 3, 6]);
 
   await pharmacist.patch(`/items/${shelf.item_id}`, { active: false });
   assert.equal(await suggestionFor(shelf), undefined);

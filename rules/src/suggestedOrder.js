@@ -26,7 +26,8 @@ export function levelsOf(compartments, today) {
   };
 }
 
-function suggestLine(low, ordered, today) {
+function suggestLine(places, ordered, today) {
+  const low = places.filter((compartment) => isLow(compartment, today));
   const levels = levelsOf(low, today);
   const qty = levels.max_level - levels.usable;
   const due = total(ordered, stillDue);
@@ -38,7 +39,7 @@ function suggestLine(low, ordered, today) {
     on_order: due - drafted,
     in_draft: drafted,
     remainder: Math.min(Math.max(qty - due, 0), MAX_QUANTITY),
-    compartment_ids: low.map((compartment) => compartment.id),
+    elsewhere: levelsOf(places, today).usable - levels.usable,
     ...levels,
   };
 }
@@ -49,8 +50,8 @@ function suggestLine(low, ordered, today) {
  */
 export function suggestOrder(compartments, openLines, today) {
   const ordered = byItem(openLines);
-  const low = compartments.filter((compartment) => compartment.item.active && isLow(compartment, today));
-  return [...byItem(low)]
+  return [...byItem(compartments)]
+    .filter(([, own]) => own[0].item.active && own.some((compartment) => isLow(compartment, today)))
     .map(([itemId, own]) => [foldText(itemTitle(own[0].item)) + itemId, own, ordered.get(itemId) ?? []])
     .sort(([a], [b]) => (a > b ? 1 : -1))
     .map(([, own, lines]) => suggestLine(own, lines, today));

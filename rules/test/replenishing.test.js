@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import {
+  isShortDated,
+  likeliestPlace,
+  lotsToSpare,
   planTopUp,
   planTransfer,
   shiftDay,
@@ -22,6 +25,7 @@ const compartment = (id, par, max, lots = []) => ({
   item_id: item.id,
   par_level: par,
   max_level: max,
+  quantity: lots.reduce((sum, [, quantity]) => sum + quantity, 0),
   lots: lots.map(([days, quantity], index) => ({
     id: `${id}.${index}`,
     lot: `L${days}`,
@@ -70,6 +74,36 @@ test('a drawer at par is left alone, unless everything is to be filled', () => {
   const ward = [[compartment('C', 5, 10, [[90, 5]])], [compartment('A', 0, 50, [[90, 40]])]];
   assert.deepEqual(topUp(...ward), []);
   assert.deepEqual(picksOf(topUp(...ward, { toMax: true })), ['5 of L90 from A']);
+});
+
+test('a transfer to a low compartment starts with what it needs, earliest expiry first', () => {
+  const from = compartment('A', 5, 50, [
+    [300, 40],
+    [20, 3],
+  ]);
+  const lots = lotsToSpare(from, compartment('C', 5, 10, [[90, 2]]), TODAY);
+  assert.deepEqual(
+    lots.map((lot) => `${lot.quantity} of ${lot.lot}`),
+    ['3 of L20', '5 of L300'],
+  );
+});
+
+test('a delivery goes to the fixed compartment with most room, and to a cart only if there is none', () => {
+  const cart = { type: 'med_cart', compartments: [compartment('C', 0, 99)] };
+  const cabinet = {
+    type: 'drug_cabinet',
+    compartments: [compartment('A', 0, 30, [[9, 25]]), compartment('B', 0, 10)],
+  };
+  assert.equal(likeliestPlace([cart, cabinet], item.id).id, 'B');
+  assert.equal(likeliestPlace([cart], item.id).id, 'C');
+});
+
+test('a lot is short-dated up to 90 days before its expiry', () => {
+  const expiries = [shiftDay(TODAY, 90), shiftDay(TODAY, 91), null];
+  assert.deepEqual(
+    expiries.map((expiry) => isShortDated({ expiry }, TODAY)),
+    [true, false, false],
+  );
 });
 
 const anyCompartments = (prefix) =>

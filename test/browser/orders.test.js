@@ -26,8 +26,9 @@ async function typeArrival(phone, name, quantity) {
 
 test('checks 7 and 8: 17 are suggested, only another pharmacist can approve, and receiving adds 17', async () => {
   const shelf = await ward.stock(PARACETAMOL, 3);
-  await rania.tab('Orders');
-  await rania.see('par 5, max 20');
+  await rania.tap('Low stock');
+  await rania.tap('Order what is low');
+  await rania.see('3 tablets left');
   assert.equal(await rania.valueOf('Paracetamol'), '17');
   await rania.tap('Create order');
   await rania.tap('Submit');

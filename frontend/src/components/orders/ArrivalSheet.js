@@ -18,7 +18,7 @@ import { useToday } from '../../hooks/clock';
 import { usePlacesOf } from '../../hooks/orders';
 import { useStock } from '../../hooks/stock';
 import { dotted } from '../../utils/wording';
-import { ActionButton, Choices, Notice, NotLoaded, Sheet } from '../common';
+import { ActionButton, Choices, Notice, NotLoaded, Sheet, toast } from '../common';
 import { ArrivalFields } from '../restock/ArrivalFields';
 import { WhichLot } from '../restock/ScanAdvice';
 import { ItemHeading, placeName } from '../stock/ItemIdentity';
@@ -65,9 +65,9 @@ export function ArrivalSheet({ delivery }) {
   const type = (next) => delivery.edit({ ...editing, typed: next });
   function keep() {
     setTried(true);
-    if (!value || refusal) return;
+    if (!value || refusal) return toast.failed(refusal ?? t('incomplete'));
     const { quantity: qty, ...label } = value;
-    delivery.keep({ item_id: item.id, compartment_id: place.id, qty, ...label });
+    return delivery.keep({ item_id: item.id, compartment_id: place.id, qty, ...label });
   }
   const footer = (
     <>

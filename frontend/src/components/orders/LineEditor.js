@@ -17,7 +17,7 @@ import {
 import { levelsParts, levelsText } from './orderText';
 
 /** Why the suggested figure is what it is. */
-function Reasons({ suggestion, wardLevels }) {
+function Reasons({ suggestion }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'orders.why' });
   const amount = (quantity) => quantityParts(quantity, suggestion.item).amount;
   const reasons = [
@@ -25,7 +25,7 @@ function Reasons({ suggestion, wardLevels }) {
     ['blocked', suggestion.blocked, 'danger'],
     ['onOrder', suggestion.on_order, 'action'],
     ['inDraft', suggestion.in_draft, 'warning'],
-    ['elsewhere', wardLevels?.usable - suggestion.usable, 'neutral'],
+    ['elsewhere', suggestion.elsewhere, 'neutral'],
   ];
   return reasons
     .filter(([, quantity]) => quantity > 0)
@@ -103,7 +103,7 @@ export function LineEditor({ line, onChange }) {
       <Inline wrap gap="xs">
         <RestrictedPill item={item} />
         {!item.active && <Pill tone="danger" label={t('inactive')} />}
-        {suggestion && <Reasons suggestion={suggestion} wardLevels={wardLevels} />}
+        {suggestion && <Reasons suggestion={suggestion} />}
         {leftOut && startQty > 0 && <Pill label={t('leftOut')} />}
       </Inline>
     </Panel>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../hooks/orders';
 import { useWard } from '../../hooks/session';
+import { useShownStock } from '../../hooks/storage';
 import { Message, NotLoaded, Screen } from '../common';
 
 /** Renders the screen `children(query)` once an order of the active ward has been read, and stands in for it until then. */
@@ -10,6 +11,8 @@ export function WithOrder({ id, children }) {
   const navigation = useNavigation();
   const ward = useWard();
   const query = useOrder(id);
+  // Lines are shown against the stock, and received into its compartments.
+  useShownStock();
   if (query.data?.ward_id === ward.id) return children(query);
 
   const changeWard = { label: t('otherWard.action'), onPress: () => navigation.navigate('WardPicker') };

@@ -37,6 +37,11 @@ export function DrawerNeed({ need: { compartment, usable, short }, moves }) {
       {moves.map((move) => (
         <LotAmount key={move.key} move={move} caption={placeName(move.from)} />
       ))}
+      {compartment.quantity > usable && (
+        <Notice tone="danger">
+          {t('takeOut', { quantity: formatQuantity(compartment.quantity - usable, item) })}
+        </Notice>
+      )}
       {short > 0 && (
         <Notice tone={moves.length ? 'neutral' : 'warning'}>
           {t(moves.length ? 'noMoreSpare' : 'noSource')}

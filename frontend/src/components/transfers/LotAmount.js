@@ -2,6 +2,7 @@ import { formatDay, lotState } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/clock';
 import { LotFlag, QuantityField, Rule, Stack } from '../common';
+import { lotName } from '../storage/CompartmentCard';
 
 /** How much of one lot is moved. `move` is from `useTransferForm`. */
 export function LotAmount({ move: { lot, field }, caption }) {
@@ -15,7 +16,7 @@ export function LotAmount({ move: { lot, field }, caption }) {
       <Stack gap="xs">
         <QuantityField
           {...field}
-          label={t(lot.lot ? 'common.stock.lot' : 'common.stock.noLot', lot)}
+          label={lotName(t, lot)}
           caption={[caption, expires].filter(Boolean).join('\n')}
         />
         {flagged && <LotFlag lot={lot} today={today} />}

@@ -2,12 +2,12 @@ import { isManager, mayApprove } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, QueryList, Screen, Section, toast } from '../../components/common';
-import { OfflineNote } from '../../components/orders/OfflineNote';
 import { OrderLine } from '../../components/orders/OrderLine';
 import { OrderStanding } from '../../components/orders/OrderStanding';
 import { OrderTimeline } from '../../components/orders/OrderTimeline';
 import { ReasonSheet } from '../../components/orders/ReasonSheet';
 import { ShareSheet } from '../../components/orders/ShareSheet';
+import { WhileOnline } from '../../components/orders/WhileOnline';
 import { WithOrder } from '../../components/orders/WithOrder';
 import { useOnline } from '../../hooks/connection';
 import { useOrderStep } from '../../hooks/orders';
@@ -61,8 +61,13 @@ function OrderPage({ query, navigation }) {
       subtitle={useWard().name}
       actions={[{ icon: 'share-outline', label: t('share.title'), onPress: () => setSheet('share') }]}
       footer={
-        buttons &&
-        buttons.map((button) => <ActionButton key={button.label} grow disabled={!online} {...button} />)
+        buttons && (
+          <WhileOnline>
+            {buttons.map((button) => (
+              <ActionButton key={button.label} grow {...button} />
+            ))}
+          </WhileOnline>
+        )
       }
     >
       <QueryList
@@ -71,12 +76,7 @@ function OrderPage({ query, navigation }) {
         keyOf={(line) => line.item_id}
         headingOf={() => t('items', { count: order.lines.length })}
         renderRow={(line) => <OrderLine order={order} line={line} />}
-        header={
-          <>
-            <OfflineNote />
-            <OrderStanding order={order} />
-          </>
-        }
+        header={<OrderStanding order={order} />}
         footer={
           <Section title={t('timeline')}>
             <OrderTimeline order={order} />

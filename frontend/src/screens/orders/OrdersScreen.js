@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Choices, Notice, QueryList, Screen } from '../../components/common';
 import { AddItem } from '../../components/orders/AddItem';
 import { LineEditor } from '../../components/orders/LineEditor';
-import { OfflineNote } from '../../components/orders/OfflineNote';
 import { OrderList } from '../../components/orders/OrderList';
 import { SaveLinesButton } from '../../components/orders/SaveLinesButton';
 import { useNewOrder } from '../../components/orders/useNewOrder';
 import { useOrderLines } from '../../components/orders/useOrderLines';
+import { WhileOnline } from '../../components/orders/WhileOnline';
+import { useOnline } from '../../hooks/connection';
 import { useOrders, useSuggestedOrder } from '../../hooks/orders';
 import { useUser, useWard } from '../../hooks/session';
 import { dotted } from '../../utils/wording';
@@ -31,6 +32,7 @@ function ViewChoice({ view, onChange }) {
 function WardOrders({ navigation, route }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'orders' });
   const ward = useWard();
+  const online = useOnline();
   const mayOrder = isManager(useUser());
   const view = VIEWS.find((name) => name === route.params?.view) ?? 'suggested';
   const suggested = useSuggestedOrder();
@@ -53,7 +55,6 @@ function WardOrders({ navigation, route }) {
   const header = (
     <>
       <ViewChoice view={view} onChange={(next) => navigation.setParams({ view: next })} />
-      <OfflineNote />
       {covered && <Notice>{t('suggested.covered')}</Notice>}
     </>
   );
@@ -64,13 +65,15 @@ function WardOrders({ navigation, route }) {
       subtitle={dotted(ward.name, suggested.data?.length && t('belowPar', { count: suggested.data.length }))}
       actions={[startBlank]}
       footer={
-        writing && (
-          <SaveLinesButton
-            label={t('form.create')}
-            draft={draft}
-            busy={busy}
-            onSave={(lines) => create({ lines })}
-          />
+        (writing || !online) && (
+          <WhileOnline>
+            <SaveLinesButton
+              label={t('form.create')}
+              draft={draft}
+              busy={busy}
+              onSave={(lines) => create({ lines })}
+            />
+          </WhileOnline>
         )
       }
     >

@@ -1,23 +1,15 @@
 import { formatQuantity, itemSearchText, itemTitle, orderStage, stillDue } from '@twinlatch/rules';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionButton,
-  ConfirmSheet,
-  Message,
-  NeedsConnection,
-  Notice,
-  Screen,
-  toast,
-} from '../../components/common';
+import { ActionButton, ConfirmSheet, Message, Notice, Screen, toast } from '../../components/common';
 import { ArrivalSheet } from '../../components/orders/ArrivalSheet';
 import { DeliveryLine } from '../../components/orders/DeliveryLine';
 import { STAGE_LOOKS } from '../../components/orders/orderText';
 import { useDelivery } from '../../components/orders/useDelivery';
+import { WhileOnline } from '../../components/orders/WhileOnline';
 import { WithOrder } from '../../components/orders/WithOrder';
 import { Chooser } from '../../components/scan/Chooser';
 import { useSaving } from '../../components/witness/useSaving';
-import { useOnline } from '../../hooks/connection';
 import { useLeave } from '../../hooks/navigation';
 
 const lineSearchText = (line) => itemSearchText(line.item);
@@ -47,7 +39,6 @@ function ExcessSheet({ order, excesses, onConfirm, onClose }) {
 function Receiving({ query }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'orders' });
   const order = query.data;
-  const online = useOnline();
   const leave = useLeave();
   const delivery = useDelivery(order);
   const [lastTry, setLastTry] = useState(null);
@@ -92,7 +83,6 @@ function Receiving({ query }) {
   }
   const button = (witnessed) => ({
     grow: true,
-    disabled: !online,
     busy: saving.busy && lastTry.witnessed === witnessed,
     onPress: () => save(witnessed),
   });
@@ -109,24 +99,23 @@ function Receiving({ query }) {
       {...screen}
       scroll={false}
       unsaved={delivery.lots.length > 0}
-      footer={delivery.lots.length > 0 && footer}
+      footer={delivery.lots.length > 0 && <WhileOnline>{footer}</WhileOnline>}
     >
-      <NeedsConnection what={t('receive.what')}>
-        {!saving.witnessStep && (
-          <Chooser
-            query={query}
-            rows={rows}
-            textOf={lineSearchText}
-            prompt={t('receive.prompt')}
-            searchLabel={t('receive.search')}
-            resolve={delivery.resolve}
-            onChoose={(lot) => !saving.busy && !excesses && delivery.edit(lot)}
-            header={restricted && <Notice tone="restricted">{t('receive.countersign')}</Notice>}
-            renderRow={(line, choose) => <DeliveryLine line={line} delivery={delivery} onEdit={choose} />}
-            noMatch={{ compact: true, icon: 'search', title: t('receive.noMatch') }}
-          />
-        )}
-      </NeedsConnection>
+      {!saving.witnessStep && (
+        <Chooser
+          query={query}
+          rows={rows}
+          textOf={lineSearchText}
+          prompt={t('receive.prompt')}
+          searchLabel={t('receive.search')}
+          resolve={delivery.resolve}
+          onChoose={(lot) => !saving.busy && !excesses && delivery.edit(lot)}
+          header={restricted && <Notice tone="restricted">{t('receive.countersign')}</Notice>}
+          renderRow={(line, choose) => <DeliveryLine line={line} delivery={delivery} onEdit={choose} />}
+          noMatch={{ compact: true, icon: 'search', title: t('receive.noMatch') }}
+        />
+      )}
+
       {delivery.editing && <ArrivalSheet delivery={delivery} />}
       {excesses && (
         <ExcessSheet
