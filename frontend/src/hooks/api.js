@@ -43,10 +43,10 @@ export function usePagedRead(path, params, options) {
 }
 
 /** A query of something that is kept on the device. When a refetch fails it has both `data` and `error`. */
-export function useKeptRead(subject) {
+export function useKeptRead(subject, options) {
   const source = { api: useApi(), queue: useDevice().queue, wardId: useWard()?.id };
   const enabled = useSessionStatus() === 'signedIn' && (subject === 'catalog' || Boolean(source.wardId));
-  return useQuery({ ...keptQuery(subject, source), enabled });
+  return useQuery({ ...keptQuery(subject, source), ...options, enabled });
 }
 
 /** A query's state with other data. */

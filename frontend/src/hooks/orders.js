@@ -32,7 +32,8 @@ export const useOrderEdit = (options) =>
 
 /** Gives a function from an item's id to the ward's compartments for it, or undefined until the stock is known. */
 export function usePlacesOf() {
-  const compartments = useStock().data?.compartments;
+  // Every row asks, and scrolling a list must not read the ward's stock again.
+  const compartments = useStock({ refetchOnMount: false }).data?.compartments;
   return (itemId) => compartments?.filter((compartment) => compartment.item_id === itemId);
 }
 

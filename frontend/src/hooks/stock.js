@@ -4,8 +4,8 @@ import { useKeptRead, withData } from './api';
 import { useWardEntries, WAITING } from './queue';
 
 /** The ward's `{ units, compartments }` with unsent entries applied. A compartment that has any is `waiting`. */
-export function useStock() {
-  const query = useKeptRead('stock');
+export function useStock(options) {
+  const query = useKeptRead('stock', options);
   const entries = useWardEntries();
   const data = useMemo(() => {
     const units = query.data && stockAfter(query.data, entries, WAITING);
