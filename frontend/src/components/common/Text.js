@@ -6,7 +6,10 @@ export function Text({ variant = 'body', tone, align, style, ...props }) {
   const look = useLook();
   const color = inkOf(look, tone ?? (variant === 'caption' ? 'muted' : 'text'));
   return (
-    <PaperText {...props} style={[look.type[variant], { color, textAlign: align, flexShrink: 1 }, style]} />
+    <PaperText
+      {...props}
+      style={[look.type[variant], { color, textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
+    />
   );
 }
 
