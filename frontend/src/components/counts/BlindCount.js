@@ -26,9 +26,10 @@ export function BlindCount({ unit, handover, title }) {
   }
   const jump = useJump(lines, open);
   const index = lines.findIndex((line) => line.compartment.id === openId);
+  const progress = t('counts.progress', { done: counted.length, of: lines.length });
   const frame = {
     title,
-    subtitle: dotted(unit.name, t('counts.progress', { done: counted.length, of: lines.length })),
+    subtitle: dotted(unit.name, progress),
     progress: { step: counted.length, of: lines.length },
   };
 
@@ -53,7 +54,7 @@ export function BlindCount({ unit, handover, title }) {
       <SubmitCount unit={unit} handover={handover} lines={counted} onSaved={showResult} />
     );
     return (
-      <Screen {...frame} footer={footer}>
+      <Screen key="review" {...frame} footer={footer}>
         <CountNotices draft={draft} />
         {left > 0 && (
           <Notice tone="warning">
@@ -96,7 +97,8 @@ export function BlindCount({ unit, handover, title }) {
     { icon: 'list', label: t('counts.review.open'), onPress: () => open() },
   ];
   return (
-    <Screen {...frame} scroll={false} actions={actions} footer={footer}>
+    <Screen {...frame} subtitle={progress} actions={actions} footer={footer}>
+      <CountNotices draft={draft} />
       <CountPad
         key={openId}
         line={line}
@@ -104,9 +106,8 @@ export function BlindCount({ unit, handover, title }) {
         onEdit={(edit) => draft.type(line.compartment, edit)}
         onNext={goOn}
         onScan={jumpFromDesk}
-      >
-        <CountNotices draft={draft} />
-      </CountPad>
+        lapsed={draft.lapsed}
+      />
       <JumpSheet visible={scanning} onScan={jump} onClose={() => setScanning(false)} />
     </Screen>
   );

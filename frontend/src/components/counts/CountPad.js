@@ -1,112 +1,116 @@
 import { itemTitle, measureOf, quantityParts } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '../../hooks/connection';
 import { makeStyles } from '../../theme';
-import { dotted } from '../../utils/wording';
-import { Column, Disc, Inline, NumberPad, Panel, RestrictedPill, Rule, Stack, Text } from '../common';
+import { dotted, unbroken } from '../../utils/wording';
+import { Disc, Inline, NumberPad, Panel, RestrictedPill, Rule, Stack, Text } from '../common';
+import { placeName } from '../stock/ItemIdentity';
 import { useCountKeys } from './useCountKeys';
 
-const ROOMY_HEIGHT = 800;
+const ROOMY_HEIGHT = 760;
 const LONG_TITLE = 60;
 
-function Typed({ line }) {
+/** Where to look and what for. Where there is little room it drops its card, to leave the keys in sight. */
+function Place({ compartment, next, crowded }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { text, problem, step, compartment } = line;
-  const { unit } = quantityParts(line.value ?? 0, compartment.item);
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const { item, label } = compartment;
+  const title = unbroken(itemTitle(item));
+  const roomy = !crowded && (height - top - bottom) / fontScale >= ROOMY_HEIGHT && title.length < LONG_TITLE;
+  const align = roomy ? 'center' : undefined;
+
+  const identity = (
+    <>
+      <Disc size={roomy ? 'huge' : 'large'} text={label} tone={item.restricted ? 'restricted' : 'action'} />
+      <Stack grow={!roomy} gap="xxs" accessible aria-live="polite">
+        <Text variant={roomy ? 'title' : 'section'} align={align} role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text variant="caption" align={align}>
+          {dotted(item.form, placeName(compartment))}
+        </Text>
+      </Stack>
+    </>
+  );
+  if (!roomy) return <Inline style={styles.fill}>{identity}</Inline>;
+  return (
+    <Panel style={styles.fill}>
+      <Stack align="center" gap="sm" style={[styles.fill, styles.centred]}>
+        {identity}
+        <Inline>
+          <RestrictedPill item={item} />
+        </Inline>
+      </Stack>
+      <Rule />
+      <Text variant="caption" align="center">
+        {next ? t('counts.pad.upNext', { label: next.label }) : t('counts.pad.reviewNext')}
+      </Text>
+    </Panel>
+  );
+}
+
+function Typed({ line: { text, value = 0, problem, step, compartment } }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { unit } = quantityParts(value, compartment.item);
   const wrong = Boolean(text && problem);
   return (
-    <Stack gap="xs" style={styles.narrow}>
+    <Stack
+      accessible
+      role="status"
+      gap="none"
+      align="center"
+      style={[styles.typed, styles.centred, wrong && styles.wrong]}
+    >
+      {text ? (
+        <Inline gap="sm">
+          <Text variant="display">{text}</Text>
+          <Text tone="muted">{unit}</Text>
+        </Inline>
+      ) : (
+        <>
+          <Text variant="heading">{t('counts.pad.howMany', { unit })}</Text>
+          <Text variant="caption">
+            {t(measureOf(compartment.item).poured ? 'counts.pad.measureAll' : 'counts.pad.countAll')}
+          </Text>
+        </>
+      )}
       {wrong && (
         <Text variant="note" tone="danger" align="center" role="alert">
           {t(`common.number.${problem === 'ambiguous' ? 'too_precise' : problem}`, { step })}
         </Text>
       )}
-      <Inline
-        accessible
-        role="status"
-        aria-live="polite"
-        gap="sm"
-        style={[styles.typed, wrong && styles.wrong]}
-      >
-        {Boolean(text) && <Text variant="display">{text}</Text>}
-        <Text tone="muted">{text ? unit : t('counts.pad.howMany', { unit })}</Text>
-      </Inline>
     </Stack>
   );
 }
 
-/** Where to look and what for. A short screen sets it sideways, to leave the keys their room. */
-function Place({ compartment: { item, label }, next }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
-  const roomy = height / fontScale >= ROOMY_HEIGHT && itemTitle(item).length < LONG_TITLE;
-  const [Frame, align] = roomy ? [Stack, 'center'] : [Inline, undefined];
-  return (
-    <Panel style={[styles.fill, !roomy && styles.tight]}>
-      <Frame align={align} style={[styles.fill, styles.centred]}>
-        <Disc size={roomy ? 'huge' : 'large'} text={label} tone={item.restricted ? 'restricted' : 'action'} />
-        <Stack grow={!roomy} gap="xs" align={align} accessible aria-live="polite">
-          <Text variant={roomy ? 'title' : 'heading'} align={align} role="heading" aria-level={2}>
-            {itemTitle(item)}
-          </Text>
-          <Text variant={roomy ? 'body' : 'caption'} tone="muted" align={align}>
-            {dotted(label, item.form)}
-          </Text>
-          <Inline>
-            <RestrictedPill item={item} />
-          </Inline>
-        </Stack>
-      </Frame>
-      {roomy && next && (
-        <>
-          <Rule />
-          <Text variant="caption" align="center">
-            {t('counts.pad.upNext', { label: next.label, item: itemTitle(next.item) })}
-          </Text>
-        </>
-      )}
-    </Panel>
-  );
-}
-
-/** One compartment of a blind count. The figure and keys stay under the thumb, and the words above them scroll. */
-export function CountPad({ line, next, children, ...handlers }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+/** One compartment of a blind count. Its name takes up the slack, so the keys stay under the thumb. */
+export function CountPad({ line, next, lapsed, ...handlers }) {
+  const online = useOnline();
   const keys = useCountKeys({ text: line.text, ...handlers });
-  const { poured, size } = measureOf(line.compartment.item);
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.fill}>
-        <Column style={[styles.fill, styles.above]}>
-          {children}
-          <Place compartment={line.compartment} next={next} />
-          <Text variant="caption" align="center">
-            {t(poured ? 'counts.pad.measureAll' : 'counts.pad.countAll')}
-          </Text>
-        </Column>
-      </ScrollView>
-      <Column gap="sm" style={styles.below}>
-        <Typed line={line} />
-        <NumberPad decimals={size.includes('.')} {...keys} />
-      </Column>
+      <Place compartment={line.compartment} next={next} crowded={lapsed || !online} />
+      <Typed line={line} />
+      <NumberPad decimals={measureOf(line.compartment.item).size.includes('.')} {...keys} />
     </>
   );
 }
 
 const useStyles = makeStyles(({ colors, tones, space, radius, size }) => ({
   fill: { flexGrow: 1 },
-  above: { paddingHorizontal: space.lg, paddingTop: space.md },
   centred: { justifyContent: 'center' },
-  tight: { padding: space.md },
-  below: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  narrow: { width: '100%', maxWidth: size.keypad, alignSelf: 'center' },
   typed: {
-    justifyContent: 'center',
+    width: '100%',
+    maxWidth: size.keypad,
     minHeight: size.key,
+    alignSelf: 'center',
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.card,
     borderWidth: space.xxs,
     borderColor: tones.action.ink,

@@ -1,7 +1,7 @@
 import { itemTitle, quantityParts } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../utils/wording';
+import { dotted, unbroken } from '../../utils/wording';
 import { ActionButton, ConfirmSheet, Figure, Pill, Row, RowGroup, Text } from '../common';
 
 /** A compartment with the figure typed for it, and never with its balance. */
@@ -15,7 +15,7 @@ function TypedRow({ line, onPress }) {
     <Row
       letters={label}
       tone={item.restricted ? 'restricted' : 'action'}
-      title={itemTitle(item)}
+      title={unbroken(itemTitle(item))}
       caption={dotted(item.form, label)}
       trailing={line.problem ? undefined : <Figure {...quantityParts(line.value, item)} />}
       onPress={onPress}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatChange, itemTitle, lineOutcome, quantityParts } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted } from '../../utils/wording';
+import { dotted, unbroken } from '../../utils/wording';
 import { Figure, Row, Text } from '../common';
 
 export function CountRow({ count }) {
@@ -32,7 +32,7 @@ export function ResultRow({ line }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { item, label, counted, expected, discrepancy_id: discrepancyId } = line;
-  const row = { letters: label, title: itemTitle(item) };
+  const row = { letters: label, title: unbroken(itemTitle(item)) };
   if (lineOutcome(line) === 'agreed')
     return (
       <Row
@@ -51,7 +51,10 @@ export function ResultRow({ line }) {
     <Row
       {...row}
       tone={tone}
-      caption={t('counts.result.figures', { counted: amount(counted), expected: amount(expected) })}
+      caption={dotted(
+        label,
+        t('counts.result.figures', { counted: amount(counted), expected: amount(expected) }),
+      )}
       trailing={<Figure tone={tone} amount={formatChange(gap, item)} unit={quantityParts(gap, item).unit} />}
       onPress={discrepancyId ? () => navigation.navigate('Discrepancy', { id: discrepancyId }) : undefined}
     >

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { itemTitle } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted } from '../../utils/wording';
+import { dotted, unbroken } from '../../utils/wording';
 import { Figure, Pill, Row, Text } from '../common';
 import { differenceFigure, KIND_ICONS, kindName, placeOf } from './wording';
 
@@ -18,7 +18,7 @@ export function DiscrepancyRow({ discrepancy }) {
     <Row
       icon={open ? KIND_ICONS[discrepancy.kind] : 'checkmark'}
       tone={open ? tone : 'success'}
-      title={itemTitle(item)}
+      title={unbroken(itemTitle(item))}
       caption={placeOf(discrepancy)}
       trailing={
         shown ? <Figure {...differenceFigure(shown, item)} {...(!open && { tone: 'muted' })} /> : undefined

@@ -40,7 +40,8 @@ export function useSavingWithEvidence(options) {
   /** With no `call`, the rest of the form has a problem, and this only points out its own. */
   async function save(call) {
     setTried(true);
-    if (!call || !note.trim()) return toast.failed(t('discrepancies.incomplete'));
+    if (!call || !note.trim())
+      return toast.failed(t(call ? 'discrepancies.noteRequired' : 'discrepancies.incomplete'));
     const path = photo.uri && (photo.path ?? (await sendPhoto()));
     if (photo.uri && !path) return null;
     return saving.save({ ...call, body: { ...call.body, note, photo_path: path } });

@@ -18,12 +18,12 @@ function Verdict({ count }) {
     ? {
         icon: 'alert',
         tone: 'danger',
-        title: t('counts.result.someDiffer', { count: differing, of: lines.length }),
+        title: t('counts.result.someDiffer', { differing, count: lines.length }),
       }
     : { icon: 'checkmark', tone: 'success', title: t('counts.result.allAgree', { count: lines.length }) };
   return (
     <>
-      <Message {...verdict} message={`${when(count.created_at)}\n${by}`} />
+      <Message {...verdict} message={t('counts.result.saved', { when: when(count.created_at), by })} />
       {['awaiting', 'disputed', 'disowned'].includes(status) && (
         <Notice tone={status === 'awaiting' ? 'restricted' : 'danger'}>
           {t(`counts.result.${status}`, { name: signature.witness_name })}
