@@ -1,4 +1,5 @@
 // The hosted page's two steps. An address with no account takes the same path, except that no mail leaves.
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   attempt,
   authorizationSchema,
@@ -17,6 +18,9 @@ import { randomDigits } from '../lib/tokens.js';
 import * as codes from '../models/signInCodes.js';
 import { codeMail } from '../views/codeMail.js';
 import { authorize, redirectUris } from './oauth.js';
+
+// An account costs about half a millisecond more work, which many tries could measure.
+const ANSWER_AFTER_MS = 50;
 
 /** The authorization request in the page's query. OAuth has unknown parameters ignored. */
 export function readAuthorization({ settings }, query) {
@@ -38,6 +42,7 @@ function readEmail({ tokens }, typed) {
 
 export async function mailCode(ctx, authorization, { email: typed, caller }) {
   const { tokens, mailer, log, now } = ctx;
+  const evenPace = sleep(ANSWER_AFTER_MS);
   const code = randomDigits(CODE_LENGTH);
   const mailed = {
     ...readEmail(ctx, typed),
@@ -53,13 +58,13 @@ export async function mailCode(ctx, authorization, { email: typed, caller }) {
     }
     return codes.insertMailedCode(db, mailed, now);
   });
-  if (!userId) return;
-  // Sent after the answer, whose timing would otherwise tell who has an account.
-  setImmediate(() =>
+  // Neither the mail's delay nor its failure may show in the answer.
+  if (userId) {
     mailer
       .send(codeMail(mailed.email, code))
-      .catch((error) => log.error(`A sign-in code could not be mailed (${error.code ?? error.name}).`)),
-  );
+      .catch((error) => log.error(`A sign-in code could not be mailed (${error.code ?? error.name}).`));
+  }
+  await evenPace;
 }
 
 function wrongCode(tried) {

@@ -138,3 +138,6 @@ details p {
 .phone img {
   border-radius: 12px;
 }
+#mail li {
+  flex-wrap: wrap;
+}
