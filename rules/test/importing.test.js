@@ -90,7 +90,7 @@ test('whatever two files of items say, nothing restricted is freed and a repeat 
   check(file, file, fc.subarray([2, 3, 4, 5]), (first, second, declined) => {
     const catalog = new Map();
     function apply(rows) {
-      const known = { items: structuredClone([...catalog.values()]) };
+      const known = { items: structuredClone([...catalog.values()]), barcodes: [] };
       const options = { newId: randomUUID, unrestricted_rows: declined };
       const { writes } = planImport(
         'items',
@@ -98,7 +98,7 @@ test('whatever two files of items say, nothing restricted is freed and a repeat 
         known,
         options,
       );
-      for (const item of writes.items) catalog.set(item.id, { ...item, barcodes: [] });
+      for (const item of writes.items) catalog.set(item.id, item);
       for (const { before, changed } of writes.changes) Object.assign(catalog.get(before.id), changed);
       return writes;
     }

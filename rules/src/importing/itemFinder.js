@@ -5,19 +5,22 @@ import { nameKey, refuseRow } from './planning.js';
 
 const fullKey = (item) => nameKey(item.name, item.strength, item.form);
 
-const namesOf = ({ name, strength, form }) =>
-  new Set(
-    [[], [strength], [form], [strength, form], [form, strength]].map((parts) =>
-      [name, ...parts].filter(Boolean).join(' '),
-    ),
-  );
+// The ways in which a file may name an item.
+const NAMINGS = [
+  fullKey,
+  ({ name, strength, form }) => nameKey(name, form, strength),
+  ({ name, strength }) => nameKey(name, strength),
+  ({ name, form }) => nameKey(name, form),
+  ({ name }) => nameKey(name),
+];
 
-function indexBy(items, keysOf) {
-  const index = new Map();
-  for (const item of items) {
+/** The items under each of the `wanted` keys. A large catalog has far more keys than a file asks for. */
+function indexBy(items, wanted, keysOf) {
+  const index = new Map(wanted.filter(Boolean).map((key) => [key, undefined]));
+  for (const item of index.size ? items : []) {
     for (const key of new Set(keysOf(item))) {
-      if (!index.has(key)) index.set(key, []);
-      index.get(key).push(item);
+      if (index.get(key)) index.get(key).push(item);
+      else if (index.has(key)) index.set(key, [item]);
     }
   }
   return index;
@@ -27,10 +30,15 @@ function indexBy(items, keysOf) {
 const preferring = (items, test) => (items.length > 1 && items.some(test) ? items.filter(test) : items);
 
 /** Gives a function that finds the one item that a row of stock means: by barcode, else code, else name. */
-export function itemFinder(items) {
-  const byBarcode = indexBy(items, (item) => item.barcodes.map(({ key }) => key));
-  const byCode = indexBy(items, (item) => (item.code ? [codeKey(item.code)] : []));
-  const byName = indexBy(items, (item) => [...namesOf(item)].map((name) => nameKey(name)));
+export function itemFinder(items, records) {
+  const asked = (field, keyOf) => records.map((record) => record[field] && keyOf(record[field], record));
+  const byBarcode = indexBy(items, asked('barcode', barcodeKey), (item) => item.barcodes);
+  const byCode = indexBy(items, asked('code', codeKey), (item) => [codeKey(item.code ?? '')]);
+  const byName = indexBy(
+    items,
+    asked('name', (_name, record) => fullKey(record)),
+    (item) => NAMINGS.map((keyOf) => keyOf(item)),
+  );
 
   return (record, note) => {
     const { barcode, code, name } = record;

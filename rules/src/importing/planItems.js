@@ -28,11 +28,14 @@ const shown = ({ name, strength, form, kind, restricted, unit, code }) => ({
  * What a file of items would do to the catalog. A row is the item with its barcode, or else with its name,
  * form and strength. `unrestricted_rows` are those whose proposal to restrict was turned down.
  */
-export function planItems({ records, columns }, { items }, { newId, unrestricted_rows: declined = [] }) {
+export function planItems(
+  { records, columns },
+  { items, barcodes },
+  { newId, unrestricted_rows: declined = [] },
+) {
   const byName = new Map([...items].sort((a, b) => a.active - b.active).map((item) => [keyOf(item), item]));
-  const byBarcode = new Map(
-    items.flatMap((item) => item.barcodes.map((link) => [link.key, { ...link, item }])),
-  );
+  const byId = new Map(items.map((item) => [item.id, item]));
+  const byBarcode = new Map(barcodes.map((link) => [link.key, { item: byId.get(link.item_id), ...link }]));
   const firstRows = new Map();
   const turnedDown = new Set(declined);
   const writes = { items: [], changes: [], barcodes: [] };
@@ -94,14 +97,14 @@ export function planItems({ records, columns }, { items }, { newId, unrestricted
     if (key && !link) {
       const added = { item_id: item.id, barcode, pack_size: packSize ?? 1 };
       writes.barcodes.push(added);
-      byBarcode.set(key, { ...added, item });
+      byBarcode.set(key, { item, ...added });
       if (known)
         Object.assign(outcome, {
           action: 'change',
           changes: { ...outcome.changes, barcode: { from: null, to: barcode } },
         });
     }
-    return { ...outcome, ...shown(item), barcode };
+    return { barcode, ...outcome, ...shown(item) };
   });
 
   const lacking = writes.items.filter((item) => item.restricted && !item.dose_per_unit).length;

@@ -53,12 +53,12 @@ function takeLevels(compartment, record, note) {
  * as the books have it, so no file can add the same stock twice, or take any away.
  */
 export function planStock({ records }, known, { newId, today }) {
-  const findItem = itemFinder(known.items);
+  const findItem = itemFinder(known.items, records);
   const placement = wardPlacement(known, newId);
   const lots = new Map(known.lots.map((lot) => [lot.item_id + lot.key, lot]));
   const imported = new Map(known.imported.map((entry) => [rowKey(entry), entry]));
   const firstRows = new Map();
-  const arrivals = [];
+  const [toNew, toKnown] = [[], []];
 
   const plan = planRows(records, (record, note) => {
     const { row, lot, expiry } = record;
@@ -99,11 +99,19 @@ export function planStock({ records }, known, { newId, today }) {
 
     if (quantity && !lots.has(item.id + key)) lots.set(item.id + key, { row, expiry });
     if (compartment.isNew) compartment.total += quantity;
-    arrivals.push({ ...identity, compartment_id: compartment.id, lot, expiry, quantity });
+    (compartment.isNew ? toNew : toKnown).push({
+      compartment_id: compartment.id,
+      lot,
+      expiry,
+      quantity,
+      ...identity,
+    });
     return { action: 'add', ...line, ...where, ...(isExpired(record, today) && { expired: true }) };
   });
 
-  const writes = { units: placement.newUnits(), compartments: placement.newCompartments(), arrivals };
+  // In the order in which compartments are locked.
+  toKnown.sort((a, b) => (a.compartment_id > b.compartment_id) - (a.compartment_id < b.compartment_id));
+  const writes = { units: placement.newUnits(), compartments: placement.newCompartments(), toNew, toKnown };
   const added = plan.rows.filter((row) => row.action === 'add');
   const summary = {
     units: writes.units.length,

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { badField, checkInput, importChoicesSchema, Refusal, wardDay } from '@twinlatch/rules';
 import { offThread } from '../../lib/offThread.js';
 import { findEventDetails, recordEvent } from '../../models/audit.js';
-import { findKnown, lockImports } from '../../models/imports.js';
+import { findKnown, lockImports, planForGrowth } from '../../models/imports.js';
 import { findWard } from '../../models/wards.js';
 import { runOperation } from '../operations.js';
 import { inTurn, withProgress } from './pacing.js';
@@ -27,6 +27,7 @@ async function optionsOf({ db, wardId, now }, kind, form) {
     ...checkInput(importChoicesSchema(kind), choices),
     date_order: form.date_order,
     decimal_mark: form.decimal_mark,
+    commit: ['true', '1'].includes(form.commit),
     wardId,
     today: wardId && wardDay(now, (await findWard(db, wardId)).time_zone),
   };
@@ -51,7 +52,7 @@ function commit(ctx, kind, request, plan) {
   return runOperation(ctx, request, {
     async work(op) {
       // The plan is made again under the lock, so of two copies of a file sent at once the second adds nothing.
-      await lockImports(op.db);
+      await Promise.all([lockImports(op.db), planForGrowth(op.db)]);
       const planned = await plan(op.db);
       report = planned.report;
       checkSound(report);
@@ -90,7 +91,6 @@ export const importFile = (ctx, kind, form, bytes) =>
         options,
       );
 
-    if (['true', '1'].includes(form.commit))
-      return commit(ctx, kind, { ...form, file: hash('sha256', bytes) }, plan);
+    if (options.commit) return commit(ctx, kind, { ...form, file: hash('sha256', bytes) }, plan);
     return { ...(await plan(ctx.db)).report, committed: false };
   });

@@ -2,7 +2,6 @@ import { Refusal } from '@twinlatch/rules';
 import { clearProgress, findProgress, saveProgress } from '../../models/imports.js';
 
 const MAX_WAITING = 4;
-const SLICE_ROWS = 100;
 const SLICES_A_REPORT = 10;
 
 let waiting = 0;
@@ -22,12 +21,13 @@ export function inTurn(work) {
 }
 
 /**
- * Runs `steps`, each a list of rows and the function that writes some of them. A slice is small, and each
+ * Runs `steps`, each a list of slices and the function that writes one. A slice is small, and each
  * waits for the database, so a dispense never waits long for the event loop.
  */
 export async function withProgress({ db, actor, log }, id, steps) {
-  const total = steps.reduce((sum, [rows]) => sum + rows.length, 0);
-  let [done, slices, reports] = [0, 0, Promise.resolve()];
+  const total = steps.reduce((sum, [slices]) => sum + slices.length, 0);
+  let done = 0;
+  let reports = Promise.resolve();
   // Progress must show before the commit, so it goes by another connection, which the import never waits for.
   const report = (write) => {
     reports = reports
@@ -35,18 +35,16 @@ export async function withProgress({ db, actor, log }, id, steps) {
       .catch((error) => log.warn(`An import's progress was not saved (${error.code}).`));
   };
   try {
-    for (const [rows, write] of steps) {
-      for (let start = 0; start < rows.length; start += SLICE_ROWS) {
-        const slice = rows.slice(start, start + SLICE_ROWS);
-        await write(slice);
-        done += slice.length;
-        slices += 1;
-        if (slices % SLICES_A_REPORT === 0)
+    for (const [slices, write] of steps) {
+      for (const slice of slices) {
+        await write(JSON.parse(slice));
+        done += 1;
+        if (done % SLICES_A_REPORT === 0)
           report(() => saveProgress(db, { id, userId: actor.id, done, total }));
       }
     }
   } finally {
-    if (slices >= SLICES_A_REPORT) report(() => clearProgress(db, id));
+    if (done >= SLICES_A_REPORT) report(() => clearProgress(db, id));
   }
 }
 

@@ -1,8 +1,13 @@
-// Runs on the file thread. What passes between its two steps is JSON text, which the event loop never opens.
+// Runs on the file thread. What it hands back is mostly JSON text, which costs the event loop little to hold.
 import { randomUUID } from 'node:crypto';
 import { planImport, readRecords, storedLotKey } from '@twinlatch/rules';
 import { readSpreadsheet } from '../../lib/spreadsheet.js';
 import { distinct } from '../../lib/tidy.js';
+
+const SLICE_ROWS = 100;
+
+// Node builds an id from some twenty pieces, which take ten times the memory until they are joined.
+const newId = () => randomUUID().normalize();
 
 const LOOK_UP = {
   items: () => [],
@@ -17,5 +22,14 @@ export async function readFile(bytes, kind, options) {
   return { file: JSON.stringify(file), keys: JSON.stringify(distinct(file.records.flatMap(LOOK_UP[kind]))) };
 }
 
-export const planFile = (kind, file, known, options) =>
-  planImport(kind, JSON.parse(file), JSON.parse(known), { ...options, newId: randomUUID });
+const inSlices = (rows) =>
+  Array.from({ length: Math.ceil(rows.length / SLICE_ROWS) }, (_, n) =>
+    JSON.stringify(rows.slice(n * SLICE_ROWS, (n + 1) * SLICE_ROWS)),
+  );
+
+/** Gives the report, and for a commit each list of writes as slices of JSON text. */
+export function planFile(kind, file, known, options) {
+  const { report, writes } = planImport(kind, JSON.parse(file), JSON.parse(known), { ...options, newId });
+  const lists = options.commit ? Object.entries(writes) : [];
+  return { report, writes: Object.fromEntries(lists.map(([name, rows]) => [name, inSlices(rows)])) };
+}

@@ -1,4 +1,4 @@
-// Each writer gives an import's steps: a list of rows, and the function that writes a slice of them.
+// Each writer gives an import's steps: a list of slices, and the function that writes the rows of one.
 import { conflict, FIXED_ITEM_FIELDS } from '@twinlatch/rules';
 import { lockShelves, post, shelveLots } from '../../ledger/index.js';
 import { recordEvents } from '../../models/audit.js';
@@ -45,7 +45,7 @@ function items(op, writes) {
   ];
 }
 
-function stock(op, { units, compartments, arrivals }) {
+function stock(op, { units, compartments, toNew, toKnown }) {
   const unitIds = new Map();
   const addUnits = (slice) =>
     Promise.all(
@@ -54,9 +54,9 @@ function stock(op, { units, compartments, arrivals }) {
 
   async function addCompartments(slice) {
     const placed = slice.map((one) => ({
+      ward_id: op.wardId,
       ...one,
       unit_id: unitIds.get(one.unit_id) ?? one.unit_id,
-      ward_id: op.wardId,
     }));
     if (!(await holdPlaces(op.db, placed))) throw overtaken();
     await insertCompartments(op.db, placed);
@@ -71,7 +71,7 @@ function stock(op, { units, compartments, arrivals }) {
     if (stocked.some((arrival, index) => shelves[index].item_id !== arrival.item_id)) throw overtaken();
     const stockLotIds = await shelveLots(
       op,
-      stocked.map((arrival, index) => ({ ...arrival, shelf: shelves[index] })),
+      stocked.map((arrival, index) => ({ shelf: shelves[index], ...arrival })),
     );
     const rows = await post(
       op,
@@ -86,23 +86,18 @@ function stock(op, { units, compartments, arrivals }) {
     const entries = new Map(stocked.map((arrival, index) => [arrival, rows[index].id]));
     await rememberStock(
       op.db,
-      slice.map((arrival) => ({ ...arrival, ward_id: op.wardId, transaction_id: entries.get(arrival) })),
+      slice.map((arrival) => ({ ward_id: op.wardId, transaction_id: entries.get(arrival), ...arrival })),
     );
     // The locks stay. Without this, each slice would walk the lots of every shelf before it.
     op.shelves.clear();
   }
 
-  // Compartments in use come last and in id order, so their locks are held briefly and cannot deadlock.
-  const isNew = new Set(compartments.map(({ id }) => id));
-  const toKnown = arrivals.filter((arrival) => !isNew.has(arrival.compartment_id));
+  // Compartments in use come last, so that their locks are held briefly.
   return [
     [units, addUnits],
     [compartments, addCompartments],
-    [arrivals.filter((arrival) => isNew.has(arrival.compartment_id)), bringIn],
-    [
-      toKnown.sort((a, b) => (a.compartment_id > b.compartment_id) - (a.compartment_id < b.compartment_id)),
-      bringIn,
-    ],
+    [toNew, bringIn],
+    [toKnown, bringIn],
   ];
 }
 

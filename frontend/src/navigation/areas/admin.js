@@ -1,4 +1,4 @@
-import { ADMINS } from '@twinlatch/rules';
+import { ADMINS, MANAGERS } from '@twinlatch/rules';
 import { AuditLogScreen } from '../../screens/admin/AuditLogScreen';
 import { PeopleScreen } from '../../screens/admin/PeopleScreen';
 import { PersonFormScreen } from '../../screens/admin/PersonFormScreen';
@@ -6,6 +6,7 @@ import { PersonScreen } from '../../screens/admin/PersonScreen';
 import { ProfileScreen } from '../../screens/admin/ProfileScreen';
 import { WardFormScreen } from '../../screens/admin/WardFormScreen';
 import { WardsScreen } from '../../screens/admin/WardsScreen';
+import { ImportScreen } from '../../screens/imports/ImportScreen';
 
 const admins = { roles: ADMINS, wardless: true };
 
@@ -17,4 +18,5 @@ export const adminScreens = {
   Wards: { ...admins, component: WardsScreen, path: 'wards' },
   WardForm: { ...admins, component: WardFormScreen, path: 'ward-form' },
   AuditLog: { ...admins, component: AuditLogScreen, path: 'audit-log' },
+  Import: { component: ImportScreen, path: 'import', roles: MANAGERS, wardless: true },
 };
