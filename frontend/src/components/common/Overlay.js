@@ -17,7 +17,7 @@ export function Overlay({ visible, label, onClose, children }) {
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {children}
       </KeyboardAvoidingView>
-      <ToastHost />
+      <ToastHost position="top" />
     </Modal>
   );
 }

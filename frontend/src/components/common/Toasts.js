@@ -48,15 +48,27 @@ const config = {
   line: ({ isVisible, text1, props }) => (isVisible ? <ToastLine text={text1} {...props} /> : null),
 };
 
-/** Where toasts appear. A native modal covers the app's host, so each sheet has one too. */
-export function ToastHost() {
-  const { space } = useLook();
-  const { top } = useSafeAreaInsets();
-  return <Toast type="line" config={config} topOffset={top + space.sm} />;
+/**
+ * Where toasts appear: above the footer or tab bar, clear of the title and the back arrow. A native modal
+ * covers the app's host, so each has its own, at the `top`, clear of its keys and buttons.
+ */
+export function ToastHost({ position = 'bottom' }) {
+  const { space, size } = useLook();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      type="line"
+      config={config}
+      position={position}
+      topOffset={top + space.sm}
+      bottomOffset={bottom + size.tabBar + space.xl}
+    />
+  );
 }
 
 const useStyles = makeStyles(({ space, radius, size }) => ({
   toast: {
+    pointerEvents: 'none',
     width: '92%',
     maxWidth: size.keypad,
     minHeight: size.touch,
