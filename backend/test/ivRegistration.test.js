@@ -184,6 +184,17 @@ test('what is left of a stopped restricted bag stays on Home until it is wasted 
   await assert.rejects(left('35', { witness }), { code: 'rest_wasted' });
 });
 
+test('a witness who signed for an empty bag can say that it was not them', async () => {
+  const second = await ward.hire('Mei Tanaka', 'nurse');
+  const bag = await prepare({ additives: [additive(await ward.stock(MORPHINE), '10')], witness });
+  await ward.stop(await ward.start(bag));
+  await ward.discard(bag, { left_ml: '0', volume_ml: '100', witness: second.witness });
+  const [signature] = await second.get('/me/signatures');
+  await second.post(`/me/signatures/${signature.id}/disown`, {});
+  const open = await nurse.get(`/discrepancies?ward_id=${ward.id}&status=open`);
+  assert.equal(open.filter(({ kind }) => kind === 'disowned').length, 1);
+});
+
 test('reversing a registration cancels the bag and puts its stock back, unless it has been hung', async () => {
   const vials = await ward.stock(CEFUROXIME, [{ lot: 'UNDO', quantity: 5 }]);
   const [mistake, hung] = await Promise.all(

@@ -8,6 +8,7 @@ import { usePatientChoice } from '../../components/patients/PatientPicker';
 import { Chooser } from '../../components/scan/Chooser';
 import { useStockChoice } from '../../components/stock/StockPicker';
 import { useBag } from '../../hooks/bags';
+import { useOnline } from '../../hooks/connection';
 import { useWard } from '../../hooks/session';
 import { RecipeStep } from './RecipeStep';
 
@@ -20,6 +21,7 @@ const additivesFirst = (a, b) => (b.item.kind === 'iv_additive') - (a.item.kind 
 function NewBag({ patientId, copied }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'iv.register' });
   const ward = useWard();
+  const online = useOnline();
   const patients = usePatientChoice();
   const times = useBagTimes(copied);
   const [chosen, setChosen] = useState(null);
@@ -69,9 +71,7 @@ function NewBag({ patientId, copied }) {
         };
   return (
     <Screen {...frame} scroll={false} onStepBack={picking || chosen ? stepBack : undefined}>
-      <NeedsConnection what={t('what')}>
-        <Chooser {...choices} onChoose={choose} />
-      </NeedsConnection>
+      {online ? <Chooser {...choices} onChoose={choose} /> : <NeedsConnection what={t('what')} />}
     </Screen>
   );
 }
