@@ -9,6 +9,7 @@ import { approvedOrder, draftOrder } from '../support/orders.js';
 
 const hospital = await openHospital();
 const [ward, browser] = await Promise.all([hospital.openWard(), openBrowser(hospital)]);
+const lowShelf = await ward.stock(PARACETAMOL, 3);
 const rania = await browser.phone(ward.pharmacist, { camera: false });
 const ingrid = await browser.phone(await ward.hire('Ingrid Solberg', 'pharmacist'), { camera: false });
 
@@ -25,7 +26,6 @@ async function typeArrival(phone, name, quantity) {
 }
 
 test('checks 7 and 8: 17 are suggested, only another pharmacist can approve, and receiving adds 17', async () => {
-  const shelf = await ward.stock(PARACETAMOL, 3);
   await rania.tap('Low stock');
   await rania.tap('Order what is low');
   await rania.see('3 tablets left');
@@ -43,7 +43,7 @@ test('checks 7 and 8: 17 are suggested, only another pharmacist can approve, and
   await typeArrival(ingrid, 'Paracetamol', '17');
   await ingrid.tap('Add to stock');
   await ingrid.see('Everything has arrived.');
-  assert.equal(await ward.balance(shelf), 20);
+  assert.equal(await ward.balance(lowShelf), 20);
 });
 
 test('an order is sent back, edited, shared and cancelled, and its timeline says why', async () => {
