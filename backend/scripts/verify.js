@@ -1,5 +1,4 @@
 // Recomputes every hash and balance in the ledger. Usage: npm run verify [-- HASH…], with hashes from filed exports.
-import { constants, setPriority } from 'node:os';
 import { itemTitle } from '@twinlatch/rules';
 import { readDatabase } from '../src/config/settings.js';
 import { runCommand, SetupError } from '../src/lib/command.js';
@@ -19,8 +18,6 @@ await runCommand(async () => {
   if (malformed)
     throw new SetupError(`"${malformed}" is not a hash. Give the 64 characters that an export prints.`);
 
-  // The wards are dispensing meanwhile, perhaps from this machine.
-  setPriority(constants.priority.PRIORITY_LOW);
   const db = openDatabase(readDatabase(process.env), createLog('warn'));
   const { compartments, entries, damaged, unmatched } = await verifyLedger(
     { db, now: new Date() },

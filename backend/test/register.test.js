@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { DAY } from '@twinlatch/rules';
 import { MORPHINE, openHospital, PARACETAMOL } from '../../test/support/hospital.js';
-import { writeRegister } from './fixtures/registerStory.js';
+import { writeRegister } from '../../test/support/registerStory.js';
 
 const hospital = await openHospital();
 const ward = await hospital.openWard();

@@ -8,7 +8,7 @@ import { MORPHINE, openHospital } from '../../test/support/hospital.js';
 import { hashRow } from '../src/ledger/index.js';
 import { raw, sql } from '../src/models/sql.js';
 import { RECENT_ROWS } from '../src/services/verification.js';
-import { behindTheServer, lengthen } from './fixtures/ledgers.js';
+import { behindTheServer, lengthen } from '../../test/support/ledgers.js';
 
 const hospital = await openHospital();
 const ward = await hospital.openWard();

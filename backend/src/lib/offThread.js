@@ -12,7 +12,7 @@ const openThread = (idleTimeout) =>
     minThreads: 0,
     maxThreads: 1,
     idleTimeout,
-    niceIncrement: 10,
+    niceIncrement: 5,
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: 8 },
   });
 

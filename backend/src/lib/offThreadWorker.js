@@ -1,11 +1,9 @@
-import { Refusal } from '@twinlatch/rules';
-
 export default async function call({ href, name, args }) {
   try {
     return { value: await (await import(href))[name](...args) };
   } catch (error) {
     // An error loses its class and fields on the way between threads.
-    if (error instanceof Refusal) return { refusal: { ...error, message: error.message } };
+    if (error.name === 'Refusal') return { refusal: { ...error, message: error.message } };
     throw error;
   }
 }

@@ -59,8 +59,9 @@ async function renderPdf(copy, batches) {
       throw new Refusal('export_too_long', message);
     }
     problem ??= lines.find((line) => line.problem)?.problem;
-    // As text, a batch is small to keep and quick to hand to the other thread.
-    worded.push(JSON.stringify(lines.map((line) => printedLine(line, copy.register))));
+    // As bytes, a batch is small to keep and quick to hand to the other thread.
+    const printed = lines.map((line) => printedLine(line, copy.register));
+    worded.push(new TextEncoder().encode(JSON.stringify(printed)));
   }
   return offThread(PDF_VIEW, 'renderRegister', printedHeading(copy, problem), worded);
 }

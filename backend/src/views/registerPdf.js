@@ -1,5 +1,6 @@
 // Drawn with PDFKit, a page at a time. pdfmake lays a whole table out in memory, which years of lines outgrow.
-import { buffer } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { FONTS } from '../lib/pdfFonts.js';
 
@@ -98,58 +99,57 @@ function footer(doc, heading, pageNumber) {
 
 const balanceLine = (action, balance) => ({ action, balance, bold: true });
 
+function* linesIn(batches) {
+  for (const batch of batches) yield* JSON.parse(new TextDecoder().decode(batch));
+}
+
+/** How many lines go on each page. */
 function paginate(doc, heading, lines) {
   // Every page also has the column titles, two balances and room for the verdict.
   const room = FOOTER_TOP - PAGE.margin - header(doc, heading) - 4.5 * tableRow(doc, TITLES);
-  const pages = [[]];
+  const lengths = [0];
   let used = 0;
   for (const line of lines) {
     const height = tableRow(doc, line);
     if (used && used + height > room) {
-      pages.push([]);
+      lengths.push(0);
       used = 0;
     }
-    pages.at(-1).push(line);
+    lengths[lengths.length - 1] += 1;
     used += height;
   }
-  return pages;
+  return lengths;
 }
 
-/** `batches` are JSON lists of printed lines. Gives the file's bytes. */
-export function renderRegister(heading, batches) {
+/** `batches` are lists of printed lines, as the bytes of their JSON. Gives the file's bytes. */
+export async function renderRegister(heading, batches) {
   const info = { Title: `Register: ${heading.title}`, Creator: 'Twinlatch' };
-  const doc = new PDFDocument({
-    size: [PAGE.width, PAGE.height],
-    margin: 0,
-    autoFirstPage: false,
-    font: null,
-    info,
-  });
+  const doc = new PDFDocument({ size: [PAGE.width, PAGE.height], margin: 0, info });
   for (const [name, file] of Object.entries(FONTS)) doc.registerFont(name, file);
-  doc.addPage();
-  const pages = paginate(
-    doc,
-    heading,
-    batches.flatMap((batch) => JSON.parse(batch)),
-  );
+  const chunks = [];
+  // Copied, since each is a slice of a much larger buffer.
+  doc.on('data', (chunk) => chunks.push(new Uint8Array(chunk)));
 
-  pages.forEach((lines, index) => {
-    const last = index === pages.length - 1;
-    const opening = balanceLine(
-      'Balance brought forward',
-      pages[index - 1]?.at(-1).balance ?? heading.opening,
-    );
-    const closing = last
-      ? balanceLine('Closing balance', heading.closing)
-      : balanceLine('Balance carried forward', lines.at(-1).balance);
+  const lengths = paginate(doc, heading, linesIn(batches));
+  const unprinted = linesIn(batches);
+  let balance = heading.opening;
+  for (const [index, length] of lengths.entries()) {
+    const last = index === lengths.length - 1;
+    const lines = Array.from({ length }, () => unprinted.next().value);
+    const opening = balanceLine('Balance brought forward', balance);
+    balance = last ? heading.closing : lines.at(-1).balance;
+    const closing = balanceLine(last ? 'Closing balance' : 'Balance carried forward', balance);
 
     let y = PAGE.margin + header(doc, heading, PAGE.margin);
     for (const line of [TITLES, opening, ...lines, closing]) y += tableRow(doc, line, y);
-    footer(doc, heading, `Page ${index + 1} of ${pages.length}`);
+    footer(doc, heading, `Page ${index + 1} of ${lengths.length}`);
     const verdict = { text: heading.verdict, size: SIZES.body, color: COLORS.quiet };
     if (last) stack(doc, [verdict], { x: PAGE.margin, y: y + 2 * PADDING.y, width: WIDTH });
     else doc.addPage();
-  });
+    // A finished page is let go of only once the stream has had its turn.
+    await setImmediate();
+  }
   doc.end();
-  return buffer(doc);
+  await finished(doc);
+  return Buffer.concat(chunks);
 }

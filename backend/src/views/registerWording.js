@@ -31,7 +31,7 @@ function countNote({ counted, balance, delta }, item) {
   const [found, expected] = [counted, balance - delta].map(
     (quantity) => quantityParts(quantity, item).amount,
   );
-  return `Counted ${found}: ${found === expected ? 'agreed' : `the books had ${expected}`}`;
+  return found === expected ? 'Count agreed' : `Counted ${found}, but the books had ${expected}`;
 }
 
 export const notesOf = (line, { item, time_zone: timeZone }) =>
