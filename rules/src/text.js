@@ -24,3 +24,6 @@ export function nextLabel(last = 'A0') {
   const [, stem, digits] = /^(.*?)(\d{1,6})$/.exec(last) ?? [];
   return digits ? stem + String(Number(digits) + 1).padStart(digits.length, '0') : '';
 }
+
+/** Keeps an amount on one line: "10 mg/5" above "mL" reads as another strength. */
+export const unbroken = (text) => text.replace(/(\d) /g, '$1\u00a0');

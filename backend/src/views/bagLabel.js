@@ -1,4 +1,4 @@
-import { formatDay, formatMoment, recipeOf } from '@twinlatch/rules';
+import { formatDay, formatMoment, recipeOf, unbroken } from '@twinlatch/rules';
 import { points, renderPdf } from '../lib/pdf.js';
 import { distinct } from '../lib/tidy.js';
 
@@ -14,12 +14,9 @@ const rule = {
   margin: [0, 2],
 };
 
-// A line break between a dose and its unit invites a misreading.
-const keepUnits = (text) => text.replace(/(\d) (?=\D)/g, '$1\u00a0');
-
 const ingredient = ({ title, parts }, bold) => ({
   text: [
-    { text: keepUnits(bold ? title : `in ${title}`), bold },
+    { text: unbroken(bold ? title : `in ${title}`), bold },
     ...distinct(parts.map(({ lot }) => (lot ? `  lot\u00a0${lot}` : ''))),
   ],
   margin: [0, 0.5],

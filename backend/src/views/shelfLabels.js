@@ -1,4 +1,4 @@
-import { compartmentCode, itemTitle } from '@twinlatch/rules';
+import { compartmentCode, itemTitle, unbroken } from '@twinlatch/rules';
 import { points, renderPdf } from '../lib/pdf.js';
 
 // The commonest A4 label stock: three by seven of 63.5 × 38.1 mm.
@@ -14,15 +14,15 @@ function label(compartment, index) {
   const { item } = compartment;
   const x = FIRST.x + (index % COLUMNS) * PITCH.x;
   const y = FIRST.y + Math.floor((index % PER_PAGE) / COLUMNS) * PITCH.y;
-  const title = itemTitle(item);
+  const title = unbroken(itemTitle(item));
   const note = [item.form, item.restricted && 'Restricted', compartment.unit_name]
     .filter(Boolean)
     .join(' · ');
-  const fontSize = sizeFor(title + note, 5200, 10);
+  const fontSize = sizeFor(title + note, 7000, 11);
   const words = [
-    { text: compartment.label, bold: true, fontSize: sizeFor(compartment.label, 1500, 17) },
+    { text: compartment.label, bold: true, fontSize: sizeFor(compartment.label, 1300, 22) },
     { text: title, bold: true, fontSize },
-    { text: note, fontSize: Math.min(fontSize, 7) },
+    { text: note, fontSize: Math.min(fontSize, 8) },
   ];
   return [
     {
@@ -42,7 +42,7 @@ function label(compartment, index) {
           fit: QR_SIZE,
           eccLevel: 'Q',
           mode: 'alphanumeric',
-          marginTop: 4,
+          marginTop: (PITCH.y - QR_SIZE) / 2 - PADDING,
         },
         { width: WIDTH - QR_SIZE - 3 * PADDING, stack: words },
       ],

@@ -1,10 +1,9 @@
 import { REMOVED_USER } from '@twinlatch/rules';
 
+export { unbroken } from '@twinlatch/rules';
+
 /** Joins the parts of a caption that are there: "Tablet · A1 · lot K12". */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
-
-/** Keeps an amount on one line: "10 mg/5" above "mL" reads as another strength. */
-export const unbroken = (text) => text.replace(/(\d) /g, '$1\u00a0');
 
 export const firstName = (name) => name.trim().split(/\s+/)[0];
 

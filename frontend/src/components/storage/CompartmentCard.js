@@ -2,7 +2,6 @@ import { isLow, isUsable, itemTitle, quantityParts, usableQuantity } from '@twin
 import { useTranslation } from 'react-i18next';
 import { dotted, unbroken } from '../../utils/wording';
 import {
-  Disc,
   Figure,
   Inline,
   LevelBar,
@@ -11,6 +10,7 @@ import {
   Panel,
   Pill,
   RestrictedPill,
+  Row,
   Stack,
   Strong,
   Text,
@@ -18,28 +18,40 @@ import {
 
 export const lotName = (t, { lot }) => (lot ? t('common.stock.lot', { lot }) : t('common.stock.noLot'));
 
+const toneOf = (item) => (item.restricted ? 'restricted' : 'action');
+
+/** A compartment's label and item beside a `quantity` of it, with its children as the caption. */
+export function ShelfRow({ compartment: { item, label }, quantity, children, ...row }) {
+  return (
+    <Row
+      {...row}
+      letters={label}
+      tone={toneOf(item)}
+      title={unbroken(itemTitle(item))}
+      trailing={<Figure variant="figure" {...quantityParts(quantity, item)} />}
+    >
+      <Text variant="caption">
+        {label.length > MOST_LETTERS && <Strong>{`${label} · `}</Strong>}
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
 /** A compartment's item and usable stock, over a bar that sets it against par and max. */
 export function StockLevel({ compartment, today }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'storage' });
-  const { item, label, waiting, par_level: par, max_level: max } = compartment;
+  const { item, waiting, par_level: par, max_level: max } = compartment;
   const usable = usableQuantity(compartment.lots, today);
   const low = isLow(compartment, today);
-  const tone = item.restricted ? 'restricted' : 'action';
   const levels = t('levels', { par: quantityParts(par, item).amount, max: quantityParts(max, item).amount });
   return (
     <Stack gap="sm">
-      <Inline>
-        <Disc text={label} tone={tone} />
-        <Stack grow gap="xxs">
-          <Text variant="heading">{unbroken(itemTitle(item))}</Text>
-          <Text variant="caption">
-            {dotted(label.length > MOST_LETTERS && label, item.form, levels)}
-            {low && <Strong tone="warning">{` ·\u00a0${t('low')}`}</Strong>}
-          </Text>
-        </Stack>
-        <Figure variant="figure" {...quantityParts(usable, item)} />
-      </Inline>
-      <LevelBar value={usable} max={max} mark={par} tone={low ? 'warning' : tone} />
+      <ShelfRow bare compartment={compartment} quantity={usable}>
+        {dotted(item.form, levels)}
+        {low && <Strong tone="warning">{` ·\u00a0${t('low')}`}</Strong>}
+      </ShelfRow>
+      <LevelBar value={usable} max={max} mark={par} tone={low ? 'warning' : toneOf(item)} />
       {(item.restricted || waiting || !item.active) && (
         <Inline wrap gap="xs">
           <RestrictedPill item={item} />

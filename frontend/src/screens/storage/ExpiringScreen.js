@@ -1,24 +1,20 @@
-import { isDue, isExpired, isUsable, itemTitle, quantityParts, sortLots } from '@twinlatch/rules';
+import { isDue, isExpired, isUsable, itemTitle, sortLots } from '@twinlatch/rules';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
-  Figure,
   Inline,
   LotFlag,
-  MOST_LETTERS,
   QueryList,
   RestrictedPill,
-  Row,
   RowGroup,
   Screen,
   Stack,
 } from '../../components/common';
-import { lotName } from '../../components/storage/CompartmentCard';
+import { lotName, ShelfRow } from '../../components/storage/CompartmentCard';
 import { useToday } from '../../hooks/clock';
 import { useShownStock } from '../../hooks/storage';
 import { makeStyles } from '../../theme';
-import { dotted, unbroken } from '../../utils/wording';
 
 /** Soonest first. A lot is `movable` if it can still be used and the ward keeps its item somewhere else too. */
 function dueLots(compartments, today) {
@@ -52,19 +48,14 @@ function DueLot({ lot, today, navigation }) {
   };
   return (
     <RowGroup>
-      <Row
-        letters={compartment.label}
-        tone={item.restricted ? 'restricted' : 'action'}
-        title={unbroken(itemTitle(item))}
+      <ShelfRow
+        compartment={compartment}
+        quantity={lot.quantity}
         pills={<RestrictedPill item={item} />}
-        caption={dotted(
-          compartment.unit_name,
-          compartment.label.length > MOST_LETTERS && compartment.label,
-          lotName(t, lot),
-        )}
-        trailing={<Figure {...quantityParts(lot.quantity, item)} />}
         onPress={() => navigation.push('Compartment', { id: compartment.id })}
-      />
+      >
+        {`${compartment.unit_name}\n${lotName(t, lot)}`}
+      </ShelfRow>
       <Inline wrap gap="none" style={styles.remedies}>
         <Stack style={styles.flag}>
           <LotFlag lot={lot} today={today} />
