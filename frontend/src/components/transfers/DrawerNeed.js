@@ -43,7 +43,7 @@ export function DrawerNeed({ need: { compartment, usable, short }, moves }) {
         </Notice>
       )}
       {short > 0 && (
-        <Notice tone={moves.length ? 'neutral' : 'warning'}>
+        <Notice tone={after < par ? 'warning' : 'neutral'}>
           {t(moves.length ? 'noMoreSpare' : 'noSource')}
         </Notice>
       )}
