@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { IMPORT_KINDS, IMPORT_MEGABYTES, IMPORT_ROWS, IMPORT_UNPACKED_MEGABYTES } from '@twinlatch/rules';
-import { zipSync } from 'fflate';
 import { MORPHINE, openHospital, PARACETAMOL } from '../../test/support/hospital.js';
-import { importer } from '../../test/support/spreadsheets.js';
+import { importer, workbookOf } from '../../test/support/spreadsheets.js';
 
 const hospital = await openHospital();
 const ward = await hospital.openWard();
@@ -80,6 +79,12 @@ test('an item whose stock has moved keeps its strength, and cannot become anothe
   ]);
 });
 
+test('a full name in one cell is the item that the catalog has, and “Each” leaves its unit alone', async () => {
+  await ward.stock({ ...PARACETAMOL, name: 'Metoprolol' });
+  const { rows } = await preview('items', 'Name,UoM\nMetoprolol 500mg tablet,Each');
+  assert.deepEqual([rows[0].action, rows[0].name, rows[0].unit], ['same', 'Metoprolol', 'tablet']);
+});
+
 test('an import turns restricted on and never off', async () => {
   await Promise.all(
     [MORPHINE, { ...PARACETAMOL, name: 'Pregabalin' }].map((item) => pharmacist.post('/items', item)),
@@ -139,10 +144,9 @@ test('every column of each template is recognised', async () => {
 });
 
 test('a file that is too large, packed or unpacked, is refused with the limit', async () => {
-  const bomb = zipSync(
-    { 'xl/workbook.xml': new Uint8Array(IMPORT_UNPACKED_MEGABYTES * MEGABYTE + 1) },
-    { level: 1 },
-  );
+  const bomb = Buffer.from(workbookOf({ Items: [['Name'], [randomBytes(64_000).toString('hex')]] }));
+  // An archive's directory states each entry's unpacked size, 24 bytes into that entry.
+  bomb.writeUInt32LE(IMPORT_UNPACKED_MEGABYTES * MEGABYTE, bomb.lastIndexOf('PK\x01\x02') + 24);
   const files = [
     [new Uint8Array(IMPORT_MEGABYTES * MEGABYTE + 1), /larger than 10 MB/],
     [bomb, /unpacks to more than 40 MB/],

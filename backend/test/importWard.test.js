@@ -157,7 +157,7 @@ test('each fault in a stock file is named, and none of the file is written', asy
   assert.deepEqual([await stockOf(item), await unitNamed('Fridge')], [0, undefined]);
 
   const inBoxes = await preview('stock', `Item,Lot,Expiry,Quantity,Unit\nHeparin,H,${LATER},2,box`);
-  assert.match(inBoxes.problems[0].message, /counts by the box, but Heparin 500 mg is stocked by the tablet/);
+  assert.match(inBoxes.problems[0].message, /counts in “box”, but Heparin 500 mg is counted in “tablet”/);
 });
 
 test('a long import shows its progress, shows no stock before it ends, and leaves none if it is overtaken', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MORPHINE, openHospital } from '../../test/support/hospital.js';
+import { codeIn, signInByMail } from '../../test/support/signIn.js';
 import { raw, sql } from '../src/models/sql.js';
 import { verifyLedger } from '../src/services/verification.js';
 
@@ -58,6 +59,7 @@ test('after erasure no table holds the name or email, the ledger verifies, and i
   });
   await admin.patch(`/users/${leaver.id}`, { name: 'Zephyrine Quillfeather-Ash' });
   await leaver.post('/me/deletion-request');
+  await signInByMail(hospital, leaver.email);
   assert.deepEqual(await tablesHolding('quillfeather'), ['users']);
 
   await assert.rejects(ward.pharmacist.post(`/users/${leaver.id}/erase`), { code: 'role_not_allowed' });
@@ -97,7 +99,7 @@ test('erasure is final and can be repeated, and frees the address for a new acco
   assert.notEqual(again.id, user.id);
 });
 
-test('the log holds no PIN, token, name, email or search text', async () => {
+test('the log holds no PIN, code, token, name, email or search text', async () => {
   const shelf = await ward.stock(MORPHINE);
   const dose = { compartment_id: shelf.id, patient_id: patient.id, quantity: 1 };
   await nurse.dispense({ ...dose, witness: ward.colleague.witness });
@@ -106,6 +108,8 @@ test('the log holds no PIN, token, name, email or search text', async () => {
   await nurse.send('GET', '/patients/Horvat');
   await nurse.send('GET', '/Horvat');
   await assert.rejects(ward.admit({ mrn: patient.mrn }));
+  const session = await signInByMail(hospital, nurse.email);
+  const keys = [codeIn(hospital.mail.at(-1)), session.access_token, session.refresh_token];
 
   const log = logged.join('\n');
   assert.match(log, /GET \/patients 200/);
@@ -116,7 +120,7 @@ test('the log holds no PIN, token, name, email or search text', async () => {
     patient.mrn,
     'Okafor',
     '@twinlatch.test',
-    'eyJ',
+    ...keys,
   ])
     assert.ok(!log.includes(secret), `the log holds ${secret}`);
 });

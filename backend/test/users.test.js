@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MORPHINE, openHospital, PARACETAMOL } from '../../test/support/hospital.js';
+import { beginSignIn, codeIn, signInByMail } from '../../test/support/signIn.js';
 import { sql } from '../src/models/sql.js';
 
 const hospital = await openHospital();
@@ -16,8 +17,6 @@ const invite = (name, more) =>
     ward_ids: [ward.id],
     ...more,
   });
-const markSignedIn = (user) =>
-  hospital.db.rows(sql`update users set last_signed_in_at = ${hospital.clock()} where id = ${user.id}`);
 const mailTo = (email) => hospital.mail.filter((message) => message.to === email);
 const lastWardEvent = async () => (await ward.nurse.get(`/wards/${ward.id}/events?limit=1`))[0];
 const audit = (query) => admin.get(`/audit-events?${query}`);
@@ -50,11 +49,17 @@ test('when the mail server is down the account is still made, and the answer say
 
 test('an email address can be mended until its owner has signed in', async () => {
   const user = await invite('Ida Moen');
+  const stranger = beginSignIn(hospital.url);
+  await stranger.askForCode(user.email);
+  const code = codeIn(mailTo(user.email).at(-1));
   assert.equal(
     (await admin.patch(`/users/${user.id}`, { email: 'ida@twinlatch.test' })).email,
     'ida@twinlatch.test',
   );
-  await markSignedIn(user);
+  assert.equal(mailTo('ida@twinlatch.test').length, 1);
+  assert.equal((await stranger.enterCode(user.email, code)).location, null);
+
+  await signInByMail(hospital, 'ida@twinlatch.test');
   await assert.rejects(admin.patch(`/users/${user.id}`, { email: 'other@twinlatch.test' }), {
     code: 'email_fixed',
   });
@@ -99,7 +104,7 @@ test('people are found by name, email, status and ward, page by page', async () 
   const [ase, bo, cy] = await Promise.all(
     ['Åse Ødegård', 'Bo Lund', 'Cy Park'].map((name) => invite(name, { ward_ids: [annex.id] })),
   );
-  await markSignedIn(ase);
+  await signInByMail(hospital, ase.email);
   await admin.patch(`/users/${cy.id}`, { active: false });
   const ids = async (query) => (await admin.get(`/users?ward_id=${annex.id}&${query}`)).map(({ id }) => id);
 

@@ -40,13 +40,16 @@ export function checkItemContent(item) {
   throw badField(field, 'invalid_input', 'Give both the content and its unit, or neither.', { status: 400 });
 }
 
+/** The first field that `changes` would alter although it is fixed. */
+export const fixedFieldIn = (item, changes) =>
+  item.has_moved && FIXED_ITEM_FIELDS.find((field) => field in changes && changes[field] !== item[field]);
+
 export function checkItemChange(item, changes) {
-  const changed = { ...item, ...changes };
-  const fixed = item.has_moved && FIXED_ITEM_FIELDS.find((field) => changed[field] !== item[field]);
+  const fixed = fixedFieldIn(item, changes);
   if (fixed) {
     const message =
       'Stock of this item has moved, so its strength, form, unit and content are fixed. Add a new item instead.';
     throw badField(fixed, 'item_fixed', message, { status: 409 });
   }
-  checkItemContent(changed);
+  checkItemContent({ ...item, ...changes });
 }

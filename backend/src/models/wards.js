@@ -17,3 +17,9 @@ export const findWards = (db, ids) =>
   );
 
 export const findWard = async (db, id) => (await findWards(db, [id]))[0];
+
+/** Every ward, with how many active people it has. */
+export const findAllWards = (db) =>
+  db.rows(sql`
+    select id, name, time_zone, created_at, (select count(*) from users where active and ward_ids @> array[w.id]) as people
+    from wards w order by name, id`);

@@ -4,6 +4,7 @@ import { changedFields, distinct, trimmed } from '../lib/tidy.js';
 import { recordEvent } from '../models/audit.js';
 import { savePinHash } from '../models/pins.js';
 import { endSessionsOf } from '../models/sessions.js';
+import { deleteMailedCodesFor } from '../models/signInCodes.js';
 import { findUser, findUsers, insertUser, lockAdmins, lockUser, updateUser } from '../models/users.js';
 import { findWards } from '../models/wards.js';
 import { invitationMail } from '../views/invitationMail.js';
@@ -20,13 +21,13 @@ async function asStored(db, request) {
 }
 
 /** The account works whether or not the mail arrives, so a failure is reported and undoes nothing. */
-async function mailInvitation({ mailer, settings, log }, user) {
+async function withInvitation({ mailer, settings, log }, user) {
   try {
     await mailer.send(invitationMail(user, settings.publicUrl));
-    return true;
+    return { ...user, invitation_sent: true };
   } catch (error) {
     log.warn(`An invitation could not be mailed (${error.code ?? error.name}).`);
-    return false;
+    return { ...user, invitation_sent: false };
   }
 }
 
@@ -40,7 +41,7 @@ export async function inviteUser(ctx, request) {
     });
     return invited;
   });
-  return { ...user, invitation_sent: await mailInvitation(ctx, user) };
+  return withInvitation(ctx, user);
 }
 
 /** Locks a user for a change. Gives them with `checkAdminRemains(after)`, which guards the last admin. */
@@ -56,12 +57,12 @@ export async function lockUserForChange(db, id) {
   return { user, checkAdminRemains };
 }
 
-export const changeUser = (ctx, id, request) =>
+const applyChange = (ctx, id, request) =>
   inTransaction(ctx, async (tx) => {
     const { user, checkAdminRemains } = await lockUserForChange(tx.db, id);
     const changes = await asStored(tx.db, request);
     const fields = changedFields(user, changes);
-    if (!fields.length) return user;
+    if (!fields.length) return { user, fields };
     if (fields.includes('email') && user.last_signed_in_at) {
       throw badField('email', 'email_fixed', 'An email address cannot change once its owner has signed in.', {
         status: 409,
@@ -71,14 +72,21 @@ export const changeUser = (ctx, id, request) =>
 
     const changed = await updateUser(tx.db, { ...user, ...changes });
     if (!changed.active) await endSessionsOf(tx.db, id, tx.now);
+    if (fields.includes('email')) await deleteMailedCodesFor(tx.db, tx.tokens.digest(user.email));
     const details = { fields, role: changed.role, active: changed.active };
     await recordEvent(tx, 'user.changed', {
       subjectId: id,
       details,
       wardIds: [...user.ward_ids, ...changed.ward_ids],
     });
-    return changed;
+    return { user: changed, fields };
   });
+
+/** A mended address gets the invitation, and any code that went to the wrong one stops working. */
+export async function changeUser(ctx, id, request) {
+  const { user, fields } = await applyChange(ctx, id, request);
+  return fields.includes('email') && user.active ? withInvitation(ctx, user) : user;
+}
 
 /** Runs `act(tx, user)` on a locked user, logs it as `action`, and gives the user as they are afterwards. */
 const actOnUser = (ctx, id, action, act) =>
@@ -93,7 +101,7 @@ export async function resendInvitation(ctx, id) {
   const user = await actOnUser(ctx, id, 'user.invited_again', (_tx, { active }) => {
     if (!active) throw conflict('user_inactive', 'This account is deactivated. Reactivate it first.');
   });
-  return { ...user, invitation_sent: await mailInvitation(ctx, user) };
+  return withInvitation(ctx, user);
 }
 
 export const endSessions = (ctx, id) =>

@@ -4,7 +4,7 @@ import { changedFields, trimmed } from '../lib/tidy.js';
 import { findWardEvents, recordEvent } from '../models/audit.js';
 import { findHomeSummary } from '../models/home.js';
 import { joinWard } from '../models/users.js';
-import { findWard, findWards, insertWard, updateWard } from '../models/wards.js';
+import { findAllWards, findWard, findWards, insertWard, updateWard } from '../models/wards.js';
 import { inTransaction } from './inTransaction.js';
 
 export const createWard = (ctx, request) =>
@@ -28,7 +28,7 @@ export const changeWard = (ctx, id, request) =>
 
 /** The caller's wards, or the names of all, which anyone needs in order to move a patient. */
 export const listWards = ({ db, actor }, query) =>
-  findWards(db, query.all === 'true' ? undefined : actor.ward_ids);
+  query.all === 'true' ? findAllWards(db) : findWards(db, actor.ward_ids);
 
 export const listWardEvents = ({ db, wardId }, query) =>
   readPage(query, (page) => findWardEvents(db, wardId, page));

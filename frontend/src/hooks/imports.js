@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { MINUTE, SECOND } from '@twinlatch/rules';
+import { MINUTE, Refusal, SECOND } from '@twinlatch/rules';
 import { useEffect, useState } from 'react';
 import { discardFile } from '../services/discardFile';
 import { appendFile } from '../services/formFile';
@@ -42,7 +42,9 @@ export function useImport(kind, { onError }) {
     async mutationFn({ file, choices = {}, questions }) {
       const report = await sendFile(api, { ...target, file }, choices);
       const asked = { ...questions, ...questionsIn(report) };
-      setDraft({ id: newId(), file, choices, report, questions: asked, declined: [], readAt: Date.now() });
+      const stillDeclined = (line) => file === held && line.proposed && draft.declined.includes(line.row);
+      const declined = report.rows.filter(stillDeclined).map((line) => line.row);
+      setDraft({ id: newId(), file, choices, report, questions: asked, declined, readAt: Date.now() });
     },
     onError(error, { file }) {
       if (file !== held) discardFile(file);
@@ -56,7 +58,12 @@ export function useImport(kind, { onError }) {
         { ...target, file },
         { ...choices, unrestricted_rows: declined, client_id: id, commit: true },
       ),
-    { gcTime: 0, onMutate: () => setSent(0) },
+    {
+      gcTime: 0,
+      onMutate: () => setSent(0),
+      // A refusal means that the preview is out of date.
+      onError: (error, refused) => error instanceof Refusal && reading.mutate(refused),
+    },
   );
   const written = useRead(saving.isPending && `/imports/${saving.variables.id}/progress`, undefined, {
     refetchInterval: SECOND / 2,

@@ -15,9 +15,7 @@ export function zoneTitle(name) {
 export function findZones(query, most) {
   const words = searchWords(query);
   const startsWithIt = (zone) =>
-    [placeOf(zone.name), zone.countryName, ...zone.mainCities].some((place) =>
-      foldText(place).startsWith(words[0]),
-    );
+    [placeOf(zone.name), zone.countryName].some((place) => foldText(place).startsWith(words[0]));
   return rawTimeZones
     .filter((zone) =>
       hasWords(

@@ -1,7 +1,7 @@
 import { looksControlled } from '../controlled.js';
-import { checkItemChange, checkItemContent, itemTitle, stemOf } from '../items.js';
+import { checkItemContent, fixedFieldIn, itemTitle, stemOf } from '../items.js';
 import { barcodeKey } from '../scan/readScan.js';
-import { changesTo, nameKey, newValues, planRows, refuseRow } from './planning.js';
+import { changesTo, isSizeless, nameKey, newValues, planRows, refuseRow } from './planning.js';
 
 const HAS_STRENGTH = /\d ?(m?g|[uµμ]g|mcg|micrograms?|mmol|iu|units?)\b/i;
 
@@ -58,6 +58,7 @@ export function planItems(
       !restricted && !item.restricted && looksControlled(values.name) && !looksControlled(item.name);
     const changes = changesTo(item, {
       ...values,
+      unit: isSizeless(values.unit) ? undefined : values.unit,
       restricted: restricted || (proposed && !turnedDown.has(row)) || undefined,
     });
     if (!Object.keys(changes).length) return { item, action: 'same' };
@@ -67,7 +68,12 @@ export function planItems(
         `Row ${firstRows.get(item)} has the same name or barcode, with other details.`,
       );
     const changed = newValues(changes);
-    checkItemChange(item, changed);
+    const fixed = fixedFieldIn(item, changed);
+    if (fixed) {
+      const message = `Stock of ${itemTitle(item)} has moved, so its ${fixed.replace(/_/g, ' ')} cannot change from “${item[fixed] ?? ''}” to “${changed[fixed]}”.`;
+      throw refuseRow('item_fixed', message);
+    }
+    checkItemContent({ ...item, ...changed });
     writes.changes.push({ before: { ...item }, changed });
     return { item: Object.assign(item, changed), action: 'change', changes, ...(proposed && { proposed }) };
   }

@@ -2,26 +2,17 @@ import { formatQuantity, measureOf, readQuantity } from '../amounts.js';
 import { formatDay } from '../calendar.js';
 import { itemTitle, needsLot } from '../items.js';
 import { isExpired, storedLotKey } from '../lots.js';
-import { foldText } from '../text.js';
 import { itemFinder } from './itemFinder.js';
 import { placeKey, wardPlacement } from './placement.js';
-import { planRows, refuseRow } from './planning.js';
+import { countsLike, planRows, refuseRow } from './planning.js';
 
 const rowKey = (row) => `${row.item_id}${row.place}\t${row.lot_key}`;
 
-// "amp" and "ampoules" agree. "Each" names no size, so it agrees with anything.
-const unitStem = (unit) =>
-  foldText(unit)
-    .replace(/^(each|ea|pcs?|pieces?|units?)$/, '')
-    .slice(0, 3);
-
 function stockUnits({ quantity: amount, measure }, item) {
-  const [said, stocked] = [{ unit: measure ?? '' }, item].map((one) => measureOf(one).name);
-  if (unitStem(said) && unitStem(stocked) && unitStem(said) !== unitStem(stocked))
-    throw refuseRow(
-      'unit_differs',
-      `The row counts by the ${said}, but ${itemTitle(item)} is stocked by the ${stocked}.`,
-    );
+  if (measure && !countsLike(measure, item)) {
+    const message = `The row counts in “${measure}”, but ${itemTitle(item)} is counted in “${measureOf(item).name}”.`;
+    throw refuseRow('unit_differs', message);
+  }
   const { value, problem, step } = readQuantity(amount, item);
   if (!problem) return value;
   const fault = step ? `is counted in steps of ${step}` : 'cannot be stocked in so large a quantity';

@@ -1,3 +1,4 @@
+import { measureOf } from '../amounts.js';
 import { attempt, Refusal } from '../refusal.js';
 import { foldText } from '../text.js';
 
@@ -38,4 +39,15 @@ export function planRows(records, planRow) {
     else plan.rows.push({ row, ...value });
   }
   return plan;
+}
+
+/** "Each" and "piece" name no size of their own. */
+export const isSizeless = (unit) => /^(each|ea|pcs?|pieces?|units?)\.?$/i.test(unit);
+
+/** Whether a file's unit is the one in which an item's amounts are written: "amp" and "ampoules" are. */
+export function countsLike(unit, item) {
+  const { name, poured } = measureOf(item);
+  if (isSizeless(unit)) return !poured;
+  const [said, stocked] = [unit, name].map((word) => nameKey(word).replace(/(e?s|\.)$/, ''));
+  return isSizeless(name) || said.startsWith(stocked) || stocked.startsWith(said);
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { userStatus } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
+import { usePeople } from '../../hooks/people';
 import { useTimeText } from '../../hooks/timeText';
 import { dotted, initialsOf } from '../../utils/wording';
 import { Disc, Facts, Hero, Inline, Notice, Pill, Row, Stack, Text, TitleBar } from '../common';
 
 const STATUS_TONES = { invited: 'action', inactive: 'neutral' };
-const MOST_WARDS_NAMED = 2;
 
 const wardNames = (person, wards) =>
   wards.filter(({ id }) => person.ward_ids.includes(id)).map(({ name }) => name);
@@ -16,10 +16,7 @@ export function PersonRow({ person, wards, onPress }) {
   const { t } = useTranslation();
   const status = userStatus(person);
   const count = person.ward_ids.length;
-  const where =
-    wards && count && count <= MOST_WARDS_NAMED
-      ? wardNames(person, wards).join(', ')
-      : t('admin.ward.count', { count });
+  const where = wards && count === 1 ? wardNames(person, wards)[0] : t('admin.ward.count', { count });
   return (
     <Row
       letters={initialsOf(person.name)}
@@ -96,4 +93,10 @@ export function DeletionRequestBanner({ home }) {
       onPress={() => navigation.navigate('People', { status: 'deletion_requested' })}
     />
   );
+}
+
+/** The same for a Home that shows no ward's summary: an admin need not be on any ward. */
+export function LoneDeletionRequestBanner() {
+  const requests = usePeople({ status: 'deletion_requested' }).data;
+  return <DeletionRequestBanner home={{ deletion_requests: requests?.length }} />;
 }

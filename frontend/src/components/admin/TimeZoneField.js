@@ -25,14 +25,16 @@ export function TimeZoneField({ label, value, onChange, error }) {
   return (
     <Labelled label={label} error={error} hint={!matches && t('zoneHint')}>
       <Stack gap="sm">
+        <RowGroup>
+          <ZoneRow icon="globe" name={value} trailing={<Icon name="checkmark-circle" tone="action" />} />
+        </RowGroup>
         <SearchField label={t('findZone')} value={query} onChange={setQuery} />
-        {matches?.length === 0 ? (
-          <Text variant="caption">{t('noZone')}</Text>
-        ) : (
+        {matches?.length === 0 && <Text variant="caption">{t('noZone')}</Text>}
+        {matches?.length > 0 && (
           <RowGroup>
-            {matches?.map((name) => <ZoneRow key={name} name={name} onPress={() => choose(name)} />) ?? (
-              <ZoneRow icon="globe" name={value} trailing={<Icon name="checkmark-circle" tone="action" />} />
-            )}
+            {matches.map((name) => (
+              <ZoneRow key={name} name={name} onPress={() => choose(name)} />
+            ))}
           </RowGroup>
         )}
       </Stack>

@@ -3,6 +3,7 @@ import { isAdmin } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../../hooks/items';
 import { useUser, useWard } from '../../hooks/session';
+import { LoneDeletionRequestBanner } from '../admin/PersonParts';
 import { Row, RowGroup, Section } from '../common';
 
 /** Leads an admin or pharmacist from the first ward to the first stock, one step at a time. */
@@ -31,6 +32,7 @@ export function FirstSteps({ stock = { units: [], compartments: [] } }) {
 
   return (
     <>
+      {isAdmin(user) && <LoneDeletionRequestBanner />}
       <Section
         title={t('title')}
         note={t('progress', { done: steps.filter((step) => step.done).length, of: steps.length })}

@@ -13,15 +13,16 @@ export function PeopleScreen({ navigation, route }) {
   const [search, setSearch] = useState('');
   const status = FILTERS.find((filter) => filter === route.params?.status);
   const q = useSettledText(search).trim();
-  const people = usePeople({ q, status });
+  const wardId = route.params?.wardId;
+  const people = usePeople({ q, status, ward_id: wardId });
   const wards = useAllWards().data;
-  const empty = `empty.${q ? 'search' : (status ?? 'search')}`;
+  const empty = `empty.${q ? 'search' : (status ?? 'all')}`;
 
   return (
     <Screen
       scroll={false}
       title={t('title')}
-      subtitle={t('subtitle')}
+      subtitle={wardId ? wards?.find(({ id }) => id === wardId)?.name : t('subtitle')}
       actions={[{ icon: 'person-add', label: t('invite'), onPress: () => navigation.navigate('PersonForm') }]}
     >
       <QueryList

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { isTimeZone, wardSchema } from '@twinlatch/rules';
 import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,8 @@ import {
   NeedsConnection,
   NotLoaded,
   Panel,
+  Row,
+  RowGroup,
   Screen,
   toast,
   useRecordForm,
@@ -19,6 +22,7 @@ const deviceZone = () => [getCalendars()[0].timeZone ?? '', 'UTC'].find(isTimeZo
 
 function WardForm({ ward }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'admin.ward' });
+  const navigation = useNavigation();
   const leave = useLeave();
   const { control, unsaved, busy, submit } = useRecordForm({
     schema: wardSchema,
@@ -48,6 +52,16 @@ function WardForm({ ward }) {
           />
           <FormField control={control} name="time_zone" as={TimeZoneField} label={t('zone')} />
         </Panel>
+        {ward && (
+          <RowGroup>
+            <Row
+              icon="people"
+              title={t('people', { count: ward.people })}
+              caption={t('peopleHint')}
+              onPress={() => navigation.push('People', { wardId: ward.id })}
+            />
+          </RowGroup>
+        )}
       </NeedsConnection>
     </Screen>
   );

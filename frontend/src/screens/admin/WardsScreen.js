@@ -5,6 +5,7 @@ import { useNow } from '../../hooks/clock';
 import { useUser, useWard } from '../../hooks/session';
 import { useAllWards } from '../../hooks/wards';
 import { zoneTitle } from '../../utils/timeZones';
+import { dotted } from '../../utils/wording';
 
 export function WardsScreen({ navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'admin.ward' });
@@ -14,7 +15,7 @@ export function WardsScreen({ navigation }) {
   const now = useNow();
   const add = { icon: 'add', label: t('newTitle'), onPress: () => navigation.navigate('WardForm') };
 
-  const renderWard = ({ id, name, time_zone: zone }) => (
+  const renderWard = ({ id, name, time_zone: zone, people }) => (
     <Row
       icon="business"
       tone={ownIds.includes(id) ? 'action' : 'neutral'}
@@ -26,7 +27,10 @@ export function WardsScreen({ navigation }) {
           !ownIds.includes(id) && <Pill label={t('notYours')} />
         )
       }
-      caption={t('zoneNow', { name: zoneTitle(zone), time: wardClock(now, zone).time })}
+      caption={dotted(
+        t('people', { count: people }),
+        t('zoneNow', { name: zoneTitle(zone), time: wardClock(now, zone).time }),
+      )}
       onPress={() => navigation.navigate('WardForm', { id })}
     />
   );

@@ -42,6 +42,7 @@ function ColumnSheet({ title, headers, chosen, onChoose, onClose }) {
         tone={header === chosen ? 'action' : 'fieldLine'}
       />
     ),
+    label: header === chosen ? t('chosen', { header: header ?? t('none') }) : undefined,
     onPress: () => onChoose(header),
   });
   return (

@@ -12,6 +12,7 @@ import {
   Screen,
   Stack,
   Text,
+  toast,
   Waiting,
 } from '../../components/common';
 import { Totals } from '../../components/imports/Totals';
@@ -29,7 +30,7 @@ export function ProgressStep({ kind, file, sent, written }) {
   const percent = Math.floor(100 * share);
   const phase = t(written ? 'saving' : sent < 1 ? 'sending' : 'checking');
   return (
-    <Screen title={t('title')} subtitle={useImportTitle(kind)}>
+    <Screen title={t('title')} subtitle={useImportTitle(kind)} onStepBack={() => toast.note(t('wait'))}>
       <Panel>
         <Waiting label={file.name} />
         <Inline

@@ -59,16 +59,18 @@ export function PreviewStep({ kind, flow: { draft, reading, saving, setRestricte
       )}
       <Totals kind={kind} summary={summary} declined={declined.length} />
       {!count && !summary.problems && <Notice tone="success">{t('preview.nothing')}</Notice>}
-      <Choices
-        unlabelled
-        label={t('preview.show')}
-        options={Object.entries(lists).map(([value, list]) => ({
-          value,
-          label: t(`preview.lists.${value}`, { figure: list.length }),
-        }))}
-        value={shown}
-        onChange={setWanted}
-      />
+      {Object.keys(lists).length > 1 && (
+        <Choices
+          unlabelled
+          label={t('preview.show')}
+          options={Object.entries(lists).map(([value, list]) => ({
+            value,
+            label: t(`preview.lists.${value}`, { figure: list.length }),
+          }))}
+          value={shown}
+          onChange={setWanted}
+        />
+      )}
       {shown === 'problems' && <Notice tone="danger">{t('preview.mend')}</Notice>}
       {shown === 'proposed' && <Notice tone="restricted">{t('preview.proposal')}</Notice>}
     </>
