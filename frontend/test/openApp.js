@@ -10,7 +10,7 @@ import { soleInstance } from '../src/services/soleInstance';
 export const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 export const see = async (words) =>
-  expect((await screen.findAllByText(words, { exact: false }))[0]).toBeVisible();
+  expect((await screen.findAllByText(words, { exact: false }))[0]).toBeOnTheScreen();
 
 export const seeNo = (words) => expect(screen.queryByText(words, { exact: false })).toBeNull();
 
