@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { eventually } from '../../test/support/hands.js';
+import { waitUntil } from '../../test/support/waitUntil.js';
 import { GLOVES, MORPHINE, openHospital, ORAL_MORPHINE, PARACETAMOL } from '../../test/support/hospital.js';
 import { importer } from '../../test/support/spreadsheets.js';
 import { sql } from '../src/models/sql.js';
@@ -172,7 +172,7 @@ test('a long import shows its progress, shows no stock before it ends, and leave
     await db.rows(sql`update compartments set archived = true where id = ${last.id}`);
     const file = stockFile(...lots, `Naproxen,,,N,${LATER},1,,`);
     refused = assert.rejects(commit('stock', file, { client_id: id }), { code: 'compartment_archived' });
-    const { done, total } = await eventually(() => pharmacist.get(`/imports/${id}/progress`));
+    const { done, total } = await waitUntil(() => pharmacist.get(`/imports/${id}/progress`));
     assert.ok(done > 0 && done < total);
     assert.deepEqual([await admin.get(`/imports/${id}/progress`), await stockOf(item)], [null, 0]);
   });

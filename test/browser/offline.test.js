@@ -33,7 +33,7 @@ async function fillInTablets(quantity) {
 test('check 12: a dispense made in airplane mode, between two restarts, is recorded once on reconnect', async () => {
   await page.evaluate(() => navigator.serviceWorker.ready);
   for (const subject of ['stock', 'patients'])
-    await eventually(async () => (await stored()).includes(`${subject}/${ward.id}`));
+    await waitUntil(async () => (await stored()).includes(`${subject}/${ward.id}`));
   await phone.setOffline(true);
   await page.reload();
   await fillInTablets('2');

@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { formatDay } from '@twinlatch/rules';
 import { openBrowser } from '../support/browser.js';
-import { eventually } from '../support/hands.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { GLOVES, MORPHINE, openHospital, PARACETAMOL } from '../support/hospital.js';
 import { approvedOrder, draftOrder } from '../support/orders.js';
 
@@ -15,7 +15,7 @@ const ingrid = await browser.phone(await ward.hire('Ingrid Solberg', 'pharmacist
 
 const named = (name) => ({ ...PARACETAMOL, name });
 const read = (order) => ward.nurse.get(`/orders/${order.id}`);
-const balanceBecomes = (shelf, quantity) => eventually(async () => (await ward.balance(shelf)) === quantity);
+const balanceBecomes = (shelf, quantity) => waitUntil(async () => (await ward.balance(shelf)) === quantity);
 
 async function typeArrival(phone, name, quantity) {
   await phone.tap(name);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DEMO_USERS } from '../../dev/demo/index.js';
 import { apiClient } from '../../dev/lib/apiClient.js';
 import { administer } from '../../dev/lib/postgres.js';
-import { eventually } from '../support/hands.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { openHospital } from '../support/hospital.js';
 import { freePort, runProgram } from '../support/programs.js';
 import { emptyDatabase } from '../support/server.js';
@@ -23,7 +23,7 @@ test('it makes its database, starts a broken-off load again, and loads the demo 
   t.after(database.drop);
   const interrupted = await runDevApi(t, database.url);
   await interrupted.printed(/Loading the demo/);
-  await eventually(async () => (await administer('select from items', database.name)).rowCount);
+  await waitUntil(async () => (await administer('select from items', database.name)).rowCount);
   await interrupted.stop('SIGINT');
 
   async function start() {

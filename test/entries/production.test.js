@@ -7,7 +7,7 @@ import pg from 'pg';
 import { Agent, setGlobalDispatcher } from 'undici';
 import { apiClient } from '../../dev/lib/apiClient.js';
 import { administer } from '../../dev/lib/postgres.js';
-import { eventually } from '../support/hands.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { MORPHINE } from '../support/hospital.js';
 import { freePort, runProgram } from '../support/programs.js';
 import { emptyDatabase } from '../support/server.js';
@@ -217,7 +217,7 @@ test('a stop takes no new request, and answers the one that is under way', async
   await blocker.query('begin; lock table refresh_tokens');
   const underWay = apiClient(server.url).send('POST', '/auth/refresh', { refresh_token: 'unknown' });
   const waiting = "select from pg_locks where not granted and relation = 'refresh_tokens'::regclass";
-  await eventually(async () => (await blocker.query(waiting)).rowCount);
+  await waitUntil(async () => (await blocker.query(waiting)).rowCount);
 
   const ended = server.stop();
   await server.printed(/Stopping/);

@@ -1,5 +1,6 @@
 // Works the app as a person does: by the names and words on the screen.
 import { codeIn } from './signIn.js';
+import { waitUntil } from './waitUntil.js';
 
 /** Names and texts match in part. Give a RegExp for anything stricter. */
 export function phoneOn(page, server) {
@@ -61,7 +62,7 @@ export function phoneOn(page, server) {
       await popup.getByRole('button', { name: 'Send code' }).click();
       const field = popup.getByLabel('Code', { exact: true });
       await field.waitFor();
-      const message = await eventually(() => server.mail.slice(mailed).findLast((mail) => mail.to === email));
+      const message = await waitUntil(() => server.mail.slice(mailed).findLast((mail) => mail.to === email));
       await field.fill(codeIn(message));
       await Promise.all([
         popup.waitForEvent('close'),
@@ -75,15 +76,4 @@ export function phoneOn(page, server) {
     },
   };
   return phone;
-}
-
-/** Waits until `check` gives something truthy, and gives that. */
-export async function eventually(check, timeout = 30_000) {
-  const deadline = Date.now() + timeout;
-  for (;;) {
-    const result = await check();
-    if (result) return result;
-    if (Date.now() > deadline) throw new Error(`This never came true: ${check}`);
-    await new Promise((resolve) => setTimeout(resolve, 50));
-  }
 }

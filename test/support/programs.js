@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { eventually } from './hands.js';
+import { waitUntil } from './waitUntil.js';
 
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -25,7 +25,7 @@ export function runProgram(t, args, { env, cwd = new URL('../..', import.meta.ur
   t.after(() => stop('SIGKILL'));
 
   async function printed(pattern) {
-    await eventually(() => pattern.test(output) || child.exitCode !== null, 180_000);
+    await waitUntil(() => pattern.test(output) || child.exitCode !== null, 180_000);
     if (!pattern.test(output))
       throw new Error(`It ended without printing ${pattern}:\n${(await ended).output}`);
   }
