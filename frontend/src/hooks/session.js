@@ -28,6 +28,12 @@ export const useDevicePeople = () =>
 /** Why the app signed someone out (ended) or locked (pinAgain) unasked, or null. */
 export const useSessionNotice = () => useRoster((state) => state.notice);
 
+/** Whether the user has a PIN that this device could not check without the server. */
+export function useLacksOfflinePin() {
+  const user = useUser();
+  return useStore(useDevice().pinChecks, (held) => held[user.id] === false) && user.has_pin;
+}
+
 /** What keeps the app from starting (elsewhere or broken), and how to `mend` it. */
 export function useStartProblem() {
   const { takeOver, start } = useDevice();

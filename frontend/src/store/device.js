@@ -148,6 +148,7 @@ export function createDevice(services) {
   return {
     ...parts,
     actions: session.actions,
+    pinChecks: session.pinChecks,
     noteActivity: idleLock.noteActivity,
     openForm: createOperations({ ...parts, newId: services.newId }),
     newId: services.newId,

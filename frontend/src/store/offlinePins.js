@@ -1,4 +1,5 @@
 import { HOUR, PIN_TRIES, Refusal } from '@twinlatch/rules';
+import { createStore } from 'zustand/vanilla';
 import { currentTime } from '../services/clock';
 
 const LIFE_MS = 12 * HOUR;
@@ -13,14 +14,25 @@ function wrongPin(left) {
 
 /** Checks a PIN with no connection, for 12 hours after the server last accepted it on this device. */
 export function createOfflinePins({ pinSecrets, cipher, newId }) {
-  const save = (userId, record) => pinSecrets.setItem(nameOf(userId), JSON.stringify(record));
-  const forget = (userId) => pinSecrets.removeItem(nameOf(userId));
+  /** By user id, whether a check is held. */
+  const store = createStore(() => ({}));
+
+  async function save(userId, record) {
+    await pinSecrets.setItem(nameOf(userId), JSON.stringify(record));
+    store.setState({ [userId]: true });
+  }
+
+  function forget(userId) {
+    store.setState({ [userId]: false });
+    return pinSecrets.removeItem(nameOf(userId));
+  }
 
   async function find(userId) {
     const record = JSON.parse(await pinSecrets.getItem(nameOf(userId)));
-    if (!record || (record.tries > 0 && currentTime() < record.until)) return record;
-    await forget(userId);
-    return null;
+    const isGood = record?.tries > 0 && currentTime() < record.until;
+    store.setState({ [userId]: isGood });
+    if (record && !isGood) await forget(userId);
+    return isGood ? record : null;
   }
 
   async function spendTry(userId) {
@@ -30,6 +42,7 @@ export function createOfflinePins({ pinSecrets, cipher, newId }) {
   }
 
   return {
+    store,
     forget,
     spendTry,
     /** Also erases a record whose time is up. */

@@ -180,6 +180,7 @@ export function createSession({ services, roster, connection }) {
     actions,
     send,
     credentials,
+    pinChecks: pins.store,
     eraseLapsedPins: () => Promise.all(Object.keys(state().people).map(pins.canCheck)),
 
     /** Reads the roster back, without anyone whose tokens are gone. */

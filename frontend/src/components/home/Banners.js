@@ -2,6 +2,7 @@ import { DeletionRequestBanner } from '../admin/PersonParts';
 import { OverdueHandovers } from '../counts/HandoverStatus';
 import { BagWasteBanner, RecalledBagsBanner } from '../iv/BagNotices';
 import { ApprovalBanner } from '../orders/ApprovalBanner';
+import { OfflinePinBanner } from '../session/OfflinePinBanner';
 import { PersonalNotices } from './PersonalNotices';
 import { CountersignatureBanner, OpenDoseBanner, RequestBanners } from './WitnessBanners';
 
@@ -16,6 +17,7 @@ const BANNERS = [
   OverdueHandovers,
   ApprovalBanner,
   DeletionRequestBanner,
+  OfflinePinBanner,
 ];
 
 export const Banners = ({ home }) => BANNERS.map((Banner, index) => <Banner key={index} home={home} />);

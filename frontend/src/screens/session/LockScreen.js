@@ -8,7 +8,6 @@ import {
   Message,
   Page,
   Pill,
-  PinPad,
   Row,
   RowGroup,
   Stack,
@@ -16,32 +15,22 @@ import {
 } from '../../components/common';
 import { PeopleStrip } from '../../components/session/PeopleStrip';
 import { SessionNotice, UnsentNotices } from '../../components/session/SessionNotices';
+import { UnlockPad } from '../../components/session/UnlockPad';
 import { useEmailSignIn } from '../../components/session/useEmailSignIn';
 import { useOnline } from '../../hooks/connection';
-import { useDevicePeople, useSessionActions, useDeviceTask, useUser } from '../../hooks/session';
-import { buzzRefused } from '../../services/haptics';
-import { failureText } from '../../utils/failureText';
+import { useDevicePeople, useUser } from '../../hooks/session';
 import { dotted, firstName, initialsOf } from '../../utils/wording';
 
 const CENTRED = { flexGrow: 1, justifyContent: 'center' };
 
 function Unlocking({ person }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'session.lock' });
-  const { unlock } = useSessionActions();
-  const { mutate, isPending, error } = useDeviceTask((pin) => unlock(person.id, pin), {
-    onError: buzzRefused,
-  });
   const name = firstName(person.name);
   if (!person.has_pin)
     return <Message icon="keypad" title={t('noPinTitle', { name })} message={t('noPin')} />;
   return (
     <Stack style={CENTRED}>
-      <PinPad
-        prompt={t('enterPin', { name })}
-        busy={isPending}
-        error={error && failureText(error)}
-        onComplete={mutate}
-      />
+      <UnlockPad person={person} />
     </Stack>
   );
 }
