@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { HOUR } from '@twinlatch/rules';
 import { openBrowser } from '../support/browser.js';
 import { MORPHINE, openHospital } from '../support/hospital.js';
 import { additive, CEFUROXIME, openIvWard } from '../support/iv.js';
@@ -14,6 +15,16 @@ await ward.stock(MORPHINE, [
   { lot: 'OLD', expiry: ward.day(90), quantity: 1 },
   { lot: 'NEW', quantity: 9 },
 ]);
+
+const lapsed = {
+  prepared_at: ward.inHours(-72),
+  expires_at: ward.inHours(-1),
+  patient_id: (await ward.admit({ name: 'Priya Nair' })).id,
+};
+hospital.clock.advance(-71 * HOUR);
+const [waiting, running] = [await ward.prepare(lapsed), await ward.start(await ward.prepare(lapsed))];
+hospital.clock.reset();
+
 const browser = await openBrowser(hospital);
 const phone = await browser.phone(ward.pharmacist);
 
@@ -161,4 +172,22 @@ test('a bag that a colleague starts after the match is stopped at the last tap',
   await ward.start(bag);
   await phone.tap('Start the bag');
   await phone.see('It has already been hung.');
+});
+
+test('an expired bag can only be discarded, and one that expired while running is stopped at its real time', async () => {
+  await phone.open(`bag?id=${waiting.id}`);
+  await phone.see('This bag has expired');
+  await phone.seeNo('Scan to start');
+  await phone.tap('Discard');
+  await phone.choose('Expired');
+  await phone.tap('Discard the bag');
+  await phone.see('Bag discarded');
+
+  await phone.open(`bag?id=${running.id}`);
+  await phone.tap('Stop this bag');
+  await phone.choose('Earlier');
+  await phone.choose('Yesterday');
+  await phone.fill('Time', '12:30');
+  await phone.tap('Record the stop');
+  await phone.see('Yesterday, 12:30');
 });

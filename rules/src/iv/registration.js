@@ -31,7 +31,7 @@ export function latestBagExpiry(lots, timeZone) {
   return expiry ? wardInstant(shiftDay(expiry, 1), '00:00', timeZone) : null;
 }
 
-export function checkBagTimes({ prepared_at: preparedAt, expires_at: expiresAt }, lots, { now, timeZone }) {
+function checkBagTimes({ prepared_at: preparedAt, expires_at: expiresAt }, lots, { now, timeZone }) {
   about('prepared_at', () => occurrence({ occurred_at: preparedAt }, now));
   if (new Date(expiresAt) <= new Date(preparedAt))
     throw badField('expires_at', 'expires_before_prepared', 'The bag must expire after it was prepared.');
