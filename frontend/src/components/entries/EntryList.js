@@ -26,8 +26,9 @@ export function EntryList({ query, about, ...list }) {
   const lines = useMemo(() => {
     const folded =
       data && foldEntries(data).map((line) => ({ ...line, day: dayOf(line.created_at ?? line.occurred_at) }));
-    // The rest of the last line's rows may be on the next page.
-    return hasNextPage ? folded?.slice(0, -1) : folded;
+    // The rest of the last operation's rows may be on the next page.
+    const whole = folded?.filter((line) => line.client_id !== data.at(-1).client_id);
+    return hasNextPage && whole?.length ? whole : folded;
   }, [data, hasNextPage, dayOf]);
   return (
     <QueryList

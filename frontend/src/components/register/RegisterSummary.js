@@ -64,14 +64,15 @@ function IntegritySheet({ book, integrity, onClose }) {
   );
 }
 
-/** The balance, and how much of the record is known to be sound. */
-export function RegisterSummary({ book, register }) {
+/** The balance, and how much of the record is known to be sound. The `lines` on screen were checked too. */
+export function RegisterSummary({ book, register, lines }) {
   const t = useWords();
   const [explaining, setExplaining] = useState(false);
-  const { integrity } = register;
+  const problem = register.integrity.problem ?? lines?.find((line) => line.problem)?.problem;
+  const integrity = problem ? { ...register.integrity, state: 'damaged', problem } : register.integrity;
   const { amount, unit } = quantityParts(register.balance, register.item);
   const checked = integrity.entries - integrity.checked_from + 1;
-  const hasVerdict = checked > 0 || Boolean(integrity.problem);
+  const hasVerdict = checked > 0 || Boolean(problem);
   return (
     <>
       <Panel onPress={hasVerdict ? () => setExplaining(true) : undefined}>
@@ -90,7 +91,7 @@ export function RegisterSummary({ book, register }) {
           )}
         </Inline>
       </Panel>
-      {integrity.problem && <Damage problem={integrity.problem} />}
+      {problem && <Damage problem={problem} />}
       {explaining && (
         <IntegritySheet book={book} integrity={integrity} onClose={() => setExplaining(false)} />
       )}

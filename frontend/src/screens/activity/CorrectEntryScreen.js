@@ -51,7 +51,7 @@ function Undoing({ line }) {
 
 export function CorrectEntryScreen({ route }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'activity.correct' });
-  const { id } = route.params;
+  const { id } = route.params ?? {};
   const leave = useLeave();
   const query = useEntry(id);
   const [reason, setReason] = useState('');

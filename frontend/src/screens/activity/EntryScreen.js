@@ -16,7 +16,7 @@ const dispensesIn = (entries) => [...new Set(entries.map((entry) => entry.dispen
 export function EntryScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { moment } = useTimeText();
-  const { id } = route.params;
+  const { id } = route.params ?? {};
   const user = useUser();
   const now = useNow();
   const query = useEntry(id);

@@ -17,7 +17,7 @@ const LONGEST_TITLE = 40;
 const renderLine = (line) =>
   line.type === 'count' ? <CountLineRow line={line} /> : <EntryRow line={line} about="compartment" />;
 
-export function RegisterScreen({ route: { params: book } }) {
+export function RegisterScreen({ route: { params: book = {} } }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'register' });
   const [filters, setFilters] = useState({});
   const [exporting, setExporting] = useState(false);
@@ -39,7 +39,7 @@ export function RegisterScreen({ route: { params: book } }) {
   const header = (
     <>
       {!fits && <ItemHeading item={register.item} />}
-      <RegisterSummary book={book} register={register} />
+      <RegisterSummary book={book} register={register} lines={lines.data} />
       {register.closed && <Notice icon="archive">{t('closedAdvice')}</Notice>}
       <RegisterFilters book={book} filters={filters} onChange={setFilters} />
     </>

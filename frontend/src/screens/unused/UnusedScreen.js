@@ -1,5 +1,5 @@
 import { formatDose, formatQuantity, itemTitle } from '@twinlatch/rules';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Choices,
@@ -10,6 +10,7 @@ import {
   NotLoaded,
   Panel,
   Screen,
+  Stack,
   toast,
 } from '../../components/common';
 import { placeOf } from '../../components/entries/EntryDetail';
@@ -27,7 +28,7 @@ import { dotted, shortName } from '../../utils/wording';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'unused' }).t;
 
-function TakenOut({ dispense }) {
+function TakenOut({ dispense, onLayout }) {
   const t = useWords();
   const { when } = useTimeText();
   const { item, patient } = dispense;
@@ -36,7 +37,7 @@ function TakenOut({ dispense }) {
     place: placeOf(dispense),
   });
   return (
-    <>
+    <Stack onLayout={onLayout}>
       {patient && <PatientPanel patient={patient} />}
       <Panel>
         <ItemHeading
@@ -44,13 +45,15 @@ function TakenOut({ dispense }) {
           caption={`${taken}\n${dotted(when(dispense.occurred_at), shortName(dispense.user_name))}`}
         />
       </Panel>
-    </>
+    </Stack>
   );
 }
 
 function UnusedForm({ dispense }) {
   const t = useWords();
   const leave = useLeave();
+  const page = useRef(null);
+  const fieldsTop = useRef(0);
   const [tried, setTried] = useState(false);
   const form = useUnusedForm(dispense);
   const { item, type, lateEntry, body } = form;
@@ -67,13 +70,26 @@ function UnusedForm({ dispense }) {
     },
   });
 
+  function showProblem() {
+    if (!lateEntry.ready || form.errors.occurred_at) page.current?.scrollToEnd();
+    else page.current?.scrollTo({ y: fieldsTop.current });
+  }
+
   function save(withWitness) {
     setTried(true);
-    if (!form.complete) return;
+    if (!form.complete) return requestAnimationFrame(showProblem);
     const amount = body.dose ? formatDose(body.dose, item.dose_unit) : formatQuantity(body.quantity, item);
     const words = { amount, item: itemTitle(item), place: placeOf(dispense) };
     const label = t(`label.${type}`, words);
-    saving.save({ path: '/transactions', body, witnessed: withWitness, queueable, dispense, label, words });
+    return saving.save({
+      path: '/transactions',
+      body,
+      witnessed: withWitness,
+      queueable,
+      dispense,
+      label,
+      words,
+    });
   }
 
   const footer = (
@@ -101,8 +117,16 @@ function UnusedForm({ dispense }) {
   ];
   const hasChoice = Boolean(types[0]) || type === 'return';
   return (
-    <Screen title={t(hasChoice ? 'title' : 'types.waste')} unsaved={form.touched} footer={footer}>
-      <TakenOut dispense={dispense} />
+    <Screen
+      title={t(hasChoice ? 'title' : 'types.waste')}
+      scrollRef={page}
+      unsaved={form.touched}
+      footer={footer}
+    >
+      <TakenOut
+        dispense={dispense}
+        onLayout={({ nativeEvent: { layout } }) => (fieldsTop.current = layout.y + layout.height)}
+      />
       {hasChoice && (
         <Choices unlabelled label={t('title')} options={types} value={type} onChange={form.setType} />
       )}
@@ -128,7 +152,7 @@ function NothingOut({ dispense: { account, open_dose: open } }) {
 /** Returns or wastes what is still out of one dispense. */
 export function UnusedScreen({ route }) {
   const t = useWords();
-  const query = useDispense(route.params.dispenseId);
+  const query = useDispense(route.params?.dispenseId);
   const dispense = query.data;
   if (dispense && dispense.account.out !== '0')
     return <UnusedForm key={dispense.dispense_id} dispense={dispense} />;

@@ -109,7 +109,7 @@ function WasteForm({ compartment, stockLotId }) {
 
 export function WasteStockScreen({ route }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'unused.stock' });
-  const { compartmentId, stockLotId } = route.params;
+  const { compartmentId, stockLotId } = route.params ?? {};
   const stock = useStock();
   const compartment = stock.data?.compartments.find(({ id }) => id === compartmentId);
   if (compartment?.quantity > 0) return <WasteForm compartment={compartment} stockLotId={stockLotId} />;
