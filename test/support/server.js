@@ -33,9 +33,9 @@ export async function throwawayDatabase() {
   return database;
 }
 
-/** The real server on a free port and a throwaway database. Mail lands in `mail`. */
-export async function startServer({ settings: overrides, log = createLog('error') } = {}) {
-  const database = await throwawayDatabase();
+/** Starts the real server on a free port, on `database` or a new one; `stop` drops it. Sent mail is in `mail`. */
+export async function startServer({ settings: overrides, log = createLog('error'), database } = {}) {
+  database ??= await throwawayDatabase();
   const db = openDatabase({ connectionString: database.url, max: 10 }, log);
   const http = createServer().listen(0, '127.0.0.1');
   await once(http, 'listening');
