@@ -1,5 +1,7 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import pg from 'pg';
+import { createCircuitBreaker } from './circuitBreaker.js';
+import { DATABASE_TIMEOUTS, isDatabaseTimeout } from './databaseAvailability.js';
 import { GatheringSocket } from './gatheringSocket.js';
 
 const DEADLOCK = '40P01';
@@ -56,7 +58,7 @@ async function inTransaction(pool, begin, work) {
 export function openDatabase(options, log) {
   const pool = new pg.Pool({
     max: 16,
-    connectionTimeoutMillis: 5000,
+    ...DATABASE_TIMEOUTS,
     ...options,
     types,
     pipeline: true,
@@ -65,11 +67,15 @@ export function openDatabase(options, log) {
   pool.on('error', (error) => log.warn(`An idle database connection was lost: ${error.message}`));
   // A connection lost while in use fails its query. With no listener it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
+  const runGuarded = createCircuitBreaker({
+    isTimeout: isDatabaseTimeout,
+    probe: () => pool.query('select'),
+  });
 
   async function transaction(work) {
     for (let tries = 1; ; tries += 1) {
       try {
-        return await inTransaction(pool, 'begin', work);
+        return await runGuarded(() => inTransaction(pool, 'begin', work));
       } catch (error) {
         if (error.code !== DEADLOCK || tries === DEADLOCK_TRIES) throw error;
         log.warn('A transaction met a deadlock and is run again.');
@@ -78,10 +84,11 @@ export function openDatabase(options, log) {
   }
 
   return {
-    ...queriesOn(pool),
+    ...queriesOn({ query: (statement) => runGuarded(() => pool.query(statement)) }),
     transaction,
     /** Several reads that see the database at one instant, and block no writer. */
-    snapshot: (work) => inTransaction(pool, 'begin isolation level repeatable read read only', work),
+    snapshot: (work) =>
+      runGuarded(() => inTransaction(pool, 'begin isolation level repeatable read read only', work)),
     /** For a long read, between its batches: pauses for a moment if any other request is at work. */
     async giveWay() {
       await setImmediate();

@@ -1,4 +1,5 @@
 import { badField, Refusal } from '@twinlatch/rules';
+import { isDatabaseUnavailable } from '../lib/databaseAvailability.js';
 import { MAX_BODY_KILOBYTES } from './jsonBody.js';
 
 const taken = (field, code, message) => () => badField(field, code, message, { status: 409 });
@@ -22,12 +23,6 @@ const CONSTRAINTS = {
   ),
 };
 
-// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout), and the socket's own errors.
-const AWAY_CODE =
-  /^(08|53|57|25006|25P03|40P01|55000|55P03|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|ENETUNREACH|EAI_AGAIN)/;
-const AWAY_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client .* not queryable)/;
-
 /** The refusal that an error amounts to, or null if it is the server's own fault. */
 export function refusalFor(error) {
   if (error instanceof Refusal) return error;
@@ -45,7 +40,7 @@ export function refusalFor(error) {
   // SQLSTATE class 22: a value that its column cannot hold.
   if (/^22/.test(error.code))
     return new Refusal('invalid_input', 'A value is out of range or malformed.', { status: 400 });
-  if (AWAY_CODE.test(error.code) || AWAY_MESSAGE.test(error.message)) {
+  if (isDatabaseUnavailable(error)) {
     return new Refusal('unavailable', 'The server cannot reach its database. Try again shortly.', {
       status: 503,
     });

@@ -4,6 +4,14 @@ import { insertAll, raw, sql } from './sql.js';
 /** Makes imports take turns until the transaction ends, on any server. */
 export const lockImports = (db) => db.rows(sql`select pg_advisory_xact_lock(hashtextextended('imports', 0))`);
 
+/** Awaits `task` with a longer idle timeout for the transaction, since planning waits for the file thread. */
+export async function withLongIdleTimeout(db, task) {
+  await db.rows(sql`set local idle_in_transaction_session_timeout to '5min'`);
+  const result = await task();
+  await db.rows(sql`set local idle_in_transaction_session_timeout to default`);
+  return result;
+}
+
 /**
  * An import can grow a table a thousandfold within one transaction. Plans that were made while it was small,
  * those of its foreign keys included, would read all of it for every row.

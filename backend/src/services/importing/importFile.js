@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { badField, checkInput, importChoicesSchema, Refusal, wardDay } from '@twinlatch/rules';
 import { offThread } from '../../lib/offThread.js';
 import { findEventDetails, recordEvent } from '../../models/audit.js';
-import { findKnown, lockImports, planForGrowth } from '../../models/imports.js';
+import { findKnown, lockImports, planForGrowth, withLongIdleTimeout } from '../../models/imports.js';
 import { findWard } from '../../models/wards.js';
 import { runOperation } from '../operations.js';
 import { inTurn, withProgress } from './pacing.js';
@@ -53,7 +53,7 @@ function commit(ctx, kind, request, plan) {
     async work(op) {
       // The plan is made again under the lock, so of two copies of a file sent at once the second adds nothing.
       await Promise.all([lockImports(op.db), planForGrowth(op.db)]);
-      const planned = await plan(op.db);
+      const planned = await withLongIdleTimeout(op.db, () => plan(op.db));
       report = planned.report;
       checkSound(report);
       const { summary } = report;
