@@ -4,6 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
+import { resolveTimeZone } from './timeZones.js';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -39,20 +40,10 @@ const formatters = new Map();
 function formatterFor(timeZone) {
   if (!formatters.has(timeZone)) {
     const digits = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
-    formatters.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, hour12: false, ...digits }));
+    const options = { timeZone: resolveTimeZone(timeZone), hour12: false, ...digits };
+    formatters.set(timeZone, new Intl.DateTimeFormat('en-US', options));
   }
   return formatters.get(timeZone);
-}
-
-export function isTimeZone(name) {
-  // Newer engines also take offsets such as "+02:00", which know nothing of summer time.
-  if (!/^[A-Za-z]/.test(name)) return false;
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone: name });
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 /** What the ward's calendar and wall clock show at an instant: `{ day, time: 'HH:mm' }`. */

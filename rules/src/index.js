@@ -47,6 +47,7 @@ export * from './schemas/witnessing.js';
 export * from './suggestedOrder.js';
 export * from './signIn.js';
 export * from './text.js';
+export { isTimeZone } from './timeZones.js';
 export * from './timing.js';
 export * from './transfers.js';
 export * from './typedDates.js';

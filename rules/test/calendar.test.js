@@ -34,6 +34,15 @@ test('a time zone is a place, not an offset', () => {
   ]);
 });
 
+test('a renamed time zone works on an engine that accepts only its former name', (t) => {
+  const { DateTimeFormat } = Intl;
+  t.mock.method(Intl, 'DateTimeFormat', function createFormatter(locale, options) {
+    if (options.timeZone === 'Asia/Kolkata') throw new RangeError('Incorrect timeZone information provided');
+    return new DateTimeFormat(locale, options);
+  });
+  assert.deepEqual(wardClock('2031-03-31T19:00:00Z', 'Asia/Kolkata'), { day: '2031-04-01', time: '00:30' });
+});
+
 test("a moment is shown on the ward's clock, where midnight opens the new day", () => {
   assert.equal(formatMoment('2031-03-31T11:00:00Z', 'Pacific/Auckland'), '1 Apr 2031, 00:00');
   assert.equal(formatMoment('2031-03-31T11:00:00Z', 'America/Los_Angeles'), '31 Mar 2031, 04:00');

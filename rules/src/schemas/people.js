@@ -1,4 +1,4 @@
-import { isTimeZone } from '../calendar.js';
+import { isTimeZone } from '../timeZones.js';
 import { ROLES } from '../roles.js';
 import { pinProblem } from '../witnessing.js';
 import * as f from './fields.js';
