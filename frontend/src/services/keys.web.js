@@ -27,5 +27,3 @@ export function watchKeys(onKey) {
     if (!watchers.length) document.removeEventListener('keydown', hear, true);
   };
 }
-
-export const SEES_KEYS = true;

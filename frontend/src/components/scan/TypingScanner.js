@@ -1,58 +1,70 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { Keyboard, TextInput } from 'react-native';
-import { SEES_KEYS, watchKeys } from '../../services/keys';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, Platform, TextInput } from 'react-native';
+import { Portal } from 'react-native-paper';
 
-const FORGET_AFTER_MS = 1000;
-const UNSEEN = { position: 'absolute', width: 1, height: 1, opacity: 0 };
+const FOCUS_CHECK_INTERVAL_MS = 300;
+const HIDDEN_STYLE = { position: 'absolute', width: 1, height: 1, opacity: 0 };
 
-function KeyListener({ onRead, onSeparatorInField }) {
-  const typed = useRef({ text: '', at: 0 });
-  const hear = useEffectEvent((key, { inField }) => {
-    if (inField) {
-      onSeparatorInField(key);
-      return true;
-    }
-    const text = Date.now() - typed.current.at < FORGET_AFTER_MS ? typed.current.text : '';
-    if (key === 'Enter' && text) {
-      typed.current = { text: '', at: 0 };
-      onRead(text);
-      return true;
-    }
-    // A lone space presses the focused button.
-    if (key.length !== 1 || (key === ' ' && !text)) return false;
-    typed.current = { text: text + key, at: Date.now() };
-    return true;
-  });
-  useEffect(() => watchKeys((...heard) => hear(...heard)), []);
-  return null;
+/** Returns a ref for an input that takes the focus whenever no visible input is in use. */
+function useFallbackFocus() {
+  const inputRef = useRef(null);
+  useEffect(() => {
+    const focusInput = () => inputRef.current?.focus();
+    // React Native has no global blur event, and emits no keyboard event while a scanner replaces the keyboard.
+    const timer = setInterval(() => {
+      if (!TextInput.State.currentlyFocusedInput()) focusInput();
+    }, FOCUS_CHECK_INTERVAL_MS);
+    // Android's back button hides the keyboard but leaves its input focused.
+    const subscription =
+      Platform.OS === 'android' ? Keyboard.addListener('keyboardDidHide', focusInput) : null;
+    return () => {
+      clearInterval(timer);
+      subscription?.remove();
+    };
+  }, []);
+  return inputRef;
 }
 
-function HiddenField({ onRead }) {
-  const field = useRef(null);
-  // It takes the keys back whenever the user has finished with a visible field.
-  useEffect(() => {
-    const watch = Keyboard.addListener('keyboardDidHide', () => field.current?.focus());
-    return () => watch.remove();
-  }, []);
-  function submit({ nativeEvent: { text } }) {
-    field.current.clear();
-    if (text) onRead(text);
+function HiddenInput({ onRead }) {
+  const inputRef = useFallbackFocus();
+  // Controlled, because the native input drops a `clear()` that JavaScript sends while it is behind on keystrokes.
+  const [text, setText] = useState('');
+
+  function submitCode({ nativeEvent }) {
+    setText('');
+    if (nativeEvent.text) onRead(nativeEvent.text);
   }
+
   return (
     <TextInput
-      ref={field}
+      ref={inputRef}
+      testID="scanner-input"
       aria-hidden
       autoFocus
       caretHidden
       showSoftInputOnFocus={false}
+      // iOS would otherwise turn quotes and hyphens in a lot number into typographic ones.
+      keyboardType="ascii-capable"
       autoCapitalize="none"
+      autoComplete="off"
       autoCorrect={false}
       submitBehavior="submit"
-      onSubmitEditing={submit}
-      style={UNSEEN}
+      value={text}
+      onChangeText={setText}
+      onSubmitEditing={submitCode}
+      style={HIDDEN_STYLE}
     />
   );
 }
 
-/** Hears a USB or Bluetooth scanner, which types its code and presses Enter. */
-export const TypingScanner = SEES_KEYS ? KeyListener : HiddenField;
+/**
+ * Reads a USB or Bluetooth scanner, which types its code and presses Enter. A phone sends those keys only to a
+ * focused input. That input is in a Portal, because a ScrollView scrolls to any child that takes the focus.
+ */
+export function TypingScanner({ onRead }) {
+  return (
+    <Portal>
+      <HiddenInput onRead={onRead} />
+    </Portal>
+  );
+}
