@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from './src/createApp';
-import { hideFromAppSwitcher } from './src/services/appSwitcher';
 import { deviceServices } from './src/services/deviceServices';
 import { createHostedSignIn, handBackSignIn } from './src/services/hostedSignIn';
 import { serverAddress } from './src/services/serverAddress';
@@ -8,7 +7,6 @@ import { createTransport } from './src/services/transport';
 
 if (!handBackSignIn()) {
   const address = serverAddress();
-  hideFromAppSwitcher();
   registerRootComponent(
     createApp({
       ...deviceServices,

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { DeviceContext } from './hooks/device';
 import { Shell } from './navigation/Shell';
+import { enableCaptureProtection } from './services/captureProtection';
 import { createDevice } from './store/device';
 
 /** The root component, from what an entry point hands in: `deviceServices`, a `transport` and a `signIn`. */
@@ -12,6 +13,7 @@ export function createApp(services) {
       device.start();
       return device.stop;
     }, [device]);
+    useEffect(enableCaptureProtection, []);
 
     return (
       <DeviceContext value={device}>

@@ -6,6 +6,18 @@ import { cipher } from './cipher';
 import { pinSecrets, secrets } from './secrets';
 import { soleInstance } from './soleInstance';
 
+/** Calls `listener(isConnected)` when the network changes. Android also emits an event for each change of signal strength. */
+function watchNetwork(listener) {
+  let previousState;
+  return addNetworkStateListener(({ type, isConnected }) => {
+    const state = `${type}/${isConnected}`;
+    if (state === previousState) return;
+    previousState = state;
+    // Not `isInternetReachable`: a hospital's network may reach its own server and nothing else.
+    listener(isConnected !== false);
+  });
+}
+
 /** What the data layer needs from the device. Each `watch` gives a subscription with `remove`. */
 export const deviceServices = {
   storage: AsyncStorage,
@@ -14,7 +26,6 @@ export const deviceServices = {
   cipher,
   soleInstance,
   newId: randomUUID,
-  // Not `isInternetReachable`: a hospital's network may reach its own server and nothing else.
-  watchNetwork: (listener) => addNetworkStateListener(({ isConnected }) => listener(isConnected !== false)),
+  watchNetwork,
   watchForeground: (listener) => AppState.addEventListener('change', (state) => listener(state === 'active')),
 };

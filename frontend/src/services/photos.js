@@ -1,13 +1,14 @@
 import { PHOTO_EDGE } from '@twinlatch/rules';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { discardFile } from './discardFile';
 
 const QUALITY = 0.8;
 
-/** Gives the address of a JPEG copy whose long edge is at most 1600 px. A smaller picture keeps its size. */
+/** Returns the URI of a JPEG whose long edge is at most PHOTO_EDGE, and deletes the app's full-size copy at `uri`. */
 export async function shrinkPhoto(uri) {
   const editor = ImageManipulator.manipulate(uri);
-  const whole = await editor.renderAsync();
+  const whole = await editor.renderAsync().finally(() => discardFile({ uri }));
   const edge = whole.width > whole.height ? 'width' : 'height';
   const cut = whole[edge] > PHOTO_EDGE ? await editor.resize({ [edge]: PHOTO_EDGE }).renderAsync() : whole;
   const saved = await cut.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/accessibility';
 import { makeStyles, useLook } from '../../theme';
 import { ActionButton } from './ActionButton';
 import { Icon } from './Icon';
@@ -20,6 +21,7 @@ const ICONS = {
 export function Notice({ tone = 'neutral', icon, title, onPress, action, alert, children }) {
   const { tones } = useLook();
   const styles = useStyles();
+  useAnnouncement(alert && [title, children].filter((part) => typeof part === 'string').join('. '));
   const Frame = onPress ? Tappable : View;
   const paint = { backgroundColor: tones[tone].tint, borderColor: tones[tone].line };
   return (

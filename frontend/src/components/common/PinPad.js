@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme';
+import { ErrorText } from './ErrorText';
 import { Inline, Stack } from './Layout';
 import { DELETE_KEY, NumberPad } from './NumberPad';
 import { Spinner } from './Spinner';
@@ -27,9 +28,9 @@ export function PinPad({ prompt, error, busy, disabled, onComplete }) {
     <Stack>
       <Stack gap="sm" align="center">
         {error && !typed && !busy ? (
-          <Text variant="heading" tone="danger" align="center" role="alert">
+          <ErrorText variant="heading" align="center">
             {error}
-          </Text>
+          </ErrorText>
         ) : (
           <Text variant="heading" align="center">
             {prompt}

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { ConnectionBar } from '../connection/ConnectionBar';
 import { BackGuard } from './BackGuard';
 import { Header } from './Header';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { Page } from './Page';
 
 /**
@@ -30,10 +30,9 @@ export function Screen({ title, subtitle, actions, progress, hero, unsaved, onSt
     </>
   );
   return (
-    // Android draws edge to edge and no longer resizes the window, so it needs the padding as iOS does.
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoider>
       <Page {...page} {...(hero ? { hero: head } : { top: head })} />
       {!isTab && <BackGuard unsaved={unsaved} onStepBack={onStepBack} />}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }

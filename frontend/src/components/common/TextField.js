@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { useNoteActivity } from '../../hooks/session';
 import { makeStyles, useLook } from '../../theme';
+import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Inline, Stack } from './Layout';
 import { RoundButton } from './RoundButton';
@@ -88,9 +89,7 @@ export function Labelled({ label, optional, error, hint, hintTone, grow, childre
       )}
       {children}
       {error ? (
-        <Text variant="note" tone="danger" role="alert">
-          {error}
-        </Text>
+        <ErrorText>{error}</ErrorText>
       ) : (
         Boolean(hint) && (
           <Text variant={hintTone ? 'note' : 'caption'} tone={hintTone}>

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { buzzRefused, buzzSaved } from '../../services/haptics';
@@ -8,9 +8,16 @@ import { Icon } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
 
+/** The library moves a bottom toast above the keyboard only on iOS. */
+const getPositionOverride = () =>
+  Platform.OS === 'android' && Keyboard.isVisible() ? { position: 'top' } : {};
+
 function show(text, props, visibilityTime) {
   // A sheet that closes in the same moment takes its own host with it, so wait until it has gone.
-  setTimeout(() => Toast.show({ type: 'line', text1: text, props, visibilityTime }), 50);
+  setTimeout(
+    () => Toast.show({ type: 'line', text1: text, props, visibilityTime, ...getPositionOverride() }),
+    50,
+  );
   AccessibilityInfo.announceForAccessibility(text);
 }
 

@@ -6,6 +6,7 @@ export * from './Choices';
 export * from './CrashGuard';
 export * from './DateFields';
 export * from './Disc';
+export * from './ErrorText';
 export * from './ExportSheet';
 export * from './Facts';
 export * from './Header';

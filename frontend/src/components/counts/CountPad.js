@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../hooks/connection';
 import { makeStyles } from '../../theme';
 import { dotted, unbroken } from '../../utils/wording';
-import { Disc, Inline, NumberPad, Panel, RestrictedPill, Rule, Stack, Text } from '../common';
+import { Disc, ErrorText, Inline, NumberPad, Panel, RestrictedPill, Rule, Stack, Text } from '../common';
 import { placeName } from '../stock/ItemIdentity';
 import { useCountKeys } from './useCountKeys';
 
@@ -80,9 +80,9 @@ function Typed({ line: { text, value = 0, problem, step, compartment } }) {
         </>
       )}
       {wrong && (
-        <Text variant="note" tone="danger" align="center" role="alert">
+        <ErrorText align="center">
           {t(`common.number.${problem === 'ambiguous' ? 'too_precise' : problem}`, { step })}
-        </Text>
+        </ErrorText>
       )}
     </Stack>
   );

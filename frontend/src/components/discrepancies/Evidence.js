@@ -1,7 +1,8 @@
 import { MAX_NOTE_LENGTH } from '@twinlatch/rules';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhotoUpload } from '../../hooks/photos';
+import { discardFile } from '../../services/discardFile';
 import { failureText } from '../../utils/failureText';
 import { Panel, TextField, toast } from '../common';
 import { useSaving } from '../witness/useSaving';
@@ -19,6 +20,8 @@ export function useSavingWithEvidence(options) {
   const [photo, setPhoto] = useState({ uri: null });
   const [tried, setTried] = useState(false);
   const [uploading, setUploading] = useState(false);
+  // The cache directory is not encrypted, so a photo is deleted when it is replaced or its form closes.
+  useEffect(() => (photo.uri ? () => discardFile({ uri: photo.uri }) : undefined), [photo.uri]);
   const amend = (changes) =>
     setPhoto((latest) => (latest.uri === photo.uri ? { uri: photo.uri, ...changes } : latest));
 

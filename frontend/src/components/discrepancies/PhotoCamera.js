@@ -9,13 +9,13 @@ import { useCameraAccess } from '../scan/useCameraAccess';
 function Camera({ onTake, busy }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { granted, denied, settingsLink } = useCameraAccess();
+  const { granted, denied, allowAction } = useCameraAccess();
   const camera = useRef(null);
   const [state, setState] = useState('starting');
 
   if (denied || state === 'broken') {
     return (
-      <Notice icon="videocam-off" action={denied && settingsLink}>
+      <Notice icon="videocam-off" action={denied && allowAction}>
         {t(denied ? 'discrepancies.photo.denied' : 'discrepancies.photo.noCamera')}
       </Notice>
     );

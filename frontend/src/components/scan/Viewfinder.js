@@ -26,14 +26,14 @@ const SETTINGS = {
 export function Viewfinder({ prompt, onRead, running }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { granted, denied, settingsLink } = useCameraAccess();
+  const { granted, denied, allowAction } = useCameraAccess();
   const [torch, setTorch] = useState(false);
   const [broken, setBroken] = useState(false);
 
   if (denied) {
     return (
-      <Notice icon="videocam-off" action={settingsLink}>
-        {t(settingsLink ? 'scan.deniedOnPhone' : 'scan.deniedInBrowser')}
+      <Notice icon="videocam-off" action={allowAction}>
+        {t(allowAction ? 'scan.deniedOnPhone' : 'scan.deniedInBrowser')}
       </Notice>
     );
   }
@@ -53,7 +53,7 @@ export function Viewfinder({ prompt, onRead, running }) {
           enableTorch={torch}
           barcodeScannerSettings={SETTINGS}
           // On Android `data` is text for display, and `raw` is what the code holds.
-          onBarcodeScanned={(result) => onRead(result.raw ?? result.data, result.type)}
+          onBarcodeScanned={(result) => onRead(result.raw ?? result.data)}
           onMountError={() => setBroken(true)}
         />
       )}

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Linking, Platform } from 'react-native';
 
-/** Asks for the camera once. On a phone, `settingsLink` is a Notice's action that leads to where it can be allowed. */
+/** Asks for the camera once. On a phone, `allowAction` is a Notice's action that asks again or opens Settings. */
 export function useCameraAccess() {
   const { t } = useTranslation();
   const [permission, ask, check] = useCameraPermissions();
@@ -18,12 +18,13 @@ export function useCameraAccess() {
     return () => watch.remove();
   }, [check]);
 
+  // Android can ask again after one refusal, and after "Only this time" has expired.
+  const allowAction = permission?.canAskAgain
+    ? { label: t('scan.allowCamera'), onPress: ask }
+    : { label: t('scan.openSettings'), onPress: () => Linking.openSettings() };
   return {
     granted: Boolean(permission?.granted),
     denied: permission?.status === 'denied',
-    settingsLink: Platform.OS !== 'web' && {
-      label: t('scan.openSettings'),
-      onPress: () => Linking.openSettings(),
-    },
+    allowAction: Platform.OS !== 'web' && allowAction,
   };
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { bagExpiry, formatDay, ingredientsOf } from '@twinlatch/rules';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import {
   ActionButton,
   Disc,
@@ -19,6 +18,7 @@ import {
   Text,
 } from '../../components/common';
 import { BagContents } from '../../components/iv/BagIdentity';
+import { useAnnouncement } from '../../hooks/accessibility';
 import { useTimeText } from '../../hooks/timeText';
 import { buzzRefused } from '../../services/haptics';
 import { LookContext, looks, makeStyles } from '../../theme';
@@ -31,8 +31,8 @@ function StopSign({ reasons }) {
   const spoken = [t('title'), ...reasons].join('. ');
   useEffect(() => {
     buzzRefused();
-    AccessibilityInfo.announceForAccessibility(spoken);
   }, [spoken]);
+  useAnnouncement(spoken);
   return (
     <Hero tone="danger">
       <Stack role="alert" align="center" style={styles.sign}>
