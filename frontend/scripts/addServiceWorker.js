@@ -4,13 +4,15 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 const REGISTER =
   "addEventListener('load', () => navigator.serviceWorker?.register('/service-worker.js').catch(console.warn));\n";
+// react-native-paper always exports this 1.3 MB icon font. The app never loads it.
+const UNUSED_FONT = /MaterialCommunityIcons/;
 
 writeFileSync('dist/offline.js', REGISTER);
 const page = readFileSync('dist/index.html', 'utf8');
 writeFileSync('dist/index.html', page.replace('</body>', '<script src="/offline.js" async></script></body>'));
 
 const files = readdirSync('dist', { recursive: true })
-  .filter((path) => /\.(html|js|css|wasm|ttf|png|ico)$/.test(path))
+  .filter((path) => /\.(html|js|css|wasm|ttf|png|ico)$/.test(path) && !UNUSED_FONT.test(path))
   .map((path) => `/${path.replaceAll('\\', '/')}`)
   .sort();
 const hash = files.reduce((sum, file) => sum.update(readFileSync(`dist${file}`)), createHash('sha256'));

@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard, Page, ToastHost, Waiting } from '../components/common';
 import { useRaisedEntryToast } from '../components/connection/useRaisedEntryToast';
@@ -12,6 +11,7 @@ import { LockScreen } from '../screens/session/LockScreen';
 import { SignInScreen } from '../screens/session/SignInScreen';
 import { prepareBarcodeReader } from '../services/barcodeReader';
 import { LookProvider } from '../theme/LookProvider';
+import { GestureRoot } from './GestureRoot';
 import { WardStack } from './WardStack';
 
 function BySession() {
@@ -60,7 +60,7 @@ function BySession() {
 export function Shell() {
   useEffect(prepareBarcodeReader, []);
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureRoot style={styles.fill}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <LookProvider>
@@ -69,7 +69,7 @@ export function Shell() {
           </LookProvider>
         </I18nextProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

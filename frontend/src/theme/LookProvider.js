@@ -6,18 +6,19 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 import { LookContext, looks } from '.';
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme: importing either bundles every component.
 function paperLook({ dark, colors, tones, fonts }) {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: tones.action.ink,
       error: tones.danger.ink,
       background: colors.page,
