@@ -131,6 +131,16 @@ test('"Not me" opens one discrepancy, marks the entry and stops the PIN', async 
   await assert.rejects(nurse.dispense(dose(borrowed.witness)), { code: 'witness_has_no_pin' });
 });
 
+test('after "Not me" only a new sign-in can set the next PIN', async () => {
+  const mei = await newColleague();
+  const { id } = await nurse.dispense(dose(mei.witness));
+  await mei.post(`/me/signatures/${id}/disown`, {});
+
+  await assert.rejects(mei.post('/me/pin', { pin: '570284' }), { code: 'sign_in_required' });
+  const newSession = await hospital.signIn(mei);
+  assert.equal((await newSession.post('/me/pin', { pin: '570284' })).has_pin, true);
+});
+
 test('disowning the lifting of a restriction puts it back', async () => {
   const mei = await newColleague();
   const item = await pharmacist.post('/items', MORPHINE);

@@ -128,7 +128,7 @@ test('stock that came in alone is countersigned from Home, and a signature can b
   await jonas.tap('5 ampoules');
   await jonas.tap('Not me');
   await jonas.tap('It was not me');
-  await jonas.see('Choose 6 digits');
+  await jonas.see('Sign in by email to choose a new one');
   assert.equal((await colleague.get('/me')).has_pin, false);
   assert.equal((await entriesOf(morphine))[0].signature.disowned, true);
 });

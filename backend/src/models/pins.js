@@ -19,9 +19,9 @@ export const saveMisses = (db, { ownerId, askerId, misses, blockedUntil }) =>
 export const forgetMisses = (db, ownerId, askerId) =>
   db.rows(sql`delete from pin_misses where owner_id = ${ownerId} and asker_id = ${askerId}`);
 
-/** Sets a PIN's hash, or with null stops the PIN. Approvals given with the old one and not yet used end too. */
-export const savePinHash = (db, userId, pinHash, now) =>
+/** Sets `pinHash` (null disables the PIN) and `pin_set_at`, and declines the user's unspent approvals. */
+export const savePinHash = (db, userId, pinHash, changedAt = null) =>
   db.rows(sql`
     with misses as (delete from pin_misses where owner_id = ${userId}),
       approvals as (update witness_requests set status = 'declined' where witness_id = ${userId} and status = 'approved')
-    update users set pin_hash = ${pinHash}, pin_set_at = ${pinHash && now} where id = ${userId}`);
+    update users set pin_hash = ${pinHash}, pin_set_at = ${changedAt} where id = ${userId}`);

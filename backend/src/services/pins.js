@@ -66,20 +66,27 @@ export const checkOwnPin = (ctx, pin) =>
     },
   });
 
+/** Throws unless the actor's session may set the PIN of `user` without presenting the current one. */
+function checkSessionMaySetPin({ actor, now }, user) {
+  if (!user.pin_set_at) return;
+  const isSessionNewer = actor.signed_in_at > user.pin_set_at;
+  // Disowning a signature needs no PIN, so it must not let the holder of an unlocked session choose the next one.
+  if (!user.has_pin && !isSessionNewer) {
+    const message = 'Your PIN was stopped. Sign out, then sign in by email to choose a new one.';
+    throw new Refusal('sign_in_required', message, { status: 403 });
+  }
+  const isSessionFresh = isSessionNewer && now - actor.signed_in_at <= FRESH_SIGN_IN_MS;
+  if (user.has_pin && !isSessionFresh) {
+    const message = 'Enter your current PIN, or sign in again to set a new one.';
+    throw badField('current_pin', 'current_pin_required', message);
+  }
+}
+
 export async function setOwnPin(ctx, { pin, current_pin: currentPin }) {
   const { actor, now } = ctx;
   const user = await findUser(ctx.db, actor.id);
   if (user.has_pin && currentPin) await checkOwnPin(ctx, currentPin);
-  else if (
-    user.has_pin &&
-    !(user.pin_set_at < actor.signed_in_at && now - actor.signed_in_at <= FRESH_SIGN_IN_MS)
-  ) {
-    throw badField(
-      'current_pin',
-      'current_pin_required',
-      'Enter your current PIN, or sign in again to set a new one.',
-    );
-  }
+  else checkSessionMaySetPin(ctx, user);
   const pinHash = await ctx.pinHasher.hash(pin);
   return ctx.db.transaction(async (db) => {
     await savePinHash(db, actor.id, pinHash, now);

@@ -92,7 +92,7 @@ export const disown = (ctx, id, note) =>
     if (signature.disowned_at) return signature;
 
     await markDisowned(db, id, now);
-    await savePinHash(db, actor.id, null);
+    await savePinHash(db, actor.id, null, now);
     for (const line of signature.statement)
       if (line.type === 'unrestrict') await restoreRestriction(tx, line.item_id);
 

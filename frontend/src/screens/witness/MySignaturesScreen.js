@@ -4,6 +4,7 @@ import {
   ActionButton,
   ConfirmSheet,
   Facts,
+  Notice,
   Pill,
   QueryList,
   Screen,
@@ -12,7 +13,7 @@ import {
   toast,
 } from '../../components/common';
 import { Statement, StatementRow } from '../../components/witness/Statement';
-import { useSessionActions } from '../../hooks/session';
+import { useSessionActions, useUser } from '../../hooks/session';
 import { useTimeText } from '../../hooks/timeText';
 import { useDisown, useOwnSignatures } from '../../hooks/witnessing';
 
@@ -62,18 +63,30 @@ function SignatureSheet({ signature, onClose, onDisowned }) {
   );
 }
 
-export function MySignaturesScreen({ navigation }) {
+export function MySignaturesScreen() {
   const t = useWords();
   const { dayName, dayOf, time } = useTimeText();
-  const { refreshUser } = useSessionActions();
+  const user = useUser();
+  const { refreshUser, signOut } = useSessionActions();
   const [opened, setOpened] = useState(null);
 
   async function onDisowned() {
     setOpened(null);
     toast.done(t('done'));
     await refreshUser();
-    navigation.navigate('SetPin');
   }
+
+  const isPinDisabled = !user.has_pin && Boolean(user.pin_set_at);
+  const header = isPinDisabled && (
+    <Notice
+      tone="restricted"
+      icon="keypad"
+      title={t('stoppedTitle')}
+      action={{ label: t('signOut'), onPress: () => signOut().catch(toast.failed) }}
+    >
+      {t('stoppedMessage')}
+    </Notice>
+  );
 
   const renderRow = (signature) => (
     <StatementRow
@@ -88,6 +101,7 @@ export function MySignaturesScreen({ navigation }) {
     <Screen title={t('title')} subtitle={t('subtitle')} scroll={false}>
       <QueryList
         query={useOwnSignatures()}
+        header={header}
         headingOf={(signature) => dayName(dayOf(signature.answered_at))}
         renderRow={renderRow}
         empty={{
