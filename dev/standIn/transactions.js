@@ -94,6 +94,7 @@ export const transactionCalls = {
     discrepancies: books.where('discrepancy', { ward_id: id, status: 'open' }).length,
     open_doses: openDosesOf(books, id).length,
     oldest_open_dose: openDosesOf(books, id)[0] ?? null,
+    stock_revision: books.where('entry', { ward_id: id }).length,
     notices: books.where('notice', { user_id: books.actor.id, seen: false }),
     // The stand-in keeps none of the records behind these.
     witness_requests: 0,

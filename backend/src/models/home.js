@@ -17,6 +17,7 @@ export const findHomeSummary = (db, { wardId, actor, now }) =>
       (select count(*) from open_doses where ward_id = ${wardId}) as open_doses,
       (select json_build_object('open_dose', o.open_dose::text, 'occurred_at', o.occurred_at, 'item', ${itemOf('o.item_id')})
         from open_doses o where o.ward_id = ${wardId} order by o.occurred_at limit 1) as oldest_open_dose,
+      (select coalesce(max(n), 0) from transactions where ward_id = ${wardId}) as stock_revision,
       ${lastHandovers(wardId)} as handovers,
       ${ordersToApprove(wardId, actor)} as orders_to_approve,
       ${isAdmin(actor) ? DELETION_REQUESTS : sql`0`} as deletion_requests,
