@@ -94,10 +94,12 @@ create table patients (
   emergency boolean not null default false,
   search_text text not null,
   admitted_at timestamptz not null,
-  discharged_at timestamptz
+  discharged_at timestamptz,
+  -- The emergency record that took over this record's MRN. The ledger is immutable, so both records stay.
+  merged_into uuid references patients
 );
-create unique index patients_mrn_key on patients (upper(mrn));
-create unique index patients_wristband_key on patients (upper(wristband_code));
+create unique index patients_mrn_key on patients (upper(mrn), merged_into) nulls not distinct;
+create unique index patients_wristband_key on patients (upper(wristband_code)) where merged_into is null;
 create index on patients (ward_id, search_text, id) where discharged_at is null;
 create index on patients (ward_id, discharged_at, id) where discharged_at is not null;
 create sequence emergency_numbers;

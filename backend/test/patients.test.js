@@ -77,3 +77,68 @@ test('a discharged patient moves to the discharged list, and comes back with the
     [patient.id, nextDoor.id, 'latex', null],
   );
 });
+
+async function createDischargedPatient(details) {
+  return change(await ward.admit(details), { discharged: true });
+}
+
+/** Admits an emergency patient and completes them with the name, MRN and birth date of `previous`. */
+async function identifyEmergencyAs(previous, overrides) {
+  const emergency = await nurse.post('/patients', { ward_id: ward.id, emergency: true });
+  const { name, mrn, birth_date } = previous;
+  return change(emergency, { name, mrn, birth_date, ...overrides });
+}
+
+test('an emergency patient takes over the MRN and allergy note of their discharged record', async () => {
+  const previous = await createDischargedPatient({ allergies: 'penicillin' });
+  const current = await identifyEmergencyAs(previous, { allergies: 'None known' });
+  assert.deepEqual([current.mrn, current.allergies, current.merged], [previous.mrn, 'penicillin', true]);
+});
+
+test('a merge keeps the allergies of both records', async () => {
+  const previous = await createDischargedPatient({ allergies: 'penicillin' });
+  assert.equal((await identifyEmergencyAs(previous, { allergies: 'latex' })).allergies, 'latex; penicillin');
+});
+
+test('the history and the last dispense of a merged patient include the previous record', async () => {
+  const [previous, shelf] = [await ward.admit(), await ward.stock(PARACETAMOL)];
+  await nurse.dispense({ compartment_id: shelf.id, patient_id: previous.id, quantity: 2 });
+  await change(previous, { discharged: true });
+  const { id } = await identifyEmergencyAs(previous);
+
+  assert.equal((await nurse.get(`/transactions?patient_id=${id}`)).length, 1);
+  assert.equal((await nurse.get(`/patients/${id}/last-dispense?item_id=${shelf.item_id}`)).quantity, 2);
+});
+
+test('a merged patient can wear the wristband code of their previous record', async () => {
+  const previous = await createDischargedPatient();
+  const current = await identifyEmergencyAs(previous, { wristband_code: '' });
+  assert.equal(await wearer(previous.mrn), current.id);
+});
+
+test('a merge is refused when the birth dates differ', async () => {
+  const previous = await createDischargedPatient();
+  await assert.rejects(identifyEmergencyAs(previous, { birth_date: '1990-01-01' }), {
+    code: 'mrn_taken',
+    message: /another birth date/,
+  });
+});
+
+test('a merge is refused while the previous record is admitted', async () => {
+  await assert.rejects(identifyEmergencyAs(await nextDoor.admit()), {
+    code: 'mrn_taken',
+    message: /Ask it to discharge them/,
+  });
+});
+
+test('a merged record cannot be readmitted', async () => {
+  const previous = await createDischargedPatient();
+  await identifyEmergencyAs(previous);
+  await assert.rejects(change(previous, { discharged: false }), { code: 'patient_merged' });
+});
+
+test('correcting the MRN undoes a merge', async () => {
+  const previous = await createDischargedPatient();
+  await change(await identifyEmergencyAs(previous), { mrn: 'M400' });
+  assert.equal((await ward.admit({ mrn: previous.mrn })).id, previous.id);
+});

@@ -1,4 +1,4 @@
-import { conflict } from './refusal.js';
+import { badField, conflict } from './refusal.js';
 import { searchText, searchWords } from './text.js';
 
 export const patientSearchText = (patient) => searchText(patient.name, patient.mrn, patient.wristband_code);
@@ -17,6 +17,8 @@ export function unknownPatient(number) {
 
 export const isUnnamed = (patient) => patient.name.startsWith(`${UNKNOWN_NAME} ${EMERGENCY_PREFIX}`);
 
+export const hasEmergencyMrn = (patient) => patient.mrn.startsWith(EMERGENCY_PREFIX);
+
 /** A code that only mirrors the MRN follows it when it is mended. An emergency band is on the wrist, so it stays. */
 export const bandFollowsMrn = ({ wristband_code: code, mrn }) =>
   codeKey(code) === codeKey(mrn) && !code.startsWith(EMERGENCY_PREFIX);
@@ -25,6 +27,36 @@ const NO_ALLERGY = /^(no|none|nil|nkd?a|(none|nil) known|no known( drug)? allerg
 
 /** Only decides how loudly the note is shown, so that "None known" does not teach people to ignore red. */
 export const notesAnAllergy = ({ allergies }) => Boolean(allergies) && !NO_ALLERGY.test(allergies.trim());
+
+function combineAllergyNotes(records) {
+  const positiveNotes = new Set(records.filter(notesAnAllergy).map((record) => record.allergies));
+  if (positiveNotes.size) return [...positiveNotes].join('; ');
+  return records.find((record) => record.allergies)?.allergies ?? '';
+}
+
+/**
+ * Returns the changes with which the emergency record `current` takes over the MRN of `previous`.
+ * Throws unless their birth dates match and `previous` is discharged.
+ */
+export function planPatientMerge(current, previous) {
+  const createRefusal = (message) => badField('mrn', 'mrn_taken', message, { status: 409 });
+  if (!current.birth_date)
+    throw createRefusal(
+      'That MRN is on record. Enter the birth date too, to confirm that it is the same person.',
+    );
+  if (current.birth_date !== previous.birth_date)
+    throw createRefusal(
+      'That MRN is on record with another birth date. Check both, or keep the emergency MRN for now.',
+    );
+  if (!previous.discharged_at) {
+    throw createRefusal(
+      previous.ward_id === current.ward_id
+        ? 'They are also admitted on this ward under that MRN. Discharge that record, then save this again to join the two.'
+        : 'They are still admitted on another ward. Ask it to discharge them, then save this again to join the two records.',
+    );
+  }
+  return { allergies: combineAllergyNotes([current, previous]) };
+}
 
 /** The ids of patients who share a name with another in the list, in any word order. */
 export function namesakeIds(patients) {

@@ -1,4 +1,4 @@
-import { insertAll, nameOf, patientOf, sql, when } from './sql.js';
+import { insertAll, nameOf, patientOf, selectPatientRecordIds, sql, when } from './sql.js';
 import { ENTRY, ENTRY_JOINS } from './transactions.js';
 
 /** Every row of these dispenses, oldest first. A return is `unsigned` until it is signed or its dispute is resolved. */
@@ -27,7 +27,7 @@ export const findLastDispense = (db, patientId, itemId) =>
   db.row(sql`
     select t.occurred_at, ${nameOf('t.user_id')} as user_name, sum(t.quantity) as quantity, sum(t.dose) as dose
     from transactions t
-    where t.patient_id = ${patientId} and t.item_id = ${itemId} and t.type = 'dispense'
+    where t.patient_id = any(${selectPatientRecordIds(patientId)}) and t.item_id = ${itemId} and t.type = 'dispense'
       and (select id from transactions where reverses_id = t.id) is null
     group by t.dispense_id, t.occurred_at, t.user_id order by t.occurred_at desc, max(t.n) desc limit 1`);
 

@@ -59,7 +59,8 @@ const KNOWN = {
   patients: ({ keys }) => sql`
     'patients', ${listOf(sql`
       select distinct id, ward_id, mrn, name, birth_date, wristband_code, allergies, discharged_at
-      from ${forEach(keys, sql`select * from patients where upper(mrn) = upper(k) or upper(wristband_code) = upper(k)`)} p`)}`,
+      from ${forEach(keys, sql`select * from patients where upper(mrn) = upper(k) or upper(wristband_code) = upper(k)`)} p
+      where merged_into is null`)}`,
 };
 
 /** What an import is planned against, as JSON text. `keys` is a JSON list of the file's lots, or of its MRNs and wristbands. */

@@ -2,7 +2,8 @@ import { patientSearchText } from '@twinlatch/rules';
 import { assignments, holdsWords, insertAll, sql, when } from './sql.js';
 
 const PATIENT = sql`
-  id, ward_id, past_ward_ids, mrn, name, birth_date, wristband_code, allergies, emergency, admitted_at, discharged_at`;
+  id, ward_id, past_ward_ids, mrn, name, birth_date, wristband_code, allergies, emergency, admitted_at, discharged_at,
+  merged_into`;
 const COLUMNS =
   'ward_id past_ward_ids mrn name birth_date wristband_code allergies emergency admitted_at discharged_at search_text'.split(
     ' ',
@@ -32,10 +33,20 @@ export const lockPatient = (db, id) =>
   db.row(sql`select ${PATIENT} from patients where id = ${id} for no key update`);
 
 export const findPatientByMrn = (db, mrn) =>
-  db.row(sql`select ${PATIENT} from patients where upper(mrn) = upper(${mrn})`);
+  db.row(sql`select ${PATIENT} from patients where upper(mrn) = upper(${mrn}) and merged_into is null`);
+
+export const markPatientMerged = (db, id, successorId) =>
+  db.rows(sql`update patients set merged_into = ${successorId} where id = ${id}`);
+
+/** Restores the record that was merged into `successor` under `successor.mrn`, if there is one. */
+export const unmergePatient = (db, successor) =>
+  db.rows(sql`
+    update patients set merged_into = null where upper(mrn) = upper(${successor.mrn}) and merged_into = ${successor.id}`);
 
 export const findPatientByWristband = (db, code) =>
-  db.row(sql`select ${PATIENT} from patients where upper(wristband_code) = upper(${code.trim()})`);
+  db.row(
+    sql`select ${PATIENT} from patients where upper(wristband_code) = upper(${code.trim()}) and merged_into is null`,
+  );
 
 export const findAdmitted = (db, { wardId, q }, { after, limit }) =>
   db.rows(sql`
@@ -47,7 +58,7 @@ export const findAdmitted = (db, { wardId, q }, { after, limit }) =>
 export const findDischarged = (db, { wardId, q }, { after, limit }) =>
   db.rows(sql`
     select ${PATIENT}, json_build_array(discharged_at, id) as page_key from patients
-    where ward_id = ${wardId} and discharged_at is not null and ${holdsWords('search_text', q)}
+    where ward_id = ${wardId} and discharged_at is not null and merged_into is null and ${holdsWords('search_text', q)}
       ${when(after, sql`and (discharged_at, id) < (${after?.[0]}, ${after?.[1]})`)}
     order by discharged_at desc, id desc limit ${limit}`);
 

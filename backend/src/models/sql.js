@@ -25,6 +25,10 @@ export const patientOf = (column) =>
     select json_build_object('id', id, 'name', name, 'mrn', mrn, 'birth_date', birth_date, 'allergies', allergies)
     from patients where id = ${column})`);
 
+/** An array of `patientId` and the ids of the records merged with it, which share its MRN. */
+export const selectPatientRecordIds = (patientId) =>
+  sql`array(select id from patients where upper(mrn) = (select upper(mrn) from patients where id = ${patientId}))`;
+
 /** A condition that a folded text column holds every word of `query`. */
 export function holdsWords(column, query = '') {
   const patterns = searchWords(query).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);

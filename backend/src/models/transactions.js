@@ -1,4 +1,4 @@
-import { insertAll, itemOf, nameOf, raw, sql, when } from './sql.js';
+import { insertAll, itemOf, nameOf, raw, selectPatientRecordIds, sql, when } from './sql.js';
 
 /** A ledger row's fields, in the order in which they are hashed. The order is part of the stored format. */
 export const ROW_FIELDS = `
@@ -67,7 +67,7 @@ export function findEntries(db, { wardIds, compartmentId, patientId }, { after, 
     from (
       select * from transactions where ${inWards}
         ${when(compartmentId, sql`and compartment_id = ${compartmentId}`)}
-        ${when(patientId, sql`and patient_id = ${patientId}`)}
+        ${when(patientId, sql`and patient_id = any(${selectPatientRecordIds(patientId)})`)}
         ${when(after, sql`and ${position} < ${after?.[0]}`)}
       order by ${position} desc limit ${limit}) t ${ENTRY_JOINS}
     order by t.${position} desc`);

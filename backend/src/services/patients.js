@@ -1,10 +1,13 @@
 import {
   badField,
   bandFollowsMrn,
+  codeKey,
   conflict,
   DAY,
+  hasEmergencyMrn,
   isUnnamed,
   notFound,
+  planPatientMerge,
   Refusal,
   unknownPatient,
   wardDay,
@@ -20,7 +23,9 @@ import {
   findPatientByWristband,
   insertPatients,
   lockPatient,
+  markPatientMerged,
   nextEmergencyNumber,
+  unmergePatient,
   updatePatient,
 } from '../models/patients.js';
 import { findWard } from '../models/wards.js';
@@ -35,6 +40,16 @@ async function checkPatient({ db, now }, patient) {
   }
 }
 
+async function lockUnmergedPatient(db, id) {
+  const patient = await lockPatient(db, id);
+  if (patient.merged_into)
+    throw conflict(
+      'patient_merged',
+      'This record was joined with a later stay. Look the patient up by their MRN.',
+    );
+  return patient;
+}
+
 function withChanges(patient, changes) {
   const changed = { ...patient, ...changes };
   if (changed.ward_id !== patient.ward_id)
@@ -44,7 +59,7 @@ function withChanges(patient, changes) {
 
 /** Someone who comes back keeps their record, allergy note included. The birth date guards against a mistyped MRN. */
 async function readmit(op, id, details) {
-  const known = await lockPatient(op.db, id);
+  const known = await lockUnmergedPatient(op.db, id);
   const taken = (message) => badField('mrn', 'mrn_taken', message, { status: 409 });
   if (!known.discharged_at) {
     throw taken(
@@ -80,9 +95,20 @@ function actionFor(fields, patient) {
   return fields.includes('ward_id') ? 'patient.moved' : 'patient.changed';
 }
 
+/** Merges the record that holds `patient.mrn`, if any, into the emergency record `patient`. Returns further changes. */
+async function mergePreviousRecord(tx, patient) {
+  const match = await findPatientByMrn(tx.db, patient.mrn);
+  if (!match) return null;
+  const previous = await lockUnmergedPatient(tx.db, match.id);
+  const changes = planPatientMerge(patient, previous);
+  await markPatientMerged(tx.db, previous.id, patient.id);
+  await recordEvent(tx, 'patient.merged', { subjectId: patient.id, details: { previous_id: previous.id } });
+  return changes;
+}
+
 export const changePatient = (ctx, id, { discharged, ...request }) =>
   inTransaction(ctx, async (tx) => {
-    const patient = await lockPatient(tx.db, id);
+    const patient = await lockUnmergedPatient(tx.db, id);
     const changes = trimmed(request);
     if (discharged !== undefined)
       changes.discharged_at = discharged ? (patient.discharged_at ?? tx.now) : null;
@@ -98,7 +124,14 @@ export const changePatient = (ctx, id, { discharged, ...request }) =>
     const changed = withChanges(patient, changes);
     await checkPatient(tx, changed);
     await recordEvent(tx, actionFor(fields, changed), { subjectId: id, details: { fields } });
-    return updatePatient(tx.db, changed);
+
+    const isMrnChanged = codeKey(changed.mrn) !== codeKey(patient.mrn);
+    const mergeChanges =
+      isMrnChanged && hasEmergencyMrn(patient) ? await mergePreviousRecord(tx, changed) : null;
+    const saved = await updatePatient(tx.db, { ...changed, ...mergeChanges });
+    // Correcting the MRN undoes a mistaken merge. This must follow the update, which frees the old MRN.
+    if (isMrnChanged) await unmergePatient(tx.db, patient);
+    return mergeChanges ? { ...saved, merged: true } : saved;
   });
 
 export const getPatient = ({ db }, id) => findPatient(db, id);

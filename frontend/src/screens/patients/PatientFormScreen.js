@@ -1,4 +1,11 @@
-import { bandFollowsMrn, formatDay, isUnnamed, namedPatientSchema, readDay } from '@twinlatch/rules';
+import {
+  bandFollowsMrn,
+  formatDay,
+  hasEmergencyMrn,
+  isUnnamed,
+  namedPatientSchema,
+  readDay,
+} from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
@@ -43,6 +50,7 @@ function PatientForm({ form, busy, patient, saveLabel, children, ...screen }) {
   const { control } = form;
   // What is still unknown of an emergency patient can stay blank.
   const unknown = (field) => Boolean(patient) && !typedFrom(patient)[field];
+  const isEmergencyRecord = Boolean(patient) && hasEmergencyMrn(patient);
   return (
     <Screen
       {...screen}
@@ -75,7 +83,7 @@ function PatientForm({ form, busy, patient, saveLabel, children, ...screen }) {
             label={t('mrn')}
             icon="id-card-outline"
             autoCapitalize="characters"
-            hint={patient?.emergency && t('emergencyMrn')}
+            hint={isEmergencyRecord && t('emergencyMrn')}
           />
           <FormField
             optional
@@ -92,7 +100,7 @@ function PatientForm({ form, busy, patient, saveLabel, children, ...screen }) {
             label={t('wristband')}
             icon="barcode-outline"
             autoCapitalize="characters"
-            hint={t('wristbandHint')}
+            hint={t(isEmergencyRecord ? 'emergencyWristband' : 'wristbandHint')}
           />
         </Panel>
       </NeedsConnection>
@@ -165,8 +173,9 @@ function Correction({ patient }) {
     toBody: useBodyReader(),
     changesOnly: true,
     saving: useChangePatient(patient.id),
-    onSaved({ name }) {
-      toast.done(t('saved', { name }));
+    onSaved({ name, merged }) {
+      if (merged) toast.note(t('merged', { name }));
+      else toast.done(t('saved', { name }));
       leave();
     },
   });
