@@ -61,15 +61,22 @@ export function formatMoment(instant, timeZone) {
   return `${formatDay(day)}, ${time}`;
 }
 
+// Date.parse takes only four-digit years, and the day after an expiry of 9999-12-31 has five.
+function parseAsUtc({ day, time }) {
+  const [year, month, date] = day.split('-').map(Number);
+  return Date.UTC(year, month - 1, date, ...time.split(':').map(Number));
+}
+
 /**
  * The instant at which the ward's clock shows this day and time. A time that occurs twice when the
  * clocks go back gives the first; one skipped when they go forward moves on by the gap.
  */
 export function wardInstant(day, time, timeZone) {
-  const asUtc = (clock) => Date.parse(`${clock.day}T${clock.time}:00Z`);
-  const wanted = asUtc({ day, time });
-  const [before, after] = [wanted - DAY, wanted + DAY].map(
-    (near) => wanted - (asUtc(wardClock(near, timeZone)) - near),
+  const target = parseAsUtc({ day, time });
+  const [before, after] = [target - DAY, target + DAY].map(
+    (near) => target - (parseAsUtc(wardClock(near, timeZone)) - near),
   );
-  return new Date([before, after].find((guess) => asUtc(wardClock(guess, timeZone)) === wanted) ?? before);
+  return new Date(
+    [before, after].find((guess) => parseAsUtc(wardClock(guess, timeZone)) === target) ?? before,
+  );
 }

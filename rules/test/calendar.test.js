@@ -80,3 +80,11 @@ test("days are counted on the calendar, whatever this device's time zone", () =>
     RUNS,
   );
 });
+
+test('wardInstant handles the start of the first valid day and the end of the last', () => {
+  assert.deepEqual(wardInstant('1000-01-01', '00:00', 'UTC'), new Date(Date.UTC(1000, 0, 1)));
+  assert.deepEqual(
+    wardInstant(shiftDay('9999-12-31', 1), '00:00', 'Europe/Oslo'),
+    new Date('9999-12-31T23:00Z'),
+  );
+});
