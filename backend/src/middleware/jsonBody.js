@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { Refusal } from '@twinlatch/rules';
 import express from 'express';
 
@@ -18,4 +19,21 @@ function limitDepth(req, _res, next) {
   next();
 }
 
-export const jsonBody = [express.json({ limit: `${MAX_BODY_KILOBYTES}kb` }), limitDepth];
+/** The decoder would silently replace invalid bytes, and so corrupt a name that was sent as Latin-1. */
+function checkEncoding(_req, _res, bytes) {
+  if (!isUtf8(bytes)) throw new Refusal('invalid_json', 'The body is not valid UTF-8.', { status: 400 });
+}
+
+export const jsonBody = [
+  express.json({ limit: `${MAX_BODY_KILOBYTES}kb`, verify: checkEncoding }),
+  limitDepth,
+];
+
+/** Refuses a body that no parser has read. The request would otherwise succeed with its fields ignored. */
+export function checkBodyParsed({ body, headers }) {
+  // A proxy may forward a request without a body as chunked, but then gives it no content type.
+  const isChunkedContent = 'transfer-encoding' in headers && 'content-type' in headers;
+  const hasContent = Number(headers['content-length']) > 0 || isChunkedContent;
+  if (body === undefined && hasContent)
+    throw new Refusal('unsupported_media_type', 'Send the body as application/json.', { status: 415 });
+}

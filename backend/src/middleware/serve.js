@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { Download } from '../lib/download.js';
 import { Page } from '../lib/paging.js';
 import { admit, checkCaller } from './admit.js';
+import { checkBodyParsed } from './jsonBody.js';
 
 async function respond(res, result) {
   if (result instanceof Download) {
@@ -30,6 +31,7 @@ export function handlersFor(route, signedIn) {
     next();
   };
   const call = async (req, res) => {
+    checkBodyParsed(req);
     const request = requestOf(req, route);
     req.ctx.wardId = await admit(route, req.ctx, request);
     await respond(res, await route.handle(req.ctx, request));
