@@ -3,6 +3,7 @@ import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import Papa from 'papaparse';
 import { codeCell, csvChunks } from '../src/lib/csv.js';
+import { Download } from '../src/lib/download.js';
 import { offThread } from '../src/lib/offThread.js';
 
 const TASKS = new URL('./fixtures/threadTasks.js', import.meta.url);
@@ -20,6 +21,18 @@ test('no CSV cell can run as a formula, and a negative number stays a number', a
   );
   const plain = ['-2.5', 'O"Neil, Seán', 'two\nlines', 'Ελένη'];
   assert.deepEqual(await roundTrip(plain), plain);
+});
+
+test('a formula after a semicolon is escaped for spreadsheets that split cells there', async () => {
+  assert.deepEqual(await roundTrip(['a;=1+1', 'a;"@cmd', 'a; b']), ["a;'=1+1", `a;'"@cmd`, 'a; b']);
+});
+
+test('a download filename holds no path and is not hidden', () => {
+  assert.equal(new Download('../10 mg/mL "A".csv').filename, '--10 mg-mL -A-.csv');
+});
+
+test('a long download filename is truncated between characters and keeps its extension', () => {
+  assert.equal(new Download(`A${'💊'.repeat(80)}.pdf`).filename, `A${'💊'.repeat(49)}.pdf`);
 });
 
 test('a code that a spreadsheet would read as a number or a date is marked as text', () => {

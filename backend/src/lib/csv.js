@@ -7,7 +7,15 @@ const NUMBER_OR_DATE =
   /^[\d\s.,:/()%$€£-]*((e[+-]?\d+|jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)[\d\s.,/-]*)?$/i;
 const BYTE_ORDER_MARK = '\ufeff';
 
-const lines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+// Where the list separator is a semicolon, Excel starts a new cell after each one, even inside quotes.
+const SEMICOLON_BEFORE_FORMULA = /;(?="*[=+\-@])/g;
+
+const escapeCell = (cell) => (typeof cell === 'string' ? cell.replace(SEMICOLON_BEFORE_FORMULA, ";'") : cell);
+
+function formatRows(rows) {
+  const escapedRows = rows.map((row) => row.map(escapeCell));
+  return `${Papa.unparse(escapedRows, { escapeFormulae: FORMULA })}\r\n`;
+}
 
 /**
  * A cell for a lot, an MRN, a barcode or another code. One that a spreadsheet would rewrite gets the
@@ -17,6 +25,6 @@ export const codeCell = (code) => (code && NUMBER_OR_DATE.test(code) ? `'${code}
 
 /** CSV text, chunk by chunk, from an (async) iterable of row batches. The mark makes Excel read UTF-8. */
 export async function* csvChunks(header, batches) {
-  yield BYTE_ORDER_MARK + lines([header]);
-  for await (const rows of batches) if (rows.length) yield lines(rows);
+  yield BYTE_ORDER_MARK + formatRows([header]);
+  for await (const rows of batches) if (rows.length) yield formatRows(rows);
 }

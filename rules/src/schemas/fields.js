@@ -10,7 +10,8 @@ export const REQUIRED = 'This is required.';
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const MOMENT =
   /^(\d{4}-\d\d-\d\d)T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):?[0-5]\d)$/;
-const CONTROL = /[^\u0020-\u007e\u00a0-\u2027\u202a-\uffff]/;
+// Includes U+202E, the right-to-left override, which would display a dose after it with its digits reversed.
+const CONTROL = /[^\u0020-\u007e\u00a0-\u2027\u202a-\u202d\u202f-\uffff]/;
 const WHOLE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 
 export const isId = (value) => typeof value === 'string' && UUID.test(value);
