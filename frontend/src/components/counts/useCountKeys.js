@@ -9,7 +9,8 @@ function afterKey(text, key) {
   if (key === DELETE_KEY) return text.slice(0, -1);
   if (text.length >= MAX_LENGTH) return text;
   if (key === '.') return text.includes('.') ? text : `${text || '0'}.`;
-  return text === '0' ? key : text + key;
+  // Leading zeros are kept: without them, the barcode 00012348 would be a valid quantity.
+  return text + key;
 }
 
 /**
