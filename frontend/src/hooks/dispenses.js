@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { dispensesAfter } from '../store/queuedStock';
 import { useKeptRead, usePagedRead, useRead, withData } from './api';
+import { useListPolling } from './polling';
 import { useWardEntries, WAITING } from './queue';
 import { useWard } from './session';
 
@@ -47,4 +48,5 @@ export function useDispense(id) {
 }
 
 /** Restricted doses that do not yet add up, oldest first. */
-export const useOpenDoses = () => usePagedRead(`/wards/${useWard().id}/open-doses`);
+export const useOpenDoses = () =>
+  usePagedRead(`/wards/${useWard().id}/open-doses`, undefined, useListPolling());

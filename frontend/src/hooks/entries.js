@@ -1,4 +1,6 @@
 import { usePagedRead, useRead } from './api';
+import { useRefetchOnStockChange } from './home';
+import { useInFront } from './navigation';
 import { useWard } from './session';
 
 const PAGE_SIZE = 50;
@@ -15,7 +17,11 @@ export function useEntries({ compartmentId, patientId, limit = PAGE_SIZE } = {},
   return usePagedRead('/transactions', { ...scope, limit }, options);
 }
 
-export const useRecentEntries = (filter, options) => useEntries({ ...filter, limit: RECENT_ROWS }, options);
+export function useRecentEntries(filter) {
+  const query = useEntries({ ...filter, limit: RECENT_ROWS }, { enabled: useInFront() });
+  useRefetchOnStockChange(query);
+  return query;
+}
 
 /** One operation, as `{ id, entries }`. */
 export const useEntry = (id) => useRead(`/transactions/${id}`);

@@ -1,13 +1,14 @@
 import { SECOND } from '@twinlatch/rules';
 import { useEffect } from 'react';
 import { useRead, useWrite, withData } from './api';
+import { useRefetchOnStockChange } from './home';
 import { useInFront } from './navigation';
 import { useWard } from './session';
 import { useStock } from './stock';
 
 const LOCK_POLL_MS = 10 * SECOND;
 
-/** The ward's stock, read again whenever the screen comes back to the front. */
+/** The ward's stock, refetched when the screen comes to the front and when a colleague moves stock. */
 export function useShownStock() {
   const stock = useStock();
   const { refetch } = stock;
@@ -15,6 +16,7 @@ export function useShownStock() {
   useEffect(() => {
     if (inFront) refetch({ cancelRefetch: false });
   }, [inFront, refetch]);
+  useRefetchOnStockChange(stock);
   return stock;
 }
 

@@ -1,4 +1,5 @@
 import { useApi, usePagedRead, useRead, useWrite } from './api';
+import { useListPolling } from './polling';
 import { useWard } from './session';
 
 export const HOME_POLL_MS = 4000;
@@ -29,7 +30,7 @@ export const useAnswerRequest = (options) =>
   useWrite((api, { id, answer, ...body }) => api.post(`/witness-requests/${id}/${answer}`, body), options);
 
 export const useCountersignatures = () =>
-  usePagedRead(`/wards/${useWard().id}/countersignatures`, undefined, { staleTime: 0 });
+  usePagedRead(`/wards/${useWard().id}/countersignatures`, undefined, useListPolling());
 
 /** `answer` is sign (with `pin`) or dispute (with `note`). */
 export const useAnswerCountersignature = (options) =>

@@ -19,17 +19,18 @@ import { CountTiles } from '../../components/home/CountTiles';
 import { FirstSteps } from '../../components/home/FirstSteps';
 import { HomeHero } from '../../components/home/HomeHero';
 import { WardChoices } from '../../components/home/WardChoices';
-import { useHome, useLatestEntries } from '../../hooks/home';
+import { useRecentEntries } from '../../hooks/entries';
+import { useHome } from '../../hooks/home';
 import { useSessionActions, useUser, useWard } from '../../hooks/session';
-import { useStock } from '../../hooks/stock';
+import { useShownStock } from '../../hooks/storage';
 
 function WardAtAGlance() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
   const home = useHome();
-  const stock = useStock().data;
-  const latest = useLatestEntries();
+  const stock = useShownStock().data;
+  const latest = useRecentEntries();
   const open = (screen) => () => navigation.navigate(screen);
 
   if (isManager(user) && stock && latest.data?.length === 0) return <FirstSteps stock={stock} />;
