@@ -4,13 +4,26 @@ import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 const TYPING_PAUSE_MS = 250;
 
+/** Word-prefix matches come first, so that "morph" lists Morphine above HYDROmorphone. */
+function rankMatches(rows, texts, words) {
+  const prefixes = words.map((word) => ` ${word}`);
+  const prefixMatches = [];
+  const infixMatches = [];
+  texts.forEach((text, index) => {
+    if (!hasWords(text, words)) return;
+    const matches = hasWords(` ${text}`, prefixes) ? prefixMatches : infixMatches;
+    matches.push(rows[index]);
+  });
+  return [...prefixMatches, ...infixMatches];
+}
+
 /** The rows that hold every word of `query`. `textOf` gives a row's folded text, and must not change between renders. */
 export function useMatches(rows, textOf, query) {
   const typed = useDeferredValue(query);
   const texts = useMemo(() => rows?.map(textOf), [rows, textOf]);
   return useMemo(() => {
     const words = searchWords(typed);
-    return words.length ? rows?.filter((_row, index) => hasWords(texts[index], words)) : rows;
+    return rows && words.length ? rankMatches(rows, texts, words) : rows;
   }, [rows, texts, typed]);
 }
 

@@ -46,15 +46,13 @@ function WardDispenses({ header, onByPatient }) {
   const [typed, setTyped] = useState('');
   const recent = useRecentDispenses();
   const open = useOpenDoses().data;
-  const rows = useMemo(
-    () => recent.data && stillOut(eachOnce([...recent.data, ...(open ?? [])])),
-    [recent.data, open],
-  );
+  const rows = useMemo(() => recent.data && eachOnce([...recent.data, ...(open ?? [])]), [recent.data, open]);
+  const matches = useMatches(rows, textOf, typed);
   const action = { kind: 'soft', label: t('choosePatient'), onPress: onByPatient };
   return (
     <Dispenses
       query={recent}
-      rows={useMatches(rows, textOf, typed)}
+      rows={matches && stillOut(matches)}
       header={
         <Stack gap="sm">
           {header}
