@@ -13,7 +13,12 @@ function keyOf(event) {
 function hear(event) {
   const key = keyOf(event);
   const inField = event.target.matches?.('input, textarea');
-  if (!key || (inField && key !== GROUP_SEPARATOR) || !watchers.at(-1)(key, { inField })) return;
+  if (
+    !key ||
+    (inField && key !== GROUP_SEPARATOR) ||
+    !watchers.at(-1)(key, { inField, timeStamp: event.timeStamp })
+  )
+    return;
   event.preventDefault();
   event.stopPropagation();
 }
