@@ -35,6 +35,7 @@ export function useWrongCode() {
 
 /** Gives an async function from a scan to `{ patient }` or `{ problem }`. */
 export function useWristbandReader() {
+  const { t } = useTranslation();
   const api = useApi();
   const ward = useWard();
   const online = useOnline();
@@ -56,6 +57,8 @@ export function useWristbandReader() {
       if (error instanceof Refusal && error.code !== 'wristband_unknown')
         return { problem: failureText(error) };
     }
+    if (!online && ['wristband', 'other'].includes(codeKind(text)))
+      return { problem: t('scan.wristbandOffline') };
     return { problem: wrongCode(text, 'wristband') };
   };
 }

@@ -18,8 +18,8 @@ export function useMomentReader() {
 }
 
 /** The state of a LateEntryField. Once it is `ready`, spread `fields` into the request, which then needs a witness. */
-export function useLateEntry() {
-  const [late, setLate] = useState(false);
+export function useLateEntry({ initiallyLate = false } = {}) {
+  const [late, setLate] = useState(initiallyLate);
   const [typed, setTyped] = useState({ time: '' });
   const { value } = useMomentReader()(typed);
   return {

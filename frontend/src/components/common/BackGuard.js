@@ -7,16 +7,22 @@ import { ConfirmSheet } from './Sheet';
 const GOING_BACK = ['GO_BACK', 'POP', 'RESET'];
 
 /** Catches every way of going back: to take one step back in a flow, or to ask before input is lost. */
-export function BackGuard({ unsaved, onStepBack }) {
+export function BackGuard({ unsaved, onStepBack, confirmStepBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [asked, setAsked] = useState(null);
 
   usePreventRemove(Boolean(unsaved || onStepBack), ({ data: { action } }) => {
     if (action.finished || !GOING_BACK.includes(action.type)) navigation.dispatch(action);
-    else if (onStepBack) onStepBack();
+    else if (onStepBack && !confirmStepBack) onStepBack();
     else setAsked(action);
   });
+
+  function confirmLeave() {
+    setAsked(null);
+    if (onStepBack) onStepBack();
+    else navigation.dispatch(asked);
+  }
 
   return (
     <ConfirmSheet
@@ -24,7 +30,7 @@ export function BackGuard({ unsaved, onStepBack }) {
       title={t('common.unsaved.title')}
       message={t('common.unsaved.message')}
       cancelLabel={t('common.unsaved.stay')}
-      confirm={{ label: t('common.unsaved.leave'), onPress: () => navigation.dispatch(asked) }}
+      confirm={{ label: t('common.unsaved.leave'), onPress: confirmLeave }}
       onClose={() => setAsked(null)}
     />
   );

@@ -7,8 +7,9 @@ import { Message } from './States';
 /**
  * Says that `what` ("Waste") needs a connection before its form is filled in. If the line drops later,
  * the form stays, with what was typed. `when={false}` lets work that can be queued through.
+ * `advice` replaces the default message when there is something to do in the meantime.
  */
-export function NeedsConnection({ what, when = true, children }) {
+export function NeedsConnection({ what, advice, when = true, children }) {
   const { t } = useTranslation();
   const blocked = !useOnline() && when;
   const [opened, setOpened] = useState(!blocked);
@@ -20,7 +21,7 @@ export function NeedsConnection({ what, when = true, children }) {
         icon="cloud-offline"
         tone="warning"
         title={t('common.needsConnection.title')}
-        message={t('common.needsConnection.message', { what })}
+        message={advice ?? t('common.needsConnection.message', { what })}
       />
     );
   }

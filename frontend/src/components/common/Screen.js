@@ -15,9 +15,19 @@ import { Page } from './Page';
  * - `footer` holds its main buttons, each with `grow`. It stays above the keyboard.
  * - `scroll={false}` is for a body that is a list.
  * - `unsaved` asks before the user goes back; close with `useLeave` after a save.
- * - `onStepBack` makes going back mean the previous step of a flow.
+ * - `onStepBack` makes going back mean the previous step of a flow. `confirmStepBack` asks first.
  */
-export function Screen({ title, subtitle, actions, progress, hero, unsaved, onStepBack, ...page }) {
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  progress,
+  hero,
+  unsaved,
+  onStepBack,
+  confirmStepBack,
+  ...page
+}) {
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const onBack = isTab ? undefined : () => navigation.goBack();
@@ -32,7 +42,7 @@ export function Screen({ title, subtitle, actions, progress, hero, unsaved, onSt
   return (
     <KeyboardAvoider>
       <Page {...page} {...(hero ? { hero: head } : { top: head })} />
-      {!isTab && <BackGuard unsaved={unsaved} onStepBack={onStepBack} />}
+      {!isTab && <BackGuard unsaved={unsaved} onStepBack={onStepBack} confirmStepBack={confirmStepBack} />}
     </KeyboardAvoider>
   );
 }

@@ -57,6 +57,9 @@ export function LotAdvice({ form, compartment }) {
           </Inline>
         ))}
       {earlierLot && <EarlierLot form={form} />}
+      {refusal?.code === 'insufficient_stock' && (
+        <Notice action={restock}>{t('dispense.moreOnShelf')}</Notice>
+      )}
       {refusal && !refusal.fields && refusal.code !== 'earlier_lot_first' && (
         <Notice alert tone="danger" action={refusal.code === 'lot_not_stocked' && restock}>
           {failureText(refusal)}

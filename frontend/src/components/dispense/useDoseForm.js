@@ -14,12 +14,15 @@ import { useToday } from '../../hooks/clock';
 import { useTimeText } from '../../hooks/timeText';
 import { useLateEntry } from '../../hooks/typedTimes';
 
-/** What is typed on the check step, the request that it amounts to, and what the rules make of that. */
-export function useDoseForm({ compartment, patient, scannedLot }) {
+/**
+ * The check step's input, its request body, and the dispense plan or refusal for that body.
+ * `reentry` is set when a corrected dispense is entered again, and holds the initial `values`.
+ */
+export function useDoseForm({ compartment, patient, scannedLot, reentry }) {
   const { t } = useTranslation();
   const { dayOf } = useTimeText();
   const today = useToday();
-  const lateEntry = useLateEntry();
+  const lateEntry = useLateEntry({ initiallyLate: Boolean(patient.discharged_at) });
   const { item } = compartment;
   const { poured } = measureOf(item);
 
@@ -31,11 +34,13 @@ export function useDoseForm({ compartment, patient, scannedLot }) {
     reason: t(item.restricted ? 'dispense.reasons.asNeeded' : 'dispense.reasons.scheduled'),
     count: '',
     lot: scannedLot,
+    ...reentry?.values,
   });
   const change = (changes) => setTyped((before) => ({ ...before, ...changes }));
 
   const takesDose = item.restricted && hasDose(item) && !poured;
-  const takesCount = item.restricted && !lateEntry.late;
+  // In a late entry or a re-entry the stock has already left, so a count would differ by that quantity.
+  const takesCount = item.restricted && !lateEntry.late && !reentry;
   const quantity = readQuantity(typed.quantity, item).value;
   const content = quantity && hasDose(item) ? contentOf(quantity, item) : null;
   const doseText = typed.dose ?? content?.toFixed() ?? '';
@@ -69,6 +74,7 @@ export function useDoseForm({ compartment, patient, scannedLot }) {
   return {
     typed,
     change,
+    hasTypedInput: typed.dose !== null || typed.count !== '' || lateEntry.typed.time !== '',
     lateEntry,
     takesDose,
     takesCount,

@@ -81,11 +81,13 @@ export function EntryLinks({ entries }) {
   const ward = useWard();
   const [first] = entries;
   const redoneOn = first.reversed_by && !first.iv_id && first.ward_id === ward.id && REDONE_ON[first.type];
+  const redoParams =
+    first.type === 'dispense' ? { correctionId: first.reversed_by } : { compartmentId: first.compartment_id };
   const links = [
     redoneOn && {
       icon: 'refresh',
       title: t('redo'),
-      onPress: open(redoneOn, { compartmentId: first.compartment_id }),
+      onPress: open(redoneOn, redoParams),
     },
     first.iv_id && { icon: 'water', title: t('bag'), onPress: open('Bag', { id: first.iv_id }) },
     first.order_id && {

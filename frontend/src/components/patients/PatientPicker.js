@@ -6,20 +6,21 @@ import { useWristbandReader } from '../../hooks/scanning';
 import { Chooser } from '../scan/Chooser';
 import { PatientRow, useNamesakes } from './PatientIdentity';
 
-/** The props of a Chooser of the ward's patients. */
-export function usePatientChoice() {
+/** The props of a Chooser of the ward's patients. After an admission, the screen `returnTo` gets the `patientId`. */
+export function usePatientChoice({ returnTo } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = usePatients();
   const namesakes = useNamesakes();
   const readWristband = useWristbandReader();
-  const action = {
+  const admitAction = {
     label: t('scan.patient.admit'),
     icon: 'person-add',
-    kind: 'soft',
-    onPress: () => navigation.navigate('PatientForm'),
+    onPress: () => navigation.navigate('PatientForm', returnTo && { returnTo }),
   };
+  const action = { ...admitAction, kind: 'soft' };
   return {
+    admitAction,
     query,
     rows: query.data,
     textOf: patientSearchText,

@@ -38,6 +38,7 @@ export function PatientSummary({ patient }) {
   const here = !elsewhere && !patient.discharged_at;
   const open = (screen) => () => navigation.push(screen, { patientId: patient.id });
   const close = () => setSheet(null);
+  const returnAction = { icon: 'arrow-undo', label: t('returnWaste'), onPress: open('ReturnWaste') };
 
   return (
     <>
@@ -55,11 +56,16 @@ export function PatientSummary({ patient }) {
         <Notice icon="exit">{t('dischargedAt', { when: moment(patient.discharged_at) })}</Notice>
       )}
       {elsewhere && !patient.discharged_at && <Notice>{t('elsewhere')}</Notice>}
+      {!elsewhere && !here && (
+        <ActionTiles
+          actions={[returnAction, { icon: 'document-text', label: t('lateDose'), onPress: open('Dispense') }]}
+        />
+      )}
       {here && (
         <>
           <ActionTiles
             actions={[
-              { icon: 'arrow-undo', label: t('returnWaste'), onPress: open('ReturnWaste') },
+              returnAction,
               { icon: 'water', label: t('bag'), onPress: open('RegisterBag') },
               { icon: 'swap-horizontal', label: t('move.action'), onPress: () => setSheet('move') },
               { icon: 'exit', label: t('discharge.action'), onPress: () => setSheet('discharge') },

@@ -16,6 +16,7 @@ import { DoseFields } from '../../components/dispense/DoseFields';
 import { LotAdvice } from '../../components/dispense/LotAdvice';
 import { PackCheck } from '../../components/dispense/PackCheck';
 import { LastDispenseNote, LookAlikeNote } from '../../components/dispense/SafetyNotes';
+import { useDefaultCompartment } from '../../components/dispense/useDefaultCompartment';
 import { useDoseForm } from '../../components/dispense/useDoseForm';
 import { PatientPanel } from '../../components/patients/PatientIdentity';
 import { ItemHeading, placeName } from '../../components/stock/ItemIdentity';
@@ -24,20 +25,20 @@ import { useOnline } from '../../hooks/connection';
 import { dotted } from '../../utils/wording';
 
 /** `places` are the compartments that the pack can have come from, the likeliest first. */
-export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
+export function CheckStep({ patient, places, scannedLot, reentry, onSaved, ...screen }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'dispense' });
   const online = useOnline();
   const countField = useRef(null);
   const page = useRef(null);
   const countDiffers = useRef(false);
-  const [placeId, setPlaceId] = useState(places[0].id);
+  const [placeId, setPlaceId] = useState(useDefaultCompartment(places).id);
   const [checkingPack, setCheckingPack] = useState(false);
   const [tried, setTried] = useState(false);
   const [recounting, setRecounting] = useState(false);
 
   const compartment = places.find((place) => place.id === placeId) ?? places[0];
   const { item } = compartment;
-  const form = useDoseForm({ compartment, patient, scannedLot });
+  const form = useDoseForm({ compartment, patient, scannedLot, reentry });
   const witnessed = item.restricted || form.lateEntry.late;
   const saving = useSaving({
     onSaved: (result, { receipt }) => onSaved({ ...receipt(), result, countDiffers: countDiffers.current }),
@@ -88,12 +89,15 @@ export function CheckStep({ patient, places, scannedLot, onSaved, ...screen }) {
   return (
     <Screen
       {...screen}
+      unsaved={form.hasTypedInput}
+      confirmStepBack={form.hasTypedInput}
       scrollRef={page}
       title={t('checkTitle')}
       actions={[{ icon: 'scan', label: t('packCheck.title'), onPress: () => setCheckingPack(true) }]}
       footer={<ActionButton grow {...action} busy={saving.busy} onPress={save} />}
     >
-      <NeedsConnection what={t('what')} when={witnessed}>
+      <NeedsConnection what={t('what')} advice={t('offlineAdvice')} when={witnessed}>
+        {reentry && <Notice icon="refresh">{t('reentry')}</Notice>}
         <PatientPanel patient={patient} />
         <Panel>
           <Stack gap="sm">

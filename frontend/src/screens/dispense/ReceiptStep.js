@@ -46,6 +46,10 @@ export function ReceiptStep({ patient, receipt, onAddItem }) {
         title: t('title'),
         message: body.late ? t('late', { moment: moment(outcome.at) }) : moment(outcome.at),
       };
+  // A queued entry is undone from the queue. A saved one is corrected from its own page.
+  const openEntry = () =>
+    result.queued ? navigation.replace('Queue') : navigation.replace('Entry', { id: result.data.id });
+  const balanceLabel = t(receipt.countDiffers ? 'onRecord' : 'left', { label: compartment.label });
   const footer = (
     <>
       <ActionButton grow kind="soft" label={t('addItem')} onPress={onAddItem} />
@@ -79,9 +83,10 @@ export function ReceiptStep({ patient, receipt, onAddItem }) {
           body.waste_rest && [t('wasted'), asDose(rest)],
           [t('by'), user.name],
           [t('witness'), outcome.witness],
-          [t('left', { label: compartment.label }), formatQuantity(outcome.balance, item)],
+          [balanceLabel, formatQuantity(outcome.balance, item)],
         ]}
       />
+      <ActionButton kind="plain" label={t('mistake')} onPress={openEntry} />
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   bandFollowsMrn,
   formatDay,
@@ -108,7 +109,8 @@ function PatientForm({ form, busy, patient, saveLabel, children, ...screen }) {
   );
 }
 
-function Admission() {
+function Admission({ returnTo }) {
+  const navigation = useNavigation();
   const t = useWords();
   const ward = useWard();
   const leave = useLeave();
@@ -116,9 +118,10 @@ function Admission() {
   const admitting = useAdmitPatient(t('label'));
   const toBody = (typed) => ({ ...readBody(typed), ward_id: ward.id });
 
-  function onSaved({ name }) {
+  function onSaved({ id, name }) {
     toast.done(t('admitted', { name }));
-    leave();
+    if (returnTo) navigation.popTo(returnTo, { patientId: id }, { merge: true });
+    else leave();
   }
   const form = useRecordForm({
     schema: namedPatientSchema,
@@ -195,7 +198,7 @@ export function PatientFormScreen({ route }) {
   const t = useWords();
   const id = route.params?.id;
   const query = usePatient(id);
-  if (!id) return <Admission />;
+  if (!id) return <Admission returnTo={route.params?.returnTo} />;
   if (query.data) return <Correction patient={query.data} />;
   return (
     <Screen title={t('editTitle')}>
