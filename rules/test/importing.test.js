@@ -109,3 +109,38 @@ test('whatever two files of items say, nothing restricted is freed and a repeat 
     assert.deepEqual(apply(second), { items: [], changes: [], barcodes: [] });
   });
 });
+
+test('a quantity in scientific notation is read when the mantissa holds every digit', () => {
+  const rows = stockRows(['2.0E+01', '1,200e+03', '5E-01'].map((quantity) => ['', quantity]));
+  assert.deepEqual(
+    read('stock', rows).records.map((record) => record.quantity),
+    ['20', '1200', '0.5'],
+  );
+});
+
+test('a quantity in scientific notation is refused when digits may have been rounded away', () => {
+  assert.deepEqual(
+    read('stock', stockRows([['', '1.2E+03']])).problems.map((problem) => problem.code),
+    ['rounded'],
+  );
+});
+
+test('opening stock warns of new compartments that have no par level', () => {
+  const gloves = {
+    id: 'gloves',
+    name: 'Gloves',
+    kind: 'consumable',
+    unit: 'box',
+    active: true,
+    barcodes: [],
+  };
+  const known = { items: [gloves], units: [], compartments: [], lots: [], imported: [] };
+  const file = read('stock', [
+    ['Item', 'Compartment', 'Quantity', 'Par'],
+    ['Gloves', 'S1', '12', '6'],
+    ['Gloves', 'S2', '12', ''],
+  ]);
+  const { notes } = planImport('stock', file, known, { newId: randomUUID, today: TODAY }).report;
+  assert.equal(notes.length, 1);
+  assert.match(notes[0].message, /^1 of the new compartments has no par level/);
+});

@@ -69,16 +69,27 @@ function kind(cell) {
 const WITH_POINT = /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?$/;
 const WITH_COMMA = /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?$/;
 const CURRENCY = /^(?:[$€£¥₹]|kr\.?) ?| ?(?:[$€£¥₹]|kr)$/gi;
+const SCIENTIFIC = /^(\d)(?:[.,](\d+))?e([+-]\d\d?)$/i;
 
-function numberBy(pattern, written, whole) {
-  if (/^[-−(][\d.,]/.test(written)) return { fault: 'is below zero.' };
-  if (ROUNDED.test(written)) return LOST_DIGITS;
-  const match = written && written.length < 40 && pattern.exec(written);
-  if (!match) return { fault: 'is not a number.', ruledOut: true };
-  const value = decimal(`0${match[1].replace(/\D/g, '')}.${match[2] ?? 0}`);
+function validateNumber(value, whole) {
   if (Number(value) > MAX_QUANTITY) return { fault: `is more than ${MAX_QUANTITY}.` };
   if (whole) return value.includes('.') ? { fault: 'is not a whole number.' } : { value: Number(value) };
   return DECIMAL.test(value) ? { value } : { fault: 'has more than six decimals.' };
+}
+
+/** The mantissa must hold every integer digit: 1.200E+03 is 1200, but 1.2E+03 may be 1234 rounded. */
+function parseScientific(written, whole) {
+  const [, integer, fraction = '', exponent] = SCIENTIFIC.exec(written);
+  if (fraction.length < Number(exponent)) return LOST_DIGITS;
+  return validateNumber(decimal(`${integer}.${fraction}0e${exponent}`), whole);
+}
+
+function numberBy(pattern, written, whole) {
+  if (/^[-−(][\d.,]/.test(written)) return { fault: 'is below zero.' };
+  if (SCIENTIFIC.test(written)) return parseScientific(written, whole);
+  const match = written && written.length < 40 && pattern.exec(written);
+  if (!match) return { fault: 'is not a number.', ruledOut: true };
+  return validateNumber(decimal(`0${match[1].replace(/\D/g, '')}.${match[2] ?? 0}`), whole);
 }
 
 const number = (whole) => (cell) => {

@@ -39,6 +39,13 @@ function takeLevels(compartment, record, note) {
     note('levels_kept', `${compartment.label} keeps the par and max levels that it already has.`);
 }
 
+function getMissingParNotes(newCompartments) {
+  const count = newCompartments.filter((compartment) => !compartment.par_level).length;
+  if (!count) return [];
+  const message = `${count} of the new compartments ${count > 1 ? 'have' : 'has'} no par level, so will never show as low or be suggested for an order. Add par and max to the file, or set them later under Storage.`;
+  return [{ row: null, code: 'no_par_level', message }];
+}
+
 /**
  * What a file of opening stock would bring onto a ward. A lot that its compartment has had before is left
  * as the books have it, so no file can add the same stock twice, or take any away.
@@ -103,6 +110,7 @@ export function planStock({ records }, known, { newId, today }) {
   // In the order in which compartments are locked.
   toKnown.sort((a, b) => (a.compartment_id > b.compartment_id) - (a.compartment_id < b.compartment_id));
   const writes = { units: placement.newUnits(), compartments: placement.newCompartments(), toNew, toKnown };
+  plan.notes.push(...getMissingParNotes(writes.compartments));
   const added = plan.rows.filter((row) => row.action === 'add');
   const summary = {
     units: writes.units.length,

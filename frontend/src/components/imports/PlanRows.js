@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { makeStyles } from '../../theme';
 import { dotted } from '../../utils/wording';
 import { CheckRow, Figure, Inline, LotFlag, RestrictedPill, Row, Stack, Strong, Text } from '../common';
+import { AllergyLine } from '../patients/PatientIdentity';
 
 /** A problem, or with `mild` a note that stops nothing. */
 export function RemarkRow({ remark: { row, message }, mild }) {
@@ -85,11 +86,7 @@ function PatientLine({ line, rowName }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'imports.preview' });
   return (
     <Row title={line.name} caption={dotted(rowName, formatDay(line.birth_date), t('mrn', { mrn: line.mrn }))}>
-      {line.action === 'add' && line.allergies && (
-        <Text variant="note" tone="danger">
-          {t('allergies', { allergies: line.allergies })}
-        </Text>
-      )}
+      {line.action === 'add' && <AllergyLine patient={line} />}
       <Changes kind="patients" changes={line.changes} />
     </Row>
   );
