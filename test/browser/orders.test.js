@@ -98,6 +98,22 @@ test('170 for 17 asks first, and an answer lost on the way does not book it twic
   assert.equal(await ward.balance(shelf), 170);
 });
 
+test('a delivery that is checked in survives a restart until it is saved', async () => {
+  const compartment = await ward.stock(named('Ramipril'), 0);
+  const order = await approvedOrder(ward, [compartment, 30]);
+  await rania.open(`order?id=${order.id}`);
+  await rania.tap('Receive a delivery');
+  await typeArrival(rania, 'Ramipril', '10');
+  await rania.tap('Back');
+  await rania.see('You checked in 1 lot that is not in stock yet.');
+
+  await rania.page.reload();
+  await rania.tap('Continue the delivery');
+  await rania.tap('Add to stock');
+  await rania.see('10 received · 20 still due');
+  await rania.seeNo('Continue the delivery');
+});
+
 test('a scanned pack fills its line, is flagged short-dated and awaits a countersignature', async () => {
   const shelf = await ward.stock(MORPHINE, 0);
   await ward.pharmacist.post(`/items/${shelf.item_id}/barcodes`, { barcode: '9506000134352', pack_size: 10 });

@@ -1,6 +1,7 @@
 import { levelsOf, SECOND } from '@twinlatch/rules';
 import { usePagedRead, useRead, useWrite } from './api';
 import { useToday } from './clock';
+import { useDraft } from './drafts';
 import { useInFront } from './navigation';
 import { useWard } from './session';
 import { useStock } from './stock';
@@ -29,6 +30,9 @@ export function useOrderStep(query, options) {
 
 export const useOrderEdit = (options) =>
   useWrite((api, { id, ...changes }) => api.patch(`/orders/${id}`, changes), options);
+
+/** The lots that the user has checked in against `orderId` and not yet sent, as `useDraft` returns them. */
+export const useDeliveryDraft = (orderId) => useDraft(`delivery/${orderId}`);
 
 /** Gives a function from an item's id to the ward's compartments for it, or undefined until the stock is known. */
 export function usePlacesOf() {

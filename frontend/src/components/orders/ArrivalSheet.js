@@ -22,13 +22,13 @@ import { ActionButton, Choices, Notice, NotLoaded, Sheet, toast } from '../commo
 import { ArrivalFields } from '../restock/ArrivalFields';
 import { WhichLot } from '../restock/ScanAdvice';
 import { ItemHeading, placeName } from '../stock/ItemIdentity';
+import { AddCompartmentLinks } from '../storage/AddCompartmentLinks';
 import { typedAs } from './useDelivery';
 
-function PlaceChoice({ places, place, item, onChange }) {
+function PlaceChoice({ places, place, onChange }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'orders.receive' });
   const stock = useStock();
   if (!places) return <NotLoaded compact query={stock} />;
-  if (!places.length) return <Notice tone="warning">{t('noCompartment', { item: itemTitle(item) })}</Notice>;
   const options = places.map((option) => ({ value: option.id, label: placeName(option) }));
   return (
     places.length > 1 && <Choices label={t('into')} options={options} value={place.id} onChange={onChange} />
@@ -62,6 +62,15 @@ export function ArrivalSheet({ delivery }) {
     checkIncomingLot(item, value, known);
   });
 
+  if (places?.length === 0) {
+    return (
+      <Sheet visible title={t('noCompartmentTitle')} onClose={delivery.dismiss}>
+        <Notice tone="warning">{t('noCompartment', { item: itemTitle(item) })}</Notice>
+        <AddCompartmentLinks units={units} itemId={item.id} onLeave={delivery.dismiss} />
+      </Sheet>
+    );
+  }
+
   const type = (next) => delivery.edit({ ...editing, typed: next });
   function keep() {
     setTried(true);
@@ -93,7 +102,6 @@ export function ArrivalSheet({ delivery }) {
       <PlaceChoice
         places={places}
         place={place}
-        item={item}
         onChange={(placeId) => delivery.edit({ ...editing, placeId })}
       />
       {editing.readings && <WhichLot readings={editing.readings} typed={typed} onChange={type} />}

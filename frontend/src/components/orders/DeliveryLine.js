@@ -53,7 +53,7 @@ export function DeliveryLine({ line, delivery, onEdit }) {
       {delivery.lots
         .filter((lot) => lot.line.item_id === line.item_id)
         .map((lot, index) => (
-          <CheckedLot key={index} lot={lot} onPress={() => onEdit({ ...lot, replaces: lot })} />
+          <CheckedLot key={index} lot={lot} onPress={() => onEdit({ ...lot, line, replaces: lot })} />
         ))}
     </>
   );

@@ -1,15 +1,36 @@
-import { itemTitle, quantityParts, stillDue } from '@twinlatch/rules';
+import { formatQuantity, isLow, itemTitle, quantityParts, stillDue, usableQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { useWardLevels } from '../../hooks/orders';
+import { useToday } from '../../hooks/clock';
+import { usePlacesOf, useWardLevels } from '../../hooks/orders';
 import { dotted } from '../../utils/wording';
 import { Figure, LevelBar, Pill, RestrictedPill, Row, Text } from '../common';
+import { placeName } from '../stock/ItemIdentity';
 import { levelsText } from './orderText';
+
+/** The ward's total can be above par while one of the item's compartments is below it. */
+function LowCompartments({ item }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'orders.line' });
+  const today = useToday();
+  const compartments = usePlacesOf()(item.id) ?? [];
+  if (compartments.length < 2) return null;
+  return compartments
+    .filter((compartment) => isLow(compartment, today))
+    .map((compartment) => (
+      <Text key={compartment.id} variant="note" tone="warning">
+        {t('lowIn', {
+          compartment: placeName(compartment),
+          quantity: formatQuantity(usableQuantity(compartment.lots, today), item),
+        })}
+      </Text>
+    ));
+}
 
 function InStock({ item }) {
   const { t } = useTranslation();
   return (
     <>
       <Text variant="caption">{levelsText(t, useWardLevels(item.id), item)}</Text>
+      <LowCompartments item={item} />
       {!item.active && <Pill tone="danger" label={t('orders.line.inactive')} />}
     </>
   );

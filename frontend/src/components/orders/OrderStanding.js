@@ -11,7 +11,7 @@ function adviceKey(order, user) {
 }
 
 /** Where an order stands and what happens next, with the reason if it was sent back or ended. */
-export function OrderStanding({ order }) {
+export function OrderStanding({ order, unsavedLotCount }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'orders' });
   const advice = adviceKey(order, useUser());
   const stage = orderStage(order);
@@ -33,6 +33,9 @@ export function OrderStanding({ order }) {
         <Notice tone={stage === 'draft' ? 'warning' : 'neutral'} icon="chatbubble">
           {t('because', { step: t(`events.${cause.kind}`), name: cause.user_name, reason: cause.reason })}
         </Notice>
+      )}
+      {order.status === 'approved' && unsavedLotCount > 0 && (
+        <Notice tone="warning">{t('receive.unsaved', { count: unsavedLotCount })}</Notice>
       )}
       {Boolean(order.note) && <Notice icon="document-text">{order.note}</Notice>}
     </Panel>

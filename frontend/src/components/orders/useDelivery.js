@@ -12,6 +12,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/clock';
 import { useCatalog } from '../../hooks/items';
+import { useDeliveryDraft } from '../../hooks/orders';
 import { useWrongCode } from '../../hooks/scanning';
 
 /** `quantity` as it would be typed with this pack in hand. */
@@ -28,13 +29,15 @@ export function typedAs(quantity, item, packSize) {
 /**
  * A delivery that is being checked in. Each of its `lots` is `{ line, typed, placeId, arrival }`, and `editing`
  * is the one in hand, with the lot that it `replaces` if it was already there. `resolve` is for a Chooser.
+ * `lots` are also stored as a draft, so that they survive a restart or a change of user.
  */
 export function useDelivery(order) {
   const { t } = useTranslation();
   const today = useToday();
   const catalog = useCatalog().data ?? [];
   const wrongCode = useWrongCode();
-  const [lots, setLots] = useState([]);
+  const stored = useDeliveryDraft(order.id);
+  const [lots, setLots] = useState(stored.draft ?? []);
   const [editing, setEditing] = useState(null);
   const [unfinished, setUnfinished] = useState({});
 
@@ -84,13 +87,17 @@ export function useDelivery(order) {
   }
 
   function finish(kept) {
-    setLots([...lots.filter((lot) => lot !== editing.replaces), ...kept]);
+    const nextLots = [...lots.filter((lot) => lot !== editing.replaces), ...kept];
+    setLots(nextLots);
+    stored.change(() => (nextLots.length ? nextLots : null));
     close();
   }
 
   return {
     lots,
     arrivals: lots.map((lot) => lot.arrival),
+    isStored: Boolean(stored.draft) && !stored.unkept,
+    discardStored: stored.discard,
     editing,
     edit: setEditing,
     newLot: (line) => ({ line, typed: unfinished[line.item_id] ?? typedArrival(), byHand: true }),

@@ -10,7 +10,7 @@ import { ShareSheet } from '../../components/orders/ShareSheet';
 import { WhileOnline } from '../../components/orders/WhileOnline';
 import { WithOrder } from '../../components/orders/WithOrder';
 import { useOnline } from '../../hooks/connection';
-import { useOrderStep } from '../../hooks/orders';
+import { useDeliveryDraft, useOrderStep } from '../../hooks/orders';
 import { useUser, useWard } from '../../hooks/session';
 
 const STEP_ASKED = { sendBack: 'send-back', cancel: 'cancel', close: 'cancel' };
@@ -20,6 +20,7 @@ function OrderPage({ query, navigation }) {
   const order = query.data;
   const user = useUser();
   const online = useOnline();
+  const unsavedLotCount = useDeliveryDraft(order.id).draft?.length ?? 0;
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const stepping = useOrderStep(query, {
@@ -49,7 +50,9 @@ function OrderPage({ query, navigation }) {
           { label: t('act.takeBack'), kind: 'soft', ...take('send-back') },
           { label: t('act.approve'), icon: 'lock-closed', disabled: true },
         ],
-    approved: [{ label: t('act.receive'), icon: 'scan', onPress: open('Receive') }],
+    approved: [
+      { label: t(unsavedLotCount ? 'act.resume' : 'act.receive'), icon: 'scan', onPress: open('Receive') },
+    ],
   };
   const buttons = isManager(user) && buttonsByStatus[order.status];
   const ending = order.has_receipts ? 'close' : 'cancel';
@@ -76,7 +79,7 @@ function OrderPage({ query, navigation }) {
         keyOf={(line) => line.item_id}
         headingOf={() => t('items', { count: order.lines.length })}
         renderRow={(line) => <OrderLine order={order} line={line} />}
-        header={<OrderStanding order={order} />}
+        header={<OrderStanding order={order} unsavedLotCount={unsavedLotCount} />}
         footer={
           <Section title={t('timeline')}>
             <OrderTimeline order={order} />

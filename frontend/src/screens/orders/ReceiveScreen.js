@@ -61,6 +61,8 @@ function Receiving({ query }) {
   });
   // The server judges excess, since a colleague may have booked part of this delivery meanwhile.
   function save(witnessed, accepted = acceptedLots === delivery.lots) {
+    // After a lost response, a restored draft would be sent under a new client_id and booked twice.
+    delivery.discardStored();
     setLastTry({ witnessed });
     setAcceptedLots(accepted ? delivery.lots : null);
     saving.save({
@@ -98,7 +100,7 @@ function Receiving({ query }) {
     <Screen
       {...screen}
       scroll={false}
-      unsaved={delivery.lots.length > 0}
+      unsaved={delivery.lots.length > 0 && !delivery.isStored}
       footer={delivery.lots.length > 0 && <WhileOnline>{footer}</WhileOnline>}
     >
       {!saving.witnessStep && (

@@ -1,17 +1,17 @@
 import { isManager, itemTitle, usableLots } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Message, NotLoaded, Row, RowGroup, Screen, Section } from '../../components/common';
+import { Message, NotLoaded, Screen } from '../../components/common';
 import { StockPicker } from '../../components/stock/StockPicker';
+import { AddCompartmentLinks } from '../../components/storage/AddCompartmentLinks';
 import { useToday } from '../../hooks/clock';
 import { useUser, useWard } from '../../hooks/session';
 import { useShownStock } from '../../hooks/storage';
 import { TransferForm } from './TransferForm';
 
-function NowhereToGo({ from, units, navigation }) {
+function NowhereToGo({ from, units }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'transfers.nowhere' });
   const mayAdd = isManager(useUser());
-  const addTo = (unit) => navigation.navigate('CompartmentForm', { unitId: unit.id, itemId: from.item_id });
   return (
     <>
       <Message
@@ -20,15 +20,7 @@ function NowhereToGo({ from, units, navigation }) {
         title={t('title')}
         message={t(mayAdd ? 'message' : 'askPharmacist', { item: itemTitle(from.item) })}
       />
-      {mayAdd && (
-        <Section title={t('addTo')}>
-          <RowGroup>
-            {units.map((unit) => (
-              <Row key={unit.id} icon="add" title={unit.name} onPress={() => addTo(unit)} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      {mayAdd && <AddCompartmentLinks units={units} itemId={from.item_id} />}
     </>
   );
 }
@@ -83,7 +75,7 @@ export function TransferScreen({ navigation, route }) {
   return (
     <Screen {...screen}>
       {lots.length ? (
-        <NowhereToGo from={from} units={stock.data.units} navigation={navigation} />
+        <NowhereToGo from={from} units={stock.data.units} />
       ) : (
         <Message
           icon="file-tray"
