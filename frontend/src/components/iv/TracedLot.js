@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { formatQuantity, isManager, quantityParts, totalQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/clock';
-import { useUser } from '../../hooks/session';
+import { useUser, useWard } from '../../hooks/session';
 import { useTimeText } from '../../hooks/timeText';
 import { dotted } from '../../utils/wording';
 import {
@@ -34,6 +35,34 @@ function OutOfSight({ lot: { hidden, item } }) {
     <Notice tone="warning" icon="eye-off">
       {t('hidden', { found: found.join(', ') })}
     </Notice>
+  );
+}
+
+/** Opens the compartment, or its waste form if `isHeld`. Only the active ward's stock can be opened. */
+function StockLotRow({ stockLot, item, isHeld }) {
+  const t = useWords();
+  const navigation = useNavigation();
+  const isOnActiveWard = stockLot.ward_id === useWard().id;
+  const { compartment_id: compartmentId, stock_lot_id: stockLotId, compartment_label: label } = stockLot;
+
+  function openStock() {
+    if (isHeld) navigation.navigate('WasteStock', { compartmentId, stockLotId });
+    else navigation.navigate('Compartment', { id: compartmentId });
+  }
+  return (
+    <Row
+      letters={label}
+      title={placeName({ ...stockLot, label })}
+      caption={stockLot.ward_name}
+      trailing={<Figure {...quantityParts(stockLot.quantity, item)} />}
+      onPress={isOnActiveWard ? openStock : undefined}
+    >
+      {isHeld && (
+        <Text variant="note" tone={isOnActiveWard ? 'action' : 'muted'}>
+          {t(isOnActiveWard ? 'wasteHere' : 'wasteElsewhere')}
+        </Text>
+      )}
+    </Row>
   );
 }
 
@@ -75,13 +104,7 @@ export function TracedLot({ lot, onHold }) {
         {stock.length ? (
           <RowGroup>
             {stock.map((share) => (
-              <Row
-                key={share.stock_lot_id}
-                letters={share.compartment_label}
-                title={placeName({ ...share, label: share.compartment_label })}
-                caption={share.ward_name}
-                trailing={<Figure {...quantityParts(share.quantity, item)} />}
-              />
+              <StockLotRow key={share.stock_lot_id} stockLot={share} item={item} isHeld={Boolean(hold)} />
             ))}
           </RowGroup>
         ) : (
