@@ -1,3 +1,4 @@
+import { InviteBanner } from '../admin/InviteBanner';
 import { DeletionRequestBanner } from '../admin/PersonParts';
 import { OverdueHandovers } from '../counts/HandoverStatus';
 import { BagWasteBanner, RecalledBagsBanner } from '../iv/BagNotices';
@@ -17,6 +18,7 @@ const BANNERS = [
   OverdueHandovers,
   ApprovalBanner,
   DeletionRequestBanner,
+  InviteBanner,
   OfflinePinBanner,
 ];
 

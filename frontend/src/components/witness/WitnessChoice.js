@@ -49,7 +49,8 @@ export function ColleagueSheet({ title, needsPin, onChoose, onClose }) {
 export function WitnessChoice({ onChoose }) {
   const { t } = useTranslation();
   const [searching, setSearching] = useState(false);
-  const people = (useWitnesses().data ?? []).filter((person) => person.on_ward && person.has_pin);
+  const witnesses = useWitnesses(undefined, { staleTime: 0 }).data;
+  const people = (witnesses ?? []).filter((person) => person.on_ward && person.has_pin);
   const likely = [
     ...people.filter((person) => person.recent),
     ...people.filter((person) => !person.recent),
@@ -65,6 +66,7 @@ export function WitnessChoice({ onChoose }) {
         unlabelled
         label={t('witness.whoIsIt')}
         options={options}
+        hint={witnesses && !people.length ? t('witness.noneOnWard') : undefined}
         onChange={(id) =>
           id === OTHERS ? setSearching(true) : onChoose(likely.find((person) => person.id === id))
         }
