@@ -36,7 +36,11 @@ function linesTable(order) {
       { text: line.item.form, style: 'quiet' },
       { text: line.item.restricted ? 'Restricted' : '', bold: true, color: COLOURS.navy },
     ].filter((part) => part.text),
-    [line.item.code ?? '', { text: line.barcodes[0]?.barcode ?? '', style: 'quiet' }],
+    {
+      stack: [{ text: line.item.code }, { text: line.barcodes[0]?.barcode, style: 'quiet' }].filter(
+        (part) => part.text,
+      ),
+    },
     ...amounts.map(([, amountOf]) => ({
       text: formatQuantity(amountOf(line), line.item),
       alignment: 'right',

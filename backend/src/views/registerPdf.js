@@ -23,7 +23,7 @@ const FIGURE_FONTS = { normal: 'Helvetica', bold: 'Helvetica-Bold' };
 const isFigure = (text) => /^[\d.]+$/.test(text);
 
 const COLUMNS = [
-  { key: 'number', title: 'Entry', width: 38, align: 'right' },
+  { key: 'number', title: 'Entry', width: 38 },
   { key: 'moment', title: 'Date and time', width: 88 },
   { key: 'action', title: 'Action', width: 132 },
   { key: 'patient', title: 'Patient', width: 98 },
