@@ -25,5 +25,9 @@ export function nextLabel(last = 'A0') {
   return digits ? stem + String(Number(digits) + 1).padStart(digits.length, '0') : '';
 }
 
-/** Keeps an amount on one line: "10 mg/5" above "mL" reads as another strength. */
-export const unbroken = (text) => text.replace(/(\d) /g, '$1\u00a0');
+const SPACE_IN_AMOUNT = /([\d×]) (?!·)/g;
+const SPACE_BEFORE_YEAR = /(\d\u00a0[A-Z][a-z]{2}) (?=\d{4})/g;
+
+/** Keeps an amount or a date on one line: "10 mg/5" above "mL" reads as another strength. */
+export const unbroken = (text) =>
+  text.replace(SPACE_IN_AMOUNT, '$1\u00a0').replace(SPACE_BEFORE_YEAR, '$1\u00a0');

@@ -5,9 +5,11 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
-import { LookContext, looks } from '.';
+import { getLook, LookContext } from '.';
+
+const MIN_REGULAR_WIDTH = 350;
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
@@ -33,7 +35,11 @@ function paperLook({ dark, colors, tones, fonts }) {
 
 /** Follows the device's light or dark setting. A font that fails to load leaves the system's in its place. */
 export function LookProvider({ children }) {
-  const look = useColorScheme() === 'dark' ? looks.dark : looks.light;
+  const { width, fontScale } = useWindowDimensions();
+  const look = getLook({
+    dark: useColorScheme() === 'dark',
+    isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
+  });
   const paper = useMemo(() => paperLook(look), [look]);
   const [loaded, failure] = useFonts(FONT_FILES);
   return (

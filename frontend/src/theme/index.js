@@ -4,22 +4,23 @@ import { fonts, type } from './lettering';
 import { radius, size, space } from './measures';
 import { darkPalette, fixedColors, lightPalette } from './palettes';
 
-const lookOf = ({ colors, tones }, dark) => ({
-  dark,
-  colors: { ...colors, ...fixedColors },
-  tones,
-  space,
-  radius,
-  size,
-  fonts,
-  type,
-});
+function createLook(dark, isNarrow) {
+  const { colors, tones } = dark ? darkPalette : lightPalette;
+  return { dark, isNarrow, colors: { ...colors, ...fixedColors }, tones, space, radius, size, fonts, type };
+}
 
-export const looks = { light: lookOf(lightPalette, false), dark: lookOf(darkPalette, true) };
+const LOOKS = [false, true].flatMap((dark) => [createLook(dark, false), createLook(dark, true)]);
 
-export const LookContext = createContext(looks.light);
+/** Returns the same object for the same arguments, so that style sheets can be cached by it. */
+export const getLook = ({ dark, isNarrow }) =>
+  LOOKS.find((look) => look.dark === dark && look.isNarrow === isNarrow);
 
-/** The design tokens: `{ dark, colors, tones, space, radius, size, fonts, type }`. */
+export const LookContext = createContext(getLook({ dark: false, isNarrow: false }));
+
+/**
+ * The design tokens: `{ dark, isNarrow, colors, tones, space, radius, size, fonts, type }`.
+ * `isNarrow` is true on a small phone, and on any phone with large text.
+ */
 export const useLook = () => useContext(LookContext);
 
 /** Makes a hook that gives a style sheet built from the tokens, once for each look. */

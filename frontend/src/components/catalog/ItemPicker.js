@@ -51,7 +51,7 @@ export function useItemChoice(only) {
 }
 
 /** A screen on which to search or scan for one of those items, or to add one. */
-export function ItemPicker({ only, header, onChoose, ...screen }) {
+export function ItemPicker({ only, filters, onChoose, ...screen }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'catalog' });
   const navigation = useNavigation();
   const choice = useItemChoice(only);
@@ -70,7 +70,7 @@ export function ItemPicker({ only, header, onChoose, ...screen }) {
       <Chooser
         {...choice}
         camera={scanning}
-        header={header}
+        filters={filters}
         renderRow={(item, choose) => <ItemRow item={item} onPress={() => choose(item)} />}
         onChoose={(item) => {
           setScanning(false);

@@ -21,6 +21,8 @@ export function ActionButton({
   const shown = disabled ? 'neutral' : tone;
   const solid = kind === 'solid' && !disabled;
   const ink = solid ? 'onSolid' : shown;
+  // Buttons that share a row need their whole width for the label.
+  const showsIcon = Boolean(icon) && !(grow && look.isNarrow);
   const fill = { backgroundColor: look.tones[shown][solid ? 'solid' : 'tint'] };
   return (
     <Tappable
@@ -34,7 +36,7 @@ export function ActionButton({
         <Spinner tone={ink} />
       ) : (
         <>
-          {icon && <Icon name={icon} tone={ink} size="inline" />}
+          {showsIcon && <Icon name={icon} tone={ink} size="inline" />}
           <Text variant={kind === 'plain' ? 'label' : 'heading'} tone={ink} align="center">
             {label}
           </Text>

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Disc } from './Disc';
+import { Icon } from './Icon';
 import { Inline } from './Layout';
 import { Panel } from './Panel';
 import { Text } from './Text';
@@ -23,7 +24,7 @@ export function ActionTiles({ actions }) {
           onPress={onPress}
           style={[styles.tile, paired && styles.paired]}
         >
-          <Disc icon={icon} tone={tone} />
+          {paired ? <Icon name={icon} tone={tone ?? 'action'} /> : <Disc icon={icon} tone={tone} />}
           <Text variant="note" align="center">
             {label}
           </Text>
@@ -33,7 +34,7 @@ export function ActionTiles({ actions }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ space, size }) => ({
   tile: {
     flexGrow: 1,
     flexBasis: 0,
@@ -41,5 +42,12 @@ const useStyles = makeStyles(({ space }) => ({
     paddingHorizontal: space.xs,
     paddingVertical: space.md,
   },
-  paired: { flexBasis: '40%' },
+  paired: {
+    flexBasis: '40%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignContent: 'center',
+    minHeight: size.button,
+  },
 }));

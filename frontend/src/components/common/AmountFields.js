@@ -79,7 +79,7 @@ export function QuantityField({ item, value, plain, inputRef, autoFocus, onSubmi
           style={styles.box}
         />
       ) : (
-        <Inline gap="xs">
+        <Inline gap="xs" style={styles.stepper}>
           <RoundButton
             icon="remove"
             label={t('common.fewer', { label })}
@@ -119,10 +119,15 @@ export function DoseField({ unit, value, ...row }) {
   );
 }
 
-const useStyles = makeStyles(({ space, size }) => ({
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: size.touch * 2 },
-  count: { width: size.touch + space.lg },
-  wideCount: { width: size.touch * 2 },
-  box: { width: size.touch * 3 + space.xl },
-  wideBox: { width: size.touch * 4 + space.lg },
-}));
+const useStyles = makeStyles(({ isNarrow, space, size }) => {
+  // On a narrow screen the control goes under its label, and fills the line.
+  const flexGrow = isNarrow ? 1 : 0;
+  return {
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: isNarrow ? '100%' : size.touch * 2 },
+    stepper: { flexGrow },
+    count: { flexGrow, width: size.touch + space.lg },
+    wideCount: { flexGrow, width: size.touch * 2 },
+    box: { flexGrow, width: size.touch * 3 + space.xl },
+    wideBox: { flexGrow, width: size.touch * 4 + space.lg },
+  };
+});

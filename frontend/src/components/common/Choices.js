@@ -55,13 +55,13 @@ export function Choices({ label, unlabelled, options, value, onChange, multiple,
   );
 }
 
-const useStyles = makeStyles(({ colors, tones, space, radius, size }) => ({
+const useStyles = makeStyles(({ isNarrow, colors, tones, space, radius, size }) => ({
   chips: { columnGap: space.sm },
   target: { minHeight: size.touch, minWidth: size.touch, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minHeight: size.chip,
     justifyContent: 'center',
-    paddingHorizontal: space.lg,
+    paddingHorizontal: isNarrow ? space.md : space.lg,
     paddingVertical: space.xs,
     borderRadius: radius.hero,
     borderWidth: size.line,

@@ -9,7 +9,7 @@ export function Facts({ facts, bare }) {
   const lines = facts
     .filter((fact) => fact && (fact[1] || fact[1] === 0))
     .map(([label, value, tone]) => (
-      <Inline key={label} align="flex-start" style={!bare && styles.line}>
+      <Inline key={label} wrap gap="none" align="flex-start" style={[styles.fact, !bare && styles.line]}>
         <Text tone="muted" style={styles.label}>
           {label}
         </Text>
@@ -21,8 +21,10 @@ export function Facts({ facts, bare }) {
   return bare ? <Stack gap="xs">{lines}</Stack> : <RowGroup>{lines}</RowGroup>;
 }
 
-const useStyles = makeStyles(({ space, fonts }) => ({
+const useStyles = makeStyles(({ isNarrow, space, fonts }) => ({
+  fact: { columnGap: space.md },
   line: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  label: { flexShrink: 0, maxWidth: '55%' },
-  value: { flex: 1, minWidth: 0, fontFamily: fonts.semibold },
+  label: { flexShrink: 0, maxWidth: isNarrow ? '100%' : '55%' },
+  // On a narrow screen a value that does not fit beside its label moves under it.
+  value: { flexGrow: 1, flexBasis: isNarrow ? 'auto' : '40%', maxWidth: '100%', fontFamily: fonts.semibold },
 }));

@@ -19,11 +19,14 @@ const ICONS = {
  * with `action` (`{ label, onPress }`) it ends in a link, and with `alert` a screen reader says it at once.
  */
 export function Notice({ tone = 'neutral', icon, title, onPress, action, alert, children }) {
-  const { tones } = useLook();
+  const { isNarrow, tones } = useLook();
   const styles = useStyles();
   useAnnouncement(alert && [title, children].filter((part) => typeof part === 'string').join('. '));
   const Frame = onPress ? Tappable : View;
   const paint = { backgroundColor: tones[tone].tint, borderColor: tones[tone].line };
+  const link = action && (
+    <ActionButton kind="plain" tone={tone === 'neutral' ? 'action' : tone} {...action} />
+  );
   return (
     <Frame
       {...(onPress ? { onPress } : alert && { role: 'alert' })}
@@ -45,8 +48,9 @@ export function Notice({ tone = 'neutral', icon, title, onPress, action, alert, 
             {children}
           </Text>
         )}
+        {isNarrow && link && <View style={styles.linkBelow}>{link}</View>}
       </Stack>
-      {action && <ActionButton kind="plain" tone={tone === 'neutral' ? 'action' : tone} {...action} />}
+      {!isNarrow && link}
       {onPress && <Icon name="chevron-forward" tone={tone} size="inline" />}
     </Frame>
   );
@@ -68,4 +72,5 @@ const useStyles = makeStyles(({ space, radius, size }) => ({
     borderRadius: radius.card,
   },
   words: { paddingVertical: space.sm },
+  linkBelow: { alignSelf: 'flex-start', marginLeft: -space.sm, marginVertical: -space.sm },
 }));

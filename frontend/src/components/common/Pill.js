@@ -20,6 +20,7 @@ const useStyles = makeStyles(({ space, radius }) => ({
   pill: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
+    marginVertical: space.xxs,
     paddingHorizontal: space.sm + space.xxs,
     paddingVertical: space.xs,
     borderRadius: radius.control,

@@ -7,7 +7,7 @@ import { TextField } from './TextField';
 const OTHER = Symbol('other');
 
 /** One-tap `reasons`, or Other and a few words. `value` is the reason's text. */
-export function ReasonField({ label, unlabelled, reasons, value, onChange, error }) {
+export function ReasonField({ label, unlabelled, optional, reasons, value, onChange, error }) {
   const { t } = useTranslation();
   const [typing, setTyping] = useState(Boolean(value) && !reasons.includes(value));
   const options = [
@@ -24,6 +24,7 @@ export function ReasonField({ label, unlabelled, reasons, value, onChange, error
       <Choices
         label={label ?? t('common.reason.label')}
         unlabelled={unlabelled}
+        optional={optional}
         options={options}
         value={typing ? OTHER : value}
         onChange={choose}

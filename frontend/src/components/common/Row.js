@@ -1,22 +1,32 @@
+import { unbroken } from '@twinlatch/rules';
 import { useWindowDimensions, View } from 'react-native';
-import { makeStyles } from '../../theme';
+import { makeStyles, useLook } from '../../theme';
 import { Disc } from './Disc';
 import { Icon } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-// Roughly what the gutters, a disc and a figure take of a row, and what a heading's letter does.
-const WIDTH_AROUND_TITLE = 195;
-const LETTER_WIDTH = 9;
+// Estimates in points: the row's margins and padding, a disc, a trailing figure, and a character of the title.
+const MARGINS_WIDTH = 66;
+const DISC_WIDTH = 52;
+const FIGURE_WIDTH = 76;
+const AVERAGE_CHARACTER_WIDTH = 9;
+// Drug names such as HYDROmorphone are wider than average.
+const WIDE_CHARACTER_WIDTH = 10.5;
 
-/** Whether a title would take more than two lines beside a figure, or break inside a word. */
-function useIsSqueezed(title) {
+/** Whether `title` fits beside a trailing figure in two lines, without a break inside a word. */
+function useTitleFitsBesideFigure(title, hasDisc) {
+  const { size } = useLook();
   const { width, fontScale } = useWindowDimensions();
-  const letters = (width - WIDTH_AROUND_TITLE) / LETTER_WIDTH / fontScale;
+  if (typeof title !== 'string') return true;
+  const contentWidth = Math.min(width, size.column) - MARGINS_WIDTH - (hasDisc ? DISC_WIDTH : 0);
+  const titleWidth = contentWidth / fontScale - FIGURE_WIDTH;
   return (
-    typeof title === 'string' &&
-    (title.length > 2 * letters || title.split(' ').some((word) => word.length > letters))
+    title.length * AVERAGE_CHARACTER_WIDTH <= 2 * titleWidth &&
+    unbroken(title)
+      .split(' ')
+      .every((word) => word.length * WIDE_CHARACTER_WIDTH <= titleWidth)
   );
 }
 
@@ -38,37 +48,50 @@ export function Row({
   children,
 }) {
   const styles = useStyles();
+  const { isNarrow } = useLook();
   const Frame = onPress ? Tappable : View;
-  const titleOnTop = useIsSqueezed(title) && Boolean(trailing) && Boolean(caption || children);
-  const heading = (
-    <Inline wrap gap="xs" style={styles.heading}>
-      <Text variant="heading" style={styles.title}>
-        {title}
-      </Text>
-      {pills}
-    </Inline>
+  // On a narrow screen the text needs the width of an icon that only repeats it.
+  const hasDisc = Boolean(letters || (icon && !(isNarrow && trailing)));
+  const titleFits = useTitleFitsBesideFigure(title, hasDisc);
+  const isTrailingBelowTitle = !titleFits && Boolean(trailing) && Boolean(caption || children);
+  const details = (
+    <>
+      {Boolean(caption) && <Text variant="caption">{caption}</Text>}
+      {children}
+    </>
   );
+  const trailingView = trailing && <View style={styles.trailing}>{trailing}</View>;
+  const chevron = onPress && <Icon name="chevron-forward" size="inline" />;
   return (
     <Frame {...(onPress && { onPress, label })} style={[styles.row, !bare && styles.padded]}>
-      {titleOnTop && heading}
-      <Inline>
-        {Boolean(icon || letters) && <Disc icon={icon} text={letters} tone={tone} />}
-        <Stack grow gap="xxs">
-          {!titleOnTop && heading}
-          {Boolean(caption) && <Text variant="caption">{caption}</Text>}
-          {children}
-        </Stack>
-        {trailing ?? (onPress && <Icon name="chevron-forward" size="inline" />)}
-      </Inline>
+      {hasDisc && <Disc icon={icon} text={letters} tone={tone} />}
+      <Stack grow gap="xxs">
+        <Inline wrap gap="none" style={styles.heading}>
+          <Text variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          {pills}
+        </Inline>
+        {isTrailingBelowTitle ? (
+          <Inline wrap gap="xs" style={styles.detailsLine}>
+            <Stack gap="xxs" style={styles.details}>
+              {details}
+            </Stack>
+            {trailingView}
+          </Inline>
+        ) : (
+          details
+        )}
+      </Stack>
+      {!isTrailingBelowTitle && (trailingView ?? chevron)}
     </Frame>
   );
 }
 
 /** A number over its unit, for the end of a row. */
 export function Figure({ amount, unit, tone, variant = 'title' }) {
-  const styles = useStyles();
   return (
-    <Stack gap="none" align="flex-end" style={styles.figure}>
+    <Stack gap="none" align="flex-end">
       <Text variant={variant} tone={tone}>
         {amount}
       </Text>
@@ -82,9 +105,11 @@ export function Figure({ amount, unit, tone, variant = 'title' }) {
 }
 
 const useStyles = makeStyles(({ space, size }) => ({
-  row: { justifyContent: 'center', gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   padded: { minHeight: size.key, paddingHorizontal: space.lg, paddingVertical: space.md },
   heading: { columnGap: space.sm },
   title: { maxWidth: '100%' },
-  figure: { maxWidth: '40%' },
+  detailsLine: { justifyContent: 'flex-end', columnGap: space.md },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: size.touch * 2.5 },
+  trailing: { maxWidth: '50%' },
 }));

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted, unbroken } from '../../utils/wording';
 import { ActionButton, ConfirmSheet, Figure, Pill, Row, RowGroup, Text } from '../common';
+import { getCaptionLabel } from '../stock/ItemIdentity';
 
 /** A compartment with the figure typed for it, and never with its balance. */
 function TypedRow({ line, onPress }) {
@@ -16,7 +17,7 @@ function TypedRow({ line, onPress }) {
       letters={label}
       tone={item.restricted ? 'restricted' : 'action'}
       title={unbroken(itemTitle(item))}
-      caption={dotted(item.form, label)}
+      caption={dotted(item.form, getCaptionLabel(label))}
       trailing={line.problem ? undefined : <Figure {...quantityParts(line.value, item)} />}
       onPress={onPress}
     >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
 import { dotted, unbroken } from '../../utils/wording';
 import { Figure, Row, Text } from '../common';
+import { getCaptionLabel } from '../stock/ItemIdentity';
 
 export function CountRow({ count }) {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ export function ResultRow({ line }) {
       <Row
         {...row}
         tone="success"
-        caption={dotted(item.form, label)}
+        caption={dotted(item.form, getCaptionLabel(label))}
         trailing={<Figure {...quantityParts(counted, item)} />}
       />
     );
@@ -52,7 +53,7 @@ export function ResultRow({ line }) {
       {...row}
       tone={tone}
       caption={dotted(
-        label,
+        getCaptionLabel(label),
         t('counts.result.figures', { counted: amount(counted), expected: amount(expected) }),
       )}
       trailing={<Figure tone={tone} amount={formatChange(gap, item)} unit={quantityParts(gap, item).unit} />}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCountDraft } from '../../hooks/counts';
 import { Pill, Row } from '../common';
+import { UNIT_LOOKS } from '../storage/unitTypes';
 
 export function UnitToCount({ unit }) {
   const { t } = useTranslation();
@@ -10,7 +11,7 @@ export function UnitToCount({ unit }) {
   const progress = t('counts.progress', { done: counted.length, of: lines.length });
   return (
     <Row
-      icon="clipboard"
+      {...UNIT_LOOKS[unit.type]}
       title={unit.name}
       caption={t('counts.compartments', { count: lines.length })}
       pills={counted.length > 0 && <Pill tone="warning" icon="pause" label={progress} />}

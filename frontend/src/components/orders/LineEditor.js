@@ -61,7 +61,7 @@ export function LineEditor({ line, onChange }) {
   const title = itemTitle(item);
   const leftOut = line.value === 0;
   return (
-    <Panel gap="xs">
+    <Panel gap="sm">
       <Inline gap="xs" align="flex-start">
         <Stack grow gap="none">
           <Text variant="heading" tone={leftOut ? 'muted' : 'text'}>
@@ -110,8 +110,8 @@ export function LineEditor({ line, onChange }) {
   );
 }
 
-const useStyles = makeStyles(({ space, size }) => ({
+const useStyles = makeStyles(({ isNarrow, space, size }) => ({
   corner: { marginTop: -space.md, marginRight: -space.md },
-  levels: { flexGrow: 1, flexShrink: 1, flexBasis: size.touch * 2 },
-  amount: { maxWidth: '100%' },
+  levels: { flexGrow: 1, flexShrink: 1, flexBasis: isNarrow ? '100%' : size.touch * 2 },
+  amount: { flexGrow: isNarrow ? 1 : 0, maxWidth: '100%' },
 }));

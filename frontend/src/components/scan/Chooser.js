@@ -6,6 +6,7 @@ import { Scanner } from './Scanner';
 /**
  * Scan or search, over a list. A flow that keeps one Chooser mounted from step to step keeps the camera running.
  * `resolve(text)` gives `{ problem }`, or `{ choice }`; `renderRow(row, choose)` calls `choose` with its own choice.
+ * `header` goes above the scanner, and `filters` below its search field.
  */
 export function Chooser({
   query,
@@ -19,6 +20,7 @@ export function Chooser({
   empty,
   noMatch,
   header,
+  filters,
   camera,
 }) {
   const [typed, setTyped] = useState('');
@@ -50,6 +52,7 @@ export function Chooser({
         onScan={onScan}
         search={{ label: searchLabel, value: typed, onChange: setTyped }}
       />
+      {filters}
     </Stack>
   );
   return (

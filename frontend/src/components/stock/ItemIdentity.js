@@ -1,17 +1,20 @@
 import { itemTitle, quantityParts, usableQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { dotted, unbroken } from '../../utils/wording';
-import { Figure, Inline, Pill, RestrictedPill, Row, Stack, Text } from '../common';
+import { Figure, Inline, MOST_LETTERS, Pill, RestrictedPill, Row, Stack, Text } from '../common';
 
 /** "Drug cabinet, A1" */
 export const placeName = (compartment) => `${compartment.unit_name}, ${compartment.label}`;
+
+/** A compartment's `label` for a row's caption, or null if the row's disc already shows it. */
+export const getCaptionLabel = (label) => (label.length > MOST_LETTERS ? label : null);
 
 /** An item's whole name over a caption, at the head of a card. */
 export function ItemHeading({ item, caption = item.form }) {
   return (
     <Stack gap="xxs">
       <Inline wrap spread gap="xs">
-        <Text variant="section">{unbroken(itemTitle(item))}</Text>
+        <Text variant="section">{itemTitle(item)}</Text>
         <RestrictedPill item={item} />
       </Inline>
       {Boolean(caption) && <Text variant="caption">{caption}</Text>}
@@ -35,7 +38,7 @@ export function CompartmentRow({ compartment, today, ...row }) {
       letters={label}
       tone={item.restricted ? 'restricted' : 'action'}
       title={unbroken(itemTitle(item))}
-      caption={dotted(item.form, placeName(compartment))}
+      caption={dotted(item.form, compartment.unit_name, getCaptionLabel(label))}
       pills={pills}
       trailing={
         usable && !item.restricted ? <Figure variant="heading" {...quantityParts(usable, item)} /> : undefined

@@ -8,6 +8,12 @@ import { Figure, Inline, Pill, Row, Text } from '../common';
 export const quantityTaken = ({ entries }) =>
   totalQuantity(entries.filter((entry) => entry.type === 'dispense'));
 
+function getIcon(dispense) {
+  if (dispense.open_dose !== '0') return 'hourglass';
+  if (dispense.restricted) return 'shield-checkmark';
+  return dispense.iv_id ? 'water' : 'medkit';
+}
+
 /** A dispense, with what became of it, that opens its return or waste. `now` keeps an open dose's age ticking. */
 export function DispenseRow({ dispense, now, withPatient = true }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'unused.row' });
@@ -25,7 +31,7 @@ export function DispenseRow({ dispense, now, withPatient = true }) {
   ].filter(Boolean);
   return (
     <Row
-      icon={(isOpen && 'hourglass') || (dispense.iv_id ? 'water' : 'medkit')}
+      icon={getIcon(dispense)}
       tone={dispense.restricted ? 'restricted' : 'action'}
       title={unbroken(itemTitle(item))}
       trailing={<Figure variant="heading" {...quantityParts(quantityTaken(dispense), item)} />}

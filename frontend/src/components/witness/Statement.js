@@ -54,10 +54,12 @@ export function SigningHero({ statement, children, ...titleBar }) {
 export function StatementRow({ statement, detail, ...row }) {
   const { t } = useTranslation();
   const [first, ...others] = partsOf(statement);
-  const title = others.length
+  const items = others.length
     ? t('witness.andMore', { first: partTitle(first), count: others.length })
     : partTitle(first);
-  const caption = dotted(actionName(t, statement), statement.find((line) => line.patient)?.patient.name);
+  const action = dotted(actionName(t, statement), statement.find((line) => line.patient)?.patient.name);
+  // A count or a delivery of several items is known by its action, not by its first item.
+  const [title, caption] = others.length ? [action, items] : [items, action];
   return (
     <Row tone="restricted" title={title} caption={caption} {...row}>
       <Text variant="caption">{detail}</Text>

@@ -20,7 +20,7 @@ export function CatalogScreen({ navigation }) {
       title={t('title')}
       subtitle={count > 0 && t('count', { count })}
       only={FILTERS[filter]}
-      header={
+      filters={
         count > 0 && (
           <Choices unlabelled label={t('show')} options={options} value={filter} onChange={setFilter} />
         )

@@ -3,13 +3,14 @@ import { Loaded, Message, QueryList, RowGroup, Screen, Section } from '../../com
 import { CountRow } from '../../components/counts/CountRows';
 import { Handovers } from '../../components/counts/HandoverStatus';
 import { UnitToCount } from '../../components/counts/UnitToCount';
+import { sortUnitsByType } from '../../components/storage/unitTypes';
 import { useRecentCounts } from '../../hooks/counts';
 import { useWard } from '../../hooks/session';
 import { useStock } from '../../hooks/stock';
 
 function Units({ units }) {
   const { t } = useTranslation();
-  const stocked = units.filter((unit) => unit.compartments.length);
+  const stocked = sortUnitsByType(units).filter((unit) => unit.compartments.length);
   if (!stocked.length)
     return (
       <Message

@@ -21,7 +21,7 @@ import { BagContents } from '../../components/iv/BagIdentity';
 import { useAnnouncement } from '../../hooks/accessibility';
 import { useTimeText } from '../../hooks/timeText';
 import { buzzRefused } from '../../services/haptics';
-import { LookContext, looks, makeStyles } from '../../theme';
+import { getLook, LookContext, makeStyles } from '../../theme';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'iv.blocked' }).t;
 
@@ -38,7 +38,7 @@ function StopSign({ reasons }) {
       <Stack role="alert" align="center" style={styles.sign}>
         <Stack align="center" style={styles.hand}>
           {/* The disc is white at night too. */}
-          <LookContext value={looks.light}>
+          <LookContext value={getLook({ dark: false, isNarrow: false })}>
             <Icon name="hand-left" tone="danger" size="huge" />
           </LookContext>
         </Stack>

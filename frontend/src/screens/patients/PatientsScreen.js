@@ -10,7 +10,7 @@ import { useTimeText } from '../../hooks/timeText';
 
 const VIEWS = ['admitted', 'discharged'];
 
-function DischargedList({ header, onChoose }) {
+function DischargedList({ filters, onChoose }) {
   const { t } = useTranslation();
   const { dayName, dayOf } = useTimeText();
   const [typed, setTyped] = useState('');
@@ -20,8 +20,8 @@ function DischargedList({ header, onChoose }) {
       query={query}
       header={
         <>
-          {header}
           <SearchField label={t('scan.patient.search')} value={typed} onChange={setTyped} />
+          {filters}
         </>
       }
       headingOf={(patient) => dayName(dayOf(patient.discharged_at))}
@@ -71,9 +71,9 @@ export function PatientsScreen({ navigation }) {
   return (
     <Screen scroll={false} title={t('title')} subtitle={useWard().name} actions={actions}>
       {admitted ? (
-        <PatientPicker header={views} camera={scanning} renderRow={renderRow} onChoose={open} />
+        <PatientPicker filters={views} camera={scanning} renderRow={renderRow} onChoose={open} />
       ) : (
-        <DischargedList header={views} onChoose={open} />
+        <DischargedList filters={views} onChoose={open} />
       )}
     </Screen>
   );

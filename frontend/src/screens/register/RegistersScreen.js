@@ -2,10 +2,10 @@ import { itemTitle, quantityParts } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { Figure, Inline, Pill, QueryList, Row, Screen } from '../../components/common';
 import { LastCounted } from '../../components/register/RegisterSummary';
-import { placeName } from '../../components/stock/ItemIdentity';
+import { getCaptionLabel } from '../../components/stock/ItemIdentity';
 import { useRegisters } from '../../hooks/registers';
 import { useWard } from '../../hooks/session';
-import { unbroken } from '../../utils/wording';
+import { dotted, unbroken } from '../../utils/wording';
 
 function RegisterRow({ register, onPress }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'register.list' });
@@ -16,7 +16,7 @@ function RegisterRow({ register, onPress }) {
       letters={register.label}
       tone={closed ? 'neutral' : 'restricted'}
       title={unbroken(itemTitle(item))}
-      caption={placeName(register)}
+      caption={dotted(item.form, register.unit_name, getCaptionLabel(register.label))}
       trailing={closed ? undefined : <Figure {...quantityParts(register.balance, item)} />}
       onPress={onPress}
     >

@@ -1,4 +1,4 @@
-import { isManager, UNIT_TYPES } from '@twinlatch/rules';
+import { isManager } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionTiles, QueryList, Screen, SearchField } from '../../components/common';
@@ -6,12 +6,11 @@ import { CompartmentRow } from '../../components/stock/ItemIdentity';
 import { useStockChoice } from '../../components/stock/StockPicker';
 import { ArchivedUnits } from '../../components/storage/ArchivedUnits';
 import { UnitCard } from '../../components/storage/UnitCard';
+import { sortUnitsByType } from '../../components/storage/unitTypes';
 import { useToday } from '../../hooks/clock';
 import { useMatches } from '../../hooks/search';
 import { useUser, useWard } from '../../hooks/session';
 import { useShownStock } from '../../hooks/storage';
-
-const byType = (units) => UNIT_TYPES.flatMap((type) => units.filter((unit) => unit.type === type));
 
 export function StorageScreen({ navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'storage' });
@@ -43,7 +42,7 @@ export function StorageScreen({ navigation }) {
     </>
   );
   const units = {
-    rows: stock.data && byType(stock.data.units),
+    rows: stock.data && sortUnitsByType(stock.data.units),
     renderRow: (unit) => (
       <UnitCard unit={unit} today={today} onPress={() => navigation.navigate('Unit', { id: unit.id })} />
     ),

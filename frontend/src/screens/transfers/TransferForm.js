@@ -78,6 +78,7 @@ export function TransferForm({ from, lots, places, stockLotId, wantingId, ...scr
             onChange={setToId}
           />
           <ReasonField
+            optional
             label={t('reason')}
             reasons={t('reasons', { returnObjects: true })}
             value={reason}
