@@ -46,3 +46,18 @@ export const insertAll = (table, columns, records) => {
     insert into ${raw(table)} (${names})
     select ${names} from json_populate_recordset(null::${raw(table)}, ${JSON.stringify(records)})`;
 };
+
+/**
+ * `records` as a table for a FROM clause, with the columns of `typeByColumn`. A single record is sent as
+ * scalars: with arrays, PostgreSQL would plan the statement again on every execution.
+ */
+export function toRowSource(alias, typeByColumn, records) {
+  const columns = Object.entries(typeByColumn);
+  const heading = raw(`${alias} (${Object.keys(typeByColumn).join(', ')})`);
+  if (records.length === 1) {
+    const scalars = columns.map(([name, type]) => sql`${records[0][name]}::${raw(type)}`);
+    return sql`(values (${join(scalars)})) ${heading}`;
+  }
+  const arrays = columns.map(([name, type]) => sql`${records.map((record) => record[name])}::${raw(type)}[]`);
+  return sql`unnest(${join(arrays)}) ${heading}`;
+}

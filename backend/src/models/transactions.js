@@ -1,4 +1,4 @@
-import { insertAll, itemOf, nameOf, raw, selectPatientRecordIds, sql, when } from './sql.js';
+import { insertAll, itemOf, nameOf, raw, selectPatientRecordIds, sql, toRowSource, when } from './sql.js';
 
 /** A ledger row's fields, in the order in which they are hashed. The order is part of the stored format. */
 export const ROW_FIELDS = `
@@ -37,20 +37,27 @@ export const ENTRY_JOINS = sql`
     from compartments where id = t.compartment_id limit 1) c on true
   left join lateral (select name as patient_name, mrn as patient_mrn from patients where id = t.patient_id limit 1) p on true`;
 
+const LOT_DELTA_COLUMNS = { id: 'uuid', delta: 'int' };
+const CHAIN_HEAD_COLUMNS = {
+  id: 'uuid',
+  seq: 'int',
+  quantity: 'int',
+  head: 'text',
+  unlocked_until: 'timestamptz',
+};
+
 /** Writes ledger rows with the lots and compartments that they change, in one statement. For the ledger only. */
 export function appendRows(db, { rows, lotChanges, ends }) {
   const stored = rows.map((row) => ({ ...row, hash: `\\x${row.hash}` }));
-  const each = (field) => ends.map((end) => end[field]);
+  const lotDeltas = [...lotChanges].map(([id, delta]) => ({ id, delta }));
   db.send(sql`
-    with lots_changed as (
+    with updated_lots as (
       update stock_lots s set quantity = s.quantity + d.delta
-      from unnest(${[...lotChanges.keys()]}::uuid[], ${[...lotChanges.values()]}::int[]) d (id, delta) where s.id = d.id),
-    ends_moved as (
-      update compartments c set seq = e.seq, balance = e.balance, head = decode(e.head, 'hex'),
-        unlocked_until = coalesce(e.unlocked_until, c.unlocked_until)
-      from unnest(${each('id')}::uuid[], ${each('seq')}::int[], ${each('quantity')}::int[], ${each('head')}::text[],
-        ${each('unlocked_until')}::timestamptz[]) e (id, seq, balance, head, unlocked_until)
-      where c.id = e.id)
+      from ${toRowSource('d', LOT_DELTA_COLUMNS, lotDeltas)} where s.id = d.id),
+    updated_compartments as (
+      update compartments c set seq = h.seq, balance = h.quantity, head = decode(h.head, 'hex'),
+        unlocked_until = coalesce(h.unlocked_until, c.unlocked_until)
+      from ${toRowSource('h', CHAIN_HEAD_COLUMNS, ends)} where c.id = h.id)
     ${insertAll('transactions', [...ROW_FIELDS, 'hash'], stored)}`);
 }
 
