@@ -47,7 +47,8 @@ export function ResultRow({ line }) {
   const amount = (quantity) => quantityParts(quantity, item).amount;
   const gap = line.difference || counted - expected;
   const tone = gap < 0 ? 'danger' : 'warning';
-  const raised = line.difference === counted - expected ? 'opened' : 'openedBeyond';
+  const earlierDifference = counted - expected - line.difference;
+  const raised = earlierDifference === 0 ? 'opened' : 'openedBeyond';
   return (
     <Row
       {...row}
@@ -60,7 +61,9 @@ export function ResultRow({ line }) {
       onPress={discrepancyId ? () => navigation.navigate('Discrepancy', { id: discrepancyId }) : undefined}
     >
       <Text variant="note" tone={discrepancyId ? 'action' : 'muted'}>
-        {t(`counts.result.${discrepancyId ? raised : 'known'}`)}
+        {t(`counts.result.${discrepancyId ? raised : 'known'}`, {
+          earlier: formatChange(earlierDifference, item),
+        })}
       </Text>
     </Row>
   );
