@@ -151,6 +151,24 @@ test("a nurse corrects their own restricted entry with a witness, and not a coll
   ]);
 });
 
+test('a dose corrected for its patient is entered again with its amount, and without a count', async () => {
+  const rightPatient = await ward.admit({ name: 'Priya Nair' });
+  const { id } = await give(oxycodone, { quantity: 2, dose: '15' });
+  await nurse.operate(`/transactions/${id}/reverse`, { reason: 'Wrong patient', witness: colleague.witness });
+
+  await phone.open(`entry?id=${id}`);
+  await phone.tap('Enter it again');
+  await phone.tap('Priya Nair');
+  await witness();
+  await phone.see('Add an item');
+  assert.deepEqual(await latest(oxycodone, 'patient_id', 'quantity', 'dose', 'counted'), [
+    rightPatient.id,
+    2,
+    '15',
+    null,
+  ]);
+});
+
 test('the register shows doses, counts and signers, exports what is filtered, and reports a changed row', async () => {
   await phone.open('registers');
   await phone.tap('Morphine');

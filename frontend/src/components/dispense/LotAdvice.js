@@ -5,26 +5,45 @@ import { useToday } from '../../hooks/clock';
 import { failureText } from '../../utils/failureText';
 import { Choices, Inline, LotFlag, Notice, Stack, Text } from '../common';
 
-function EarlierLot({ form }) {
+const SKIP_REASONS = ['missing', 'damaged'];
+
+/** Keeping the scanned pack reports every earlier lot, so all of them are named. */
+function EarlierLots({ form }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'dispense.earlier' });
-  const { lot, expiry } = form.earlierLot;
+  const { earlierLots } = form;
+  const [earliest] = earlierLots;
   const { lot: scanned, skipReason } = form.typed;
-  const words = { lot, scanned, day: formatDay(expiry) };
-  const answer = (choice) =>
+  const getLotName = ({ lot }) => lot ?? t('unnumbered');
+  const values = {
+    lot: getLotName(earliest),
+    day: formatDay(earliest.expiry),
+    lots: earlierLots.map(getLotName).join(', '),
+    count: earlierLots.length,
+    scanned,
+  };
+  const options = [
+    ...earlierLots.map((lot) => ({ value: lot.id, label: t('swap', { lot: getLotName(lot) }) })),
+    ...SKIP_REASONS.map((reason) => ({ value: reason, label: t(reason, values) })),
+  ];
+
+  function selectOption(value) {
+    const swappedLot = earlierLots.find(({ id }) => id === value);
     form.change(
-      choice === 'swap' ? { lot: lot ?? undefined, skipReason: undefined } : { skipReason: choice },
+      swappedLot ? { lot: swappedLot.lot ?? undefined, skipReason: undefined } : { skipReason: value },
     );
+  }
+
   return (
     <Stack gap="xs">
-      <Notice alert tone="warning" title={t('title', words)}>
-        {t(skipReason ? 'reported' : 'message', words)}
+      <Notice alert tone="warning" title={t(skipReason ? 'keptTitle' : 'title', values)}>
+        {t(skipReason ? 'reported' : 'message', values)}
       </Notice>
       <Choices
         unlabelled
         label={t('question')}
-        options={['swap', 'missing', 'damaged'].map((value) => ({ value, label: t(value, words) }))}
+        options={options}
         value={skipReason}
-        onChange={answer}
+        onChange={selectOption}
       />
     </Stack>
   );
@@ -35,7 +54,7 @@ export function LotAdvice({ form, compartment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { plan, refusal, earlierLot } = form;
+  const { plan, refusal, earlierLots } = form;
   const restock = {
     label: t('dispense.foundPack'),
     onPress: () => navigation.navigate('Restock', { compartmentId: compartment.id, found: 'yes' }),
@@ -56,7 +75,7 @@ export function LotAdvice({ form, compartment }) {
             <LotFlag lot={draw} today={today} />
           </Inline>
         ))}
-      {earlierLot && <EarlierLot form={form} />}
+      {earlierLots.length > 0 && <EarlierLots form={form} />}
       {refusal?.code === 'insufficient_stock' && (
         <Notice action={restock}>{t('dispense.moreOnShelf')}</Notice>
       )}

@@ -84,7 +84,7 @@ export function useDoseForm({ compartment, patient, scannedLot, reentry }) {
     body,
     plan,
     refusal,
-    earlierLot: picked ? picked.passedOver[0] : undefined,
+    earlierLots: picked ? picked.passedOver : [],
     complete:
       amountsAreSound && Boolean(body.reason) && lateEntry.ready && (!takesCount || counted !== undefined),
   };
