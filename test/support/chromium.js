@@ -8,6 +8,33 @@ import { phoneOn } from './hands.js';
 // The browser's own line for a refusal or a lost connection, which the app then deals with, and Playwright's own.
 const EXPECTED = /^Service Worker registration blocked|^Failed to load resource/;
 
+// This flag replaces Playwright's own list, so it repeats the entries that stop background requests and keep
+// navigation predictable. It adds the address bar's popups, which start two renderers for every window.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
+// A test's page lives for seconds, so optimizing its code costs more CPU time than it saves.
+const LOW_CPU_FLAGS = [
+  '--js-flags=--no-turbofan --no-maglev --single-threaded-gc',
+  '--in-process-gpu',
+  '--num-raster-threads=1',
+];
+
 function findChromium() {
   const names = ['chromium', 'chromium-browser', 'google-chrome'];
   const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
@@ -18,13 +45,13 @@ function findChromium() {
   return found;
 }
 
-/** Chromium with a fake camera, for a `server` that has a `url` and a `mail` list. */
-export async function launchBrowser(server) {
+/** Chromium with a fake camera, for a `server` that has a `url` and a `mail` list. A benchmark passes `flags: []`. */
+export async function launchBrowser(server, { flags = LOW_CPU_FLAGS } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'twinlatch-'));
   const camera = fakeCamera(join(folder, 'camera.y4m'));
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', ...camera.flags],
+    args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES}`, ...camera.flags, ...flags],
   });
   const problems = [];
 
