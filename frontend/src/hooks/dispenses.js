@@ -13,8 +13,8 @@ export function eachOnce(dispenses) {
 }
 
 /** The ward's latest dispenses to patients, also offline. One that is unsent, or has an unsent return, is `waiting`. */
-export function useRecentDispenses() {
-  const query = useKeptRead('dispenses');
+export function useRecentDispenses(options) {
+  const query = useKeptRead('dispenses', options);
   const entries = useWardEntries();
   const data = useMemo(
     () => query.data && dispensesAfter(query.data, entries, WAITING),

@@ -16,7 +16,8 @@ export function useLastDispense(patientId, itemId) {
     { item_id: itemId },
     { staleTime: 0, gcTime: 0 },
   );
-  const kept = useRecentDispenses().data?.find(
+  // The kept list is only the fallback for `query`, so it is not fetched again.
+  const kept = useRecentDispenses({ refetchOnMount: false }).data?.find(
     (dispense) => dispense.patient_id === patientId && dispense.item_id === itemId,
   );
   const fromDevice = kept && (kept.waiting || !query.isSuccess) && asLastDispense(kept);

@@ -1,7 +1,7 @@
 import { MINUTE } from '@twinlatch/rules';
 import { Unreachable } from '../services/errors';
 import { createApi } from '../services/httpClient';
-import { createBackOff } from '../services/pacing';
+import { createBackOff, ignore } from '../services/pacing';
 import { createVault } from '../services/vault';
 import { createConnection } from './connection';
 import { createDoubts } from './doubts';
@@ -108,7 +108,7 @@ export function createDevice(services) {
     run = null;
     [connection, queue, idleLock].forEach((part) => part.stop());
     reportLater.cancel();
-    reads.client.clear();
+    reads.stop();
     return vault.close();
   }
 
@@ -128,7 +128,7 @@ export function createDevice(services) {
         queue.load(),
         doubts.load(),
         drafts.load(),
-        reads.load(),
+        reads.loadWards(),
       ]);
       if (run !== thisRun) return;
       roster.store.setState({ ...people, phase: 'ready' });
@@ -142,6 +142,7 @@ export function createDevice(services) {
     // With nobody to read for, nothing else would find out whether the server is there.
     if (sessionStatus(state()) !== 'signedIn') connection.noteNetwork(true);
     catchUp();
+    await reads.loadCatalog().catch(ignore);
   }
 
   const parts = { roster, connection, reads, queue, doubts, drafts, apiFor };

@@ -33,11 +33,29 @@ export function createOperations({ newId, roster, connection, reads, queue, doub
     );
   }
 
+  function findKeptCompartment(compartmentId) {
+    const units = reads.kept('stock', activeWard(roster.store.getState())?.id) ?? [];
+    return units.flatMap((unit) => unit.compartments).find(({ id }) => id === compartmentId);
+  }
+
+  /**
+   * The queue applies an ordinary dispense to the kept stock and dispenses. If the server's balance confirms
+   * that result, they are not fetched again. Skipping a lot also changes that lot, which only the server records.
+   */
+  function refreshAfter({ queueable, body }, response) {
+    const isApplied =
+      queueable &&
+      body.type === 'dispense' &&
+      !body.skip_reason &&
+      findKeptCompartment(body.compartment_id)?.quantity === response.entries.at(-1).balance;
+    if (isApplied) reads.refreshExceptKept();
+    else reads.refresh();
+  }
+
   function doubtAbout(user, request) {
     const { body, label } = request;
     const wardId = activeWard(roster.store.getState())?.id;
-    const compartments = (reads.kept('stock', wardId) ?? []).flatMap((unit) => unit.compartments);
-    const compartment = compartments.find(({ id }) => id === body.compartment_id);
+    const compartment = findKeptCompartment(body.compartment_id);
     const restricted = isRestrictedDispense(request);
     return {
       id: body.client_id,
@@ -100,7 +118,7 @@ export function createOperations({ newId, roster, connection, reads, queue, doub
       try {
         const result = await route(user, { ...request, body: { ...request.body, client_id: id } }, wasSent);
         moveOn();
-        if (!result.queued) reads.refresh();
+        if (!result.queued) refreshAfter(request, result.data);
         return result;
       } catch (error) {
         wasSent ||= Boolean(doubts.find(id));

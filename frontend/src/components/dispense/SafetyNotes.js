@@ -31,7 +31,7 @@ export function LastDispenseNote({ patient, item }) {
 
 export function LookAlikeNote({ item }) {
   const { t } = useTranslation();
-  const compartments = useStock().data?.compartments;
+  const compartments = useStock({ refetchOnMount: false }).data?.compartments;
   const names = useMemo(() => {
     const others = lookAlikes(
       item,

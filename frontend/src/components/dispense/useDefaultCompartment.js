@@ -8,7 +8,7 @@ const ROUND_DURATION_MS = HOUR;
 /** Returns the one of `compartments` in the unit that the user last dispensed from on this round, or else the first. */
 export function useDefaultCompartment(compartments) {
   const userId = useUser().id;
-  const dispenses = useRecentDispenses().data ?? [];
+  const dispenses = useRecentDispenses({ refetchOnMount: false }).data ?? [];
   const roundStart = currentTime() - ROUND_DURATION_MS;
   const [lastUsed] = dispenses
     .filter((dispense) => dispense.user_id === userId && Date.parse(dispense.occurred_at) > roundStart)
