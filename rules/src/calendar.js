@@ -1,6 +1,5 @@
 // A day is a 'YYYY-MM-DD' string. It names a calendar date and belongs to no time zone.
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
@@ -24,7 +23,14 @@ export function makeDay(year, month, day) {
 export const isDay = (text) =>
   /^\d{4}-\d\d-\d\d$/.test(text) && makeDay(...text.split('-').map(Number)) !== null;
 
-export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
+// Date.parse takes only four-digit years, and the day after an expiry of 9999-12-31 has five.
+function parseAsUtc({ day, time = '00:00' }) {
+  const [year, month, date] = day.split('-').map(Number);
+  return Date.UTC(year, month - 1, date, ...time.split(':').map(Number));
+}
+
+// Runs for every lot on the ward whenever stock changes, so it avoids the cost of parseISO.
+export const daysBetween = (from, to) => (parseAsUtc({ day: to }) - parseAsUtc({ day: from })) / DAY;
 
 export const shiftDay = (day, days) => format(addDays(parseISO(day), days), 'yyyy-MM-dd');
 
@@ -59,12 +65,6 @@ export const wardDay = (instant, timeZone) => wardClock(instant, timeZone).day;
 export function formatMoment(instant, timeZone) {
   const { day, time } = wardClock(instant, timeZone);
   return `${formatDay(day)}, ${time}`;
-}
-
-// Date.parse takes only four-digit years, and the day after an expiry of 9999-12-31 has five.
-function parseAsUtc({ day, time }) {
-  const [year, month, date] = day.split('-').map(Number);
-  return Date.UTC(year, month - 1, date, ...time.split(':').map(Number));
 }
 
 /**

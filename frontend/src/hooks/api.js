@@ -50,8 +50,20 @@ export function useKeptRead(subject, options) {
 }
 
 /** A query's state with other data. */
-export function withData({ error, isError, isPending, isFetching, refetch, dataUpdatedAt }, data) {
-  return { data, error, isError, isPending, isFetching, refetch, dataUpdatedAt };
+export function withData(query, data) {
+  const { error, isError, isPending, refetch, dataUpdatedAt } = query;
+  return {
+    data,
+    error,
+    isError,
+    isPending,
+    refetch,
+    dataUpdatedAt,
+    // A getter, because reading this property makes the component render again whenever a fetch starts.
+    get isFetching() {
+      return query.isFetching;
+    },
+  };
 }
 
 /** A mutation of `write(api, variables)`. What is on screen is then read again, in the background. */

@@ -4,6 +4,16 @@ import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 const TYPING_PAUSE_MS = 250;
 
+// Folding a catalog's text is slow on a phone, so each row is folded at its first search and not again.
+const searchTextCache = new WeakMap();
+
+function getSearchTexts(rows, textOf) {
+  return rows.map((row) => {
+    if (searchTextCache.get(row)?.textOf !== textOf) searchTextCache.set(row, { textOf, text: textOf(row) });
+    return searchTextCache.get(row).text;
+  });
+}
+
 /** Word-prefix matches come first, so that "morph" lists Morphine above HYDROmorphone. */
 function rankMatches(rows, texts, words) {
   const prefixes = words.map((word) => ` ${word}`);
@@ -20,11 +30,10 @@ function rankMatches(rows, texts, words) {
 /** The rows that hold every word of `query`. `textOf` gives a row's folded text, and must not change between renders. */
 export function useMatches(rows, textOf, query) {
   const typed = useDeferredValue(query);
-  const texts = useMemo(() => rows?.map(textOf), [rows, textOf]);
   return useMemo(() => {
     const words = searchWords(typed);
-    return rows && words.length ? rankMatches(rows, texts, words) : rows;
-  }, [rows, texts, typed]);
+    return rows && words.length ? rankMatches(rows, getSearchTexts(rows, textOf), words) : rows;
+  }, [rows, textOf, typed]);
 }
 
 /** `text` once typing has paused, for a search that asks the server. */

@@ -41,3 +41,4 @@ export * from './TextField';
 export * from './Toasts';
 export * from './useExport';
 export * from './useRecordForm';
+export * from './WindowedList';

@@ -1,6 +1,7 @@
 import { foldEntries } from '@twinlatch/rules';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/clock';
 import { useRecentEntries } from '../../hooks/entries';
 import { useTimeText } from '../../hooks/timeText';
 import { Loaded, Message, QueryList, RowGroup } from '../common';
@@ -44,7 +45,9 @@ export function EntryList({ query, about, ...list }) {
 }
 
 /** Ledger rows in one card, as at `most` so many lines. */
-export function EntryGroup({ entries, about, most }) {
+export const EntryGroup = memo(function EntryGroup({ entries, about, most }) {
+  // Renders again at midnight, when a row's time gains "Yesterday".
+  useToday();
   return (
     <RowGroup>
       {foldEntries(entries)
@@ -54,7 +57,7 @@ export function EntryGroup({ entries, about, most }) {
         ))}
     </RowGroup>
   );
-}
+});
 
 /** The first few lines of a `query` of recent entries, with its loading, failed and empty states. */
 export function LatestEntries({ query, about }) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { InviteBanner } from '../admin/InviteBanner';
 import { DeletionRequestBanner } from '../admin/PersonParts';
 import { OverdueHandovers } from '../counts/HandoverStatus';
@@ -22,4 +23,6 @@ const BANNERS = [
   OfflinePinBanner,
 ];
 
-export const Banners = ({ home }) => BANNERS.map((Banner, index) => <Banner key={index} home={home} />);
+export const Banners = memo(function Banners({ home }) {
+  return BANNERS.map((Banner, index) => <Banner key={index} home={home} />);
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isDue, isLow } from '@twinlatch/rules';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useToday } from '../../hooks/clock';
@@ -9,7 +9,7 @@ import { Disc, Inline, Panel, Stack, Text } from '../common';
 
 const LEAST_WIDTH_FOR_DISCS = 375;
 
-function Tile({ screen, icon, tone, count }) {
+const Tile = memo(function Tile({ screen, icon, tone, count }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -29,7 +29,7 @@ function Tile({ screen, icon, tone, count }) {
       </Stack>
     </Panel>
   );
-}
+});
 
 /** Home's four figures. One that could not be read is a dash, never a zero. */
 export function CountTiles({ home, compartments }) {

@@ -1,7 +1,9 @@
-import { useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useMatches } from '../../hooks/search';
 import { QueryList, Stack } from '../common';
 import { Scanner } from './Scanner';
+
+const NO_ROWS = [];
 
 /**
  * Scan or search, over a list. A flow that keeps one Chooser mounted from step to step keeps the camera running.
@@ -26,12 +28,18 @@ export function Chooser({
   const [typed, setTyped] = useState('');
   const list = useRef(null);
   const matches = useMatches(rows, textOf, typed);
+  // Each step paints its scanner first. Its rows follow in a render that a scan can interrupt.
+  const areRowsDeferred = useDeferredValue(prompt, null) !== prompt;
 
-  function choose(choice) {
-    setTyped('');
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-    onChoose(choice);
-  }
+  const choose = useCallback(
+    (choice) => {
+      setTyped('');
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+      onChoose(choice);
+    },
+    [onChoose],
+  );
+  const renderChoice = useCallback((row) => renderRow(row, choose), [renderRow, choose]);
 
   async function onScan(text, how) {
     const { choice, problem } = await resolve(text);
@@ -59,10 +67,10 @@ export function Chooser({
     <QueryList
       listRef={list}
       query={query}
-      rows={matches}
+      rows={areRowsDeferred ? NO_ROWS : matches}
       header={scanner}
-      empty={typed ? noMatch : empty}
-      renderRow={(row) => renderRow(row, choose)}
+      empty={!areRowsDeferred && (typed ? noMatch : empty)}
+      renderRow={renderChoice}
     />
   );
 }
