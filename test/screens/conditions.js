@@ -35,10 +35,11 @@ export async function simulateNetworkState(page, state) {
 
 function addTextScaleStyle(fontScale) {
   const sheet = new CSSStyleSheet();
-  // As on a phone, icons keep their size.
+  // As on a phone, icons keep their size, and tab labels stop at their maxFontSizeMultiplier.
   sheet.replaceSync(`
     html, body { text-size-adjust: ${fontScale * 100}% !important; }
-    [style*='ionicons'] { text-size-adjust: 100%; }`);
+    [style*='ionicons'] { text-size-adjust: 100%; }
+    [role='tab'] { text-size-adjust: ${Math.min(fontScale * 100, 115)}%; }`);
   document.adoptedStyleSheets = [sheet];
 }
 

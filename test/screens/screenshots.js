@@ -7,7 +7,7 @@ import { loadDemo } from '../../dev/demo/index.js';
 import { launchBrowser } from '../support/chromium.js';
 import { startServer } from '../support/server.js';
 import { simulateFontScale, simulateNetworkState } from './conditions.js';
-import { createEmptyWard, findDemoRecords, lengthenItemNames } from './records.js';
+import { createEmptyWard, findDemoRecords, getDemoUser, lengthenItemNames } from './records.js';
 import { createViewer, waitForPaint } from './viewer.js';
 import { VIEWS } from './views.js';
 
@@ -97,15 +97,23 @@ async function saveScreenshots(page, view, options) {
   }
 }
 
+/** Home asks for the PIN once after a sign-in by email, which is not how it looks on a shift. */
+async function dismissPinBanner(phone, login) {
+  await phone.tap('Enter it');
+  await phone.pin(getDemoUser(login).pin);
+  await phone.seeNo('Enter your PIN once');
+}
+
 async function saveViews(server, browser, options) {
   const openView = createViewer({
     browser,
     records: await loadRecords(server, options),
     contextOptions: { isMobile: true },
     waitForData: options.state !== 'loading',
-    async onSignedIn({ page }) {
-      await simulateFontScale(page, options.fontScale);
-      await simulateNetworkState(page, options.state);
+    async onDeviceReady(phone, login) {
+      await simulateFontScale(phone.page, options.fontScale);
+      if (login && options.state === 'full') await dismissPinBanner(phone, login);
+      await simulateNetworkState(phone.page, options.state);
     },
   });
   mkdirSync(options.outputDirectory, { recursive: true });

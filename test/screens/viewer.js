@@ -38,18 +38,15 @@ async function signIn(phone, user) {
   await phone.signIn(user);
   const wardChoice = phone.page.getByRole('button', { name: WARD_NAMES.medical });
   if (await wardChoice.isVisible()) await phone.tap(WARD_NAMES.surgical);
-  await phone.tap('Enter it');
-  await phone.pin(user.pin);
-  await phone.seeNo('Enter your PIN once');
 }
 
 /**
  * Returns `openView(view)`, which resolves to the Page that shows the view once its data has loaded.
  *
- * - `contextOptions` go to each user's browser context, and `onSignedIn(phone)` runs once for each user.
+ * - `contextOptions` go to each user's browser context, and `onDeviceReady(phone, login)` runs once for each.
  * - `waitForData: false` is for requests that never finish. It also reloads for each view, so that none times out.
  */
-export function createViewer({ browser, records, contextOptions, onSignedIn, waitForData = true }) {
+export function createViewer({ browser, records, contextOptions, onDeviceReady, waitForData = true }) {
   let device;
 
   async function getDevice(login) {
@@ -58,7 +55,7 @@ export function createViewer({ browser, records, contextOptions, onSignedIn, wai
     const phone = await browser.phone(null, { reducedMotion: 'reduce', ...contextOptions });
     device = { login, phone, pendingRequests: trackPendingRequests(phone.page) };
     if (login) await signIn(phone, getDemoUser(login));
-    await onSignedIn?.(phone);
+    await onDeviceReady?.(phone, login);
     return device;
   }
 

@@ -1,10 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/common';
+import { Icon, Text } from '../components/common';
 import { useIsOffered } from '../hooks/navigation';
 import { useLook } from '../theme';
 import { SCREENS, TABS } from './screens';
+
+// Five labels share the width of the screen, and "Storage" would be cut short at a larger scale.
+const MAX_LABEL_SCALE = 1.15;
 
 const Tab = createBottomTabNavigator();
 
@@ -13,17 +16,29 @@ const iconFor = (name) =>
     return <Icon name={focused ? TABS[name] : `${TABS[name]}-outline`} tone={focused ? 'action' : 'muted'} />;
   };
 
+function TabLabel({ focused, children }) {
+  return (
+    <Text
+      variant="small"
+      tone={focused ? 'action' : 'muted'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+    >
+      {children}
+    </Text>
+  );
+}
+
 export function WardTabs() {
   const { t } = useTranslation();
-  const { colors, type, size, space } = useLook();
+  const { size, space } = useLook();
   const { bottom } = useSafeAreaInsets();
   const isOffered = useIsOffered();
   const screenOptions = {
     headerShown: false,
     tabBarHideOnKeyboard: true,
-    tabBarInactiveTintColor: colors.muted,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: type.small,
+    tabBarLabel: (props) => <TabLabel {...props} />,
     tabBarStyle: { height: size.tabBar + bottom, paddingTop: space.xs },
   };
   return (

@@ -42,12 +42,5 @@ const useStyles = makeStyles(({ space, size }) => ({
     paddingHorizontal: space.xs,
     paddingVertical: space.md,
   },
-  paired: {
-    flexBasis: '40%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    alignContent: 'center',
-    minHeight: size.button,
-  },
+  paired: { flexBasis: '40%', flexDirection: 'row', minHeight: size.button, paddingHorizontal: space.md },
 }));

@@ -6,14 +6,15 @@ import { Column, Inline, Stack } from './Layout';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 
-// A longer title is a drug's name, which at full size would leave no room under the header.
+// A longer title is a user's own text, which at full size would leave no room under the header.
 const MAX_LARGE_TITLE_LENGTH = 48;
+
+export const getTitleVariant = (title) => (title?.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title');
 
 /** Back, title and round `actions`, in a Header or (with `onSolid`) in a Hero. */
 export function TitleBar({ title, subtitle, onBack, actions = [], onSolid }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const titleVariant = title?.length > MAX_LARGE_TITLE_LENGTH ? 'label' : 'title';
   const ink = onSolid ? 'onSolid' : undefined;
   return (
     <Inline gap={onSolid ? 'md' : 'xs'} style={[styles.bar, onBack && !onSolid && styles.outdent]}>
@@ -21,7 +22,7 @@ export function TitleBar({ title, subtitle, onBack, actions = [], onSolid }) {
         <RoundButton kind={ink ?? 'plain'} icon="arrow-back" label={t('common.back')} onPress={onBack} />
       )}
       <Stack grow gap="none">
-        <Text variant={titleVariant} tone={ink} role="heading" aria-level={1}>
+        <Text variant={getTitleVariant(title)} tone={ink} role="heading" aria-level={1}>
           {title}
         </Text>
         {Boolean(subtitle) && (

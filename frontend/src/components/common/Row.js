@@ -50,8 +50,9 @@ export function Row({
   const styles = useStyles();
   const { isNarrow } = useLook();
   const Frame = onPress ? Tappable : View;
-  // On a narrow screen the text needs the width of an icon that only repeats it.
-  const hasDisc = Boolean(letters || (icon && !(isNarrow && trailing)));
+  // On a narrow screen a row with several lines needs the width of its icon, which only repeats the text.
+  const omitsIcon = isNarrow && children !== undefined;
+  const hasDisc = Boolean(letters || (icon && !omitsIcon));
   const titleFits = useTitleFitsBesideFigure(title, hasDisc);
   const isTrailingBelowTitle = !titleFits && Boolean(trailing) && Boolean(caption || children);
   const details = (
@@ -60,7 +61,7 @@ export function Row({
       {children}
     </>
   );
-  const trailingView = trailing && <View style={styles.trailing}>{trailing}</View>;
+  const trailingView = trailing && <Inline style={styles.trailing}>{trailing}</Inline>;
   const chevron = onPress && <Icon name="chevron-forward" size="inline" />;
   return (
     <Frame {...(onPress && { onPress, label })} style={[styles.row, !bare && styles.padded]}>
@@ -90,8 +91,9 @@ export function Row({
 
 /** A number over its unit, for the end of a row. */
 export function Figure({ amount, unit, tone, variant = 'title' }) {
+  const styles = useStyles();
   return (
-    <Stack gap="none" align="flex-end">
+    <Stack gap="none" align="flex-end" style={styles.figure}>
       <Text variant={variant} tone={tone}>
         {amount}
       </Text>
@@ -112,4 +114,5 @@ const useStyles = makeStyles(({ space, size }) => ({
   detailsLine: { justifyContent: 'flex-end', columnGap: space.md },
   details: { flexGrow: 1, flexShrink: 1, flexBasis: size.touch * 2.5 },
   trailing: { maxWidth: '50%' },
+  figure: { flexShrink: 1 },
 }));

@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme';
 import { ActionButton } from './ActionButton';
+import { getTitleVariant } from './Header';
 import { Column, Inline } from './Layout';
 import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
@@ -19,7 +20,7 @@ export function Sheet({ visible, title, onClose, footer, children }) {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Column gap="none" style={[styles.sheet, { paddingBottom: bottom }]}>
           <Inline spread style={styles.head}>
-            <Text variant="title" role="heading" aria-level={2}>
+            <Text variant={getTitleVariant(title)} role="heading" aria-level={2}>
               {title}
             </Text>
             <RoundButton kind="plain" icon="close" label={t('common.close')} onPress={onClose} />
@@ -28,7 +29,7 @@ export function Sheet({ visible, title, onClose, footer, children }) {
             {children}
           </ScrollView>
           {footer && (
-            <Inline align="stretch" style={styles.body}>
+            <Inline align="stretch" style={styles.footer}>
               {footer}
             </Inline>
           )}
@@ -55,7 +56,7 @@ export function ConfirmSheet({ message, confirm, cancelLabel, children, ...sheet
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
     maxHeight: '90%',
@@ -65,4 +66,10 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   },
   head: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.md },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: size.line,
+    borderColor: colors.line,
+  },
 }));

@@ -1,18 +1,19 @@
 import { INSIGHT_WEEKS } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { makeStyles } from '../../theme';
+import { makeStyles, useLook } from '../../theme';
 import { Icon, Inline, Panel, Text } from '../common';
 import { formatMoney } from './figures';
 
 const TILES = [
   { name: 'held', icon: 'wallet', tone: 'action' },
-  { name: 'wasted', icon: 'trash', tone: 'danger' },
+  { name: 'wasted', icon: 'trash', tone: 'warning' },
   { name: 'expiring', icon: 'time', tone: 'warning', needsRate: true },
   { name: 'idle', icon: 'moon', tone: 'neutral', needsRate: true },
 ];
 
 export function MoneyTiles({ money, rated }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLook();
   const styles = useStyles();
   return (
     <Inline wrap align="stretch">
@@ -22,7 +23,9 @@ export function MoneyTiles({ money, rated }) {
             <Icon name={icon} tone={tone} size="inline" />
             <Text variant="label">{t(`insights.money.${name}.title`)}</Text>
           </Inline>
-          <Text variant={money.held < 1e4 ? 'figure' : 'section'}>{formatMoney(money[name])}</Text>
+          <Text variant={money.held < 1e4 && !isNarrow ? 'figure' : 'section'}>
+            {formatMoney(money[name])}
+          </Text>
           <Text variant="caption">{t(`insights.money.${name}.note`, { weeks: INSIGHT_WEEKS })}</Text>
         </Panel>
       ))}

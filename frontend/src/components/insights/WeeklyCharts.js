@@ -86,7 +86,7 @@ export function WeeklyCharts({ weeks, costed }) {
         )}
         {chart('used', 'action')}
         <Rule />
-        {chart('wasted', 'danger')}
+        {chart('wasted', 'warning')}
         {!byCost && <Text variant="caption">{t('insights.weeks.unitsHint')}</Text>}
       </Panel>
     </Section>

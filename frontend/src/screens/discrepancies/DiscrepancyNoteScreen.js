@@ -1,7 +1,7 @@
-import { itemTitle } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { NeedsConnection, Screen, toast } from '../../components/common';
+import { NeedsConnection, Panel, Screen, toast } from '../../components/common';
 import { EvidenceFields, useSavingWithEvidence } from '../../components/discrepancies/Evidence';
+import { ItemHeading } from '../../components/stock/ItemIdentity';
 import { SaveButton } from '../../components/witness/SaveButton';
 import { useDiscrepancy } from '../../hooks/discrepancies';
 import { useLeave } from '../../hooks/navigation';
@@ -21,11 +21,15 @@ export function DiscrepancyNoteScreen({ route }) {
   return (
     <Screen
       title={t('discrepancies.note.title')}
-      subtitle={item && itemTitle(item)}
       unsaved={started}
       footer={<SaveButton label={t('discrepancies.note.save')} busy={busy} onPress={submit} />}
     >
       <NeedsConnection what={t('discrepancies.note.what')}>
+        {item && (
+          <Panel>
+            <ItemHeading item={item} />
+          </Panel>
+        )}
         <EvidenceFields
           {...fields}
           label={t('discrepancies.note.label')}

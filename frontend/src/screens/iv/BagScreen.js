@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   ActionTiles,
-  Inline,
   Loaded,
   Pill,
   Row,
   RowGroup,
   Screen,
+  Stack,
   Section,
   Text,
 } from '../../components/common';
@@ -30,12 +30,12 @@ function Contents({ bag, now, onTrace }) {
   const styles = useStyles();
   return (
     <RowGroup>
-      <Inline wrap spread gap="sm" style={styles.state}>
+      <Stack gap="xs" style={styles.state}>
         <BagPills bag={bag} now={now} />
         {isOpenBag(bag) && (
           <Text variant="caption">{t('iv.times.expires', { when: moment(bagExpiry(bag)) })}</Text>
         )}
-      </Inline>
+      </Stack>
       {spokenIngredients(t, bag).map(({ title, parts }, index) => {
         const held = parts.find((part) => part.held);
         return (
