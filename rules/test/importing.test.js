@@ -125,22 +125,28 @@ test('a quantity in scientific notation is refused when digits may have been rou
   );
 });
 
+/** Plans `rows` of opening stock for an empty ward, with `item` as the whole catalog. */
+function planOpeningStock(item, rows) {
+  const items = [{ id: 'item', active: true, barcodes: [], ...item }];
+  const known = { items, units: [], compartments: [], lots: [], imported: [] };
+  return planImport('stock', read('stock', rows), known, { newId: randomUUID, today: TODAY });
+}
+
+test('par and max of a liquid are read in mL, like its quantity', () => {
+  const { writes } = planOpeningStock({ name: 'Oramorph', kind: 'medicine', unit: '0.1 mL' }, [
+    ['Item', 'Lot', 'Expiry', 'Quantity', 'Par', 'Max'],
+    ['Oramorph', 'O1', '2028-03-31', '92.5', '50', '200'],
+  ]);
+  const [compartment] = writes.compartments;
+  assert.deepEqual([compartment.par_level, compartment.max_level], [500, 2000]);
+});
+
 test('opening stock warns of new compartments that have no par level', () => {
-  const gloves = {
-    id: 'gloves',
-    name: 'Gloves',
-    kind: 'consumable',
-    unit: 'box',
-    active: true,
-    barcodes: [],
-  };
-  const known = { items: [gloves], units: [], compartments: [], lots: [], imported: [] };
-  const file = read('stock', [
+  const { report } = planOpeningStock({ name: 'Gloves', kind: 'consumable', unit: 'box' }, [
     ['Item', 'Compartment', 'Quantity', 'Par'],
     ['Gloves', 'S1', '12', '6'],
     ['Gloves', 'S2', '12', ''],
   ]);
-  const { notes } = planImport('stock', file, known, { newId: randomUUID, today: TODAY }).report;
-  assert.equal(notes.length, 1);
-  assert.match(notes[0].message, /^1 of the new compartments has no par level/);
+  assert.equal(report.notes.length, 1);
+  assert.match(report.notes[0].message, /^1 of the new compartments has no par level/);
 });

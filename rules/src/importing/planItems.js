@@ -14,13 +14,15 @@ const likelyKind = (item, lotless) =>
 /** A mistyped barcode must not put another drug's name on packs that are on a shelf. */
 const isAnotherDrug = (item, { name }) => item.has_moved && stemOf(item) !== stemOf({ name });
 
-const shown = ({ name, strength, form, kind, restricted, unit, code }) => ({
+const shown = ({ name, strength, form, kind, restricted, unit, dose_per_unit, dose_unit, code }) => ({
   name,
   strength,
   form,
   kind,
   restricted,
   unit,
+  dose_per_unit,
+  dose_unit,
   code,
 });
 

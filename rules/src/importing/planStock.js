@@ -8,7 +8,8 @@ import { countsLike, planRows, refuseRow } from './planning.js';
 
 const rowKey = (row) => `${row.item_id}${row.place}\t${row.lot_key}`;
 
-function stockUnits({ quantity: amount, measure }, item) {
+/** Converts an `amount` as the file has it to stock units: 92.5 mL is 925 units of 0.1 mL. */
+function toStockUnits(amount, { measure }, item) {
   if (measure && !countsLike(measure, item)) {
     const message = `The row counts in “${measure}”, but ${itemTitle(item)} is counted in “${measureOf(item).name}”.`;
     throw refuseRow('unit_differs', message);
@@ -32,10 +33,12 @@ function checkLot(item, { lot, expiry }, earlier) {
   );
 }
 
-function takeLevels(compartment, record, note) {
-  const levels = ['par_level', 'max_level'].filter((level) => level in record);
-  for (const level of levels) compartment[level] ??= record[level];
-  if (levels.some((level) => compartment[level] !== record[level]))
+function takeLevels(compartment, record, item, note) {
+  const levels = ['par_level', 'max_level']
+    .filter((field) => field in record)
+    .map((field) => [field, toStockUnits(String(record[field]), record, item)]);
+  for (const [field, level] of levels) compartment[field] ??= level;
+  if (levels.some(([field, level]) => compartment[field] !== level))
     note('levels_kept', `${compartment.label} keeps the par and max levels that it already has.`);
 }
 
@@ -61,7 +64,7 @@ export function planStock({ records }, known, { newId, today }) {
   const plan = planRows(records, (record, note) => {
     const { row, lot, expiry } = record;
     const item = findItem(record, note);
-    const quantity = stockUnits(record, item);
+    const quantity = toStockUnits(record.quantity, record, item);
     const key = storedLotKey(record);
     const identity = { item_id: item.id, place: placeKey(record), lot_key: key };
     const { name, strength, unit, code, restricted } = item;
@@ -91,7 +94,7 @@ export function planStock({ records }, known, { newId, today }) {
         `Row ${firstRows.get(share)} has the same item, lot and place. Put their sum in one row.`,
       );
     firstRows.set(share, row);
-    takeLevels(compartment, record, note);
+    takeLevels(compartment, record, item, note);
     const held = lots.get(item.id + key)?.shares?.[compartment.id];
     if (held !== undefined || !(quantity || compartment.isNew)) return unchanged(held ?? 0, where);
 

@@ -1,4 +1,4 @@
-import { formatDay, itemTitle, quantityParts } from '@twinlatch/rules';
+import { formatDay, formatDose, itemTitle, measureOf, perShownUnit, quantityParts } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { makeStyles } from '../../theme';
 import { dotted } from '../../utils/wording';
@@ -60,6 +60,14 @@ function ItemLine({ line, rowName }) {
       pills={<RestrictedPill item={line} />}
       caption={dotted(rowName, t(`imports.values.${line.kind}`), line.form, line.unit, line.code)}
     >
+      {Boolean(line.dose_per_unit) && (
+        <Text variant="note">
+          {t('imports.preview.content', {
+            unit: measureOf(line).name,
+            dose: formatDose(perShownUnit(line.dose_per_unit, line), line.dose_unit),
+          })}
+        </Text>
+      )}
       <Changes kind="items" changes={line.changes} />
     </Row>
   );
