@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOffered } from '../../hooks/navigation';
+import { useWard } from '../../hooks/session';
 import { CheckRow, ConfirmSheet, Icon, Inline, Notice, Text } from '../common';
 
 const EFFECTS = { removed: 'person-remove', kept: 'book', notes: 'create', final: 'lock-closed' };
 
 /** Says what erasure does, and sends the admin to export the registers before their signatures lose a name. */
-export function EraseSheet({ confirm, ...sheet }) {
+export function EraseSheet({ person, confirm, ...sheet }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'admin.deletion' });
   const navigation = useNavigation();
-  const hasRegisters = useIsOffered()('Registers');
+  const isOnActiveWard = person.ward_ids.includes(useWard()?.id);
   const [ready, setReady] = useState(false);
   return (
     <ConfirmSheet {...sheet} confirm={{ ...confirm, tone: 'danger', disabled: !ready }}>
@@ -24,7 +24,7 @@ export function EraseSheet({ confirm, ...sheet }) {
         tone="warning"
         icon="download"
         title={t('exportTitle')}
-        onPress={hasRegisters ? () => navigation.navigate('Registers') : undefined}
+        onPress={isOnActiveWard ? () => navigation.navigate('Registers') : undefined}
       >
         {t('export')}
       </Notice>

@@ -48,6 +48,7 @@ export function PersonActions({ person }) {
       {asked && (
         <Question
           visible
+          person={person}
           title={words(asked, 'question')}
           message={[isOneself && t('actions.oneself'), asked !== 'erase' && words(asked, 'effect')]
             .filter(Boolean)
