@@ -36,6 +36,13 @@ test('nothing in async-storage can be read without the key in secure storage', a
   assert.deepEqual([phone.status(), phone.waiting()], ['signedOut', []]);
 });
 
+test('entries whose key is lost are reported as damaged', async () => {
+  const phone = await phoneWithEntries(2);
+  await phone.secrets.removeItem('twinlatch.storage-key');
+  await phone.restart();
+  assert.equal(phone.device.queue.store.getState().damaged.length, 2);
+});
+
 test('secure storage that fails to open is not taken for an empty one', async (t) => {
   const phone = await phoneWithEntries(1);
   t.mock.method(phone.secrets, 'getItem', () => Promise.reject(new Error('keychain locked')), { times: 1 });

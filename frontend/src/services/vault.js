@@ -18,8 +18,9 @@ export function createVault({ storage, secrets, cipher }) {
   async function open() {
     key = await secrets.getItem(KEY_NAME);
     if (key) return;
-    // Records with no key came from another device's backup, and nobody can read them.
-    for (const name of await names('')) await storage.removeItem(PREFIX + name);
+    // Without the key no record can be decrypted. Queue records stay, so that their loss is reported as damage.
+    const obsoleteNames = (await names('')).filter((name) => !name.startsWith('queue/'));
+    for (const name of obsoleteNames) await storage.removeItem(PREFIX + name);
     const created = await cipher.newKey();
     await secrets.setItem(KEY_NAME, created);
     key = created;
