@@ -71,6 +71,32 @@ test('changing the form after a lost answer does not make a second dispense', as
   assert.deepEqual([await ward.balance(shelf), phone.device.doubts.find(id).saved], [9, true]);
 });
 
+test('a form recovers its saved result without the witness', async () => {
+  const { shelf, form, id } = await unanswered(LINES.losesAnswer);
+  const result = await form.recoverResult({ path: '/transactions', body: dose(shelf) });
+  assert.deepEqual([result.data.id, await ward.balance(shelf)], [id, 9]);
+});
+
+test('recovering an unsaved attempt closes its client_id', async () => {
+  const { shelf, form, deliverLate } = await unanswered(LINES.losesRequest);
+  assert.equal(await form.recoverResult({ path: '/transactions', body: dose(shelf) }), null);
+  assert.equal((await deliverLate()).status, 409);
+});
+
+test('an unanswered waste of restricted stock cannot be repeated unseen after a restart', async () => {
+  const shelf = await ward.stock(MORPHINE, 10);
+  const phone = await phoneOf(nurse);
+  const body = { type: 'waste', stock_lot_id: shelf.lots[0].id, quantity: 1, witness: pharmacist.witness };
+  const sendWaste = () => phone.openForm().send({ path: '/transactions', body });
+  phone.line = spoiling('/transactions', LINES.losesAnswer);
+  await assert.rejects(sendWaste(), { name: 'Unreachable' });
+  phone.line = LINES.up;
+  await phone.restart();
+
+  await assert.rejects(sendWaste(), { code: 'earlier_dispense_unseen' });
+  assert.equal(await ward.balance(shelf), 9);
+});
+
 test('a call that was never sent, or was refused, leaves no doubt', async () => {
   const shelf = await ward.stock(MORPHINE, 10);
   const phone = await phoneOf(nurse);

@@ -6,9 +6,9 @@ import { createRecords } from './records';
 /** How long an outcome waits for an author who does not come back to this device. */
 const OUTCOME_LIFE_MS = 7 * DAY;
 
-/** Its author hears of any doubt. Everyone on the device hears of a restricted dispense, or they might repeat it. */
+/** Its author hears of any doubt. Everyone on the device hears of a witnessed operation, or they might repeat it. */
 export const concerns = (doubt, userId) =>
-  !doubt.live && (doubt.userId === userId || (doubt.restricted && !doubt.seenBy.includes(userId)));
+  !doubt.live && (doubt.userId === userId || (doubt.witnessed && !doubt.seenBy.includes(userId)));
 
 /**
  * Operations that cannot be queued and got no answer. Only what names one is kept: never its body or a PIN.

@@ -6,9 +6,6 @@ import { concerns } from './doubts';
 import { planEntry } from './queuedStock';
 import { activeWard } from './roster';
 
-const isRestrictedDispense = ({ path, body }) =>
-  path === '/transactions' && body.type === 'dispense' && Boolean(body.witness);
-
 /** Decides how each operation travels: straight to the server, or by way of the queue. */
 export function createOperations({ newId, roster, connection, reads, queue, doubts, apiFor }) {
   // Two forms must not both be promised the last pack.
@@ -24,12 +21,12 @@ export function createOperations({ newId, roster, connection, reads, queue, doub
 
   async function checkNoneInDoubt(user, id) {
     const inTheWay = () =>
-      doubts.all().some((doubt) => doubt.id !== id && doubt.restricted && concerns(doubt, user.id));
+      doubts.all().some((doubt) => doubt.id !== id && doubt.witnessed && concerns(doubt, user.id));
     if (!inTheWay()) return;
     await doubts.settleAll(apiFor(user.id));
     throw conflict(
       'earlier_dispense_unseen',
-      'An earlier restricted dispense got no answer. Read what became of it first.',
+      'An earlier witnessed entry got no answer. Read what became of it first.',
     );
   }
 
@@ -56,15 +53,15 @@ export function createOperations({ newId, roster, connection, reads, queue, doub
     const { body, label } = request;
     const wardId = activeWard(roster.store.getState())?.id;
     const compartment = findKeptCompartment(body.compartment_id);
-    const restricted = isRestrictedDispense(request);
+    const witnessed = Boolean(body.witness);
     return {
       id: body.client_id,
       userId: user.id,
       userName: user.name,
       wardId,
       label,
-      restricted,
-      ...(restricted && { item: compartment?.item, quantity: body.quantity }),
+      witnessed,
+      ...(witnessed && body.type === 'dispense' && { item: compartment?.item, quantity: body.quantity }),
     };
   }
 
@@ -72,7 +69,7 @@ export function createOperations({ newId, roster, connection, reads, queue, doub
     const { method = 'post', path, body } = request;
     const id = body.client_id;
     if (!(await connection.check())) throw new Unreachable('offline');
-    if (isRestrictedDispense(request)) await checkNoneInDoubt(user, id);
+    if (body.witness) await checkNoneInDoubt(user, id);
 
     const isRetry = Boolean(doubts.find(id));
     if (!isRetry) await doubts.open(doubtAbout(user, request));
@@ -130,11 +127,23 @@ export function createOperations({ newId, roster, connection, reads, queue, doub
       }
     }
 
+    /** Returns the result of the unanswered `request` if the server saved it. Otherwise closes its id and returns null. */
+    async function recoverResult(request) {
+      if (!wasSent) return null;
+      const { saved } = await apiFor(user.id).post(`/operations/${id}/settle`);
+      if (saved) return submit(request);
+      await doubts.remove(id);
+      moveOn();
+      return null;
+    }
+
     // A second tap on the same button joins the first.
     const sendOnce = shared((json) => inOrder(() => submit(JSON.parse(json))));
     return {
       send: (request) =>
         request.repeatable ? inOrder(() => submit(request)) : sendOnce(JSON.stringify(request)),
+      getId: () => id,
+      recoverResult: (request) => inOrder(() => recoverResult(request)),
       close: () =>
         inOrder(async () => {
           if (doubts.release(id) && connection.isOnline())

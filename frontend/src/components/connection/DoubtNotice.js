@@ -25,7 +25,7 @@ export function DoubtNotice({ doubt }) {
   const drug =
     item && user.ward_ids.includes(wardId)
       ? dotted(itemTitle(item), formatQuantity(quantity, item))
-      : t('restrictedDispense');
+      : t('witnessedEntry');
   const what = doubt.userId === user.id ? (doubt.label ?? t('yourEntry')) : t('by', { what: drug, name });
   return (
     <Notice

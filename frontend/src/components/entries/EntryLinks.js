@@ -78,6 +78,7 @@ export function DoseSequel({ dispenseId, operationId }) {
 export function EntryLinks({ entries }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'activity.links' });
   const open = useOpener();
+  const navigation = useNavigation();
   const ward = useWard();
   const [first] = entries;
   const redoneOn = first.reversed_by && !first.iv_id && first.ward_id === ward.id && REDONE_ON[first.type];
@@ -87,7 +88,8 @@ export function EntryLinks({ entries }) {
     redoneOn && {
       icon: 'refresh',
       title: t('redo'),
-      onPress: open(redoneOn, redoParams),
+      // Replacing this screen keeps the user from landing on the same link once the entry is made.
+      onPress: () => navigation.replace(redoneOn, redoParams),
     },
     first.iv_id && { icon: 'water', title: t('bag'), onPress: open('Bag', { id: first.iv_id }) },
     first.order_id && {

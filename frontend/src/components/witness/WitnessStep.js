@@ -31,8 +31,10 @@ export function WitnessStep({ call, statement, sign, onRefused, onClose }) {
     } catch (error) {
       const refused = error instanceof Refusal;
       if (refused && !ABOUT_THE_WITNESS.test(error.code)) return onRefused(error);
-      toast.failed(error);
-      if (refused) remote.withdraw();
+      if (refused) {
+        toast.failed(error);
+        remote.withdraw();
+      }
       setAttempt({ problem: failureText(error), again: !refused && signature });
     }
   }

@@ -1,7 +1,9 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useOperation } from '../../hooks/operations';
 import { usePreview } from '../../hooks/witnessing';
+import { Unreachable } from '../../services/errors';
 import { toast } from '../common';
 import { WitnessStep } from './WitnessStep';
 
@@ -14,21 +16,47 @@ import { WitnessStep } from './WitnessStep';
  * answers true, and is kept in `error`.
  */
 export function useSaving({ onSaved, onRefused }) {
+  const { t } = useTranslation();
   const operation = useOperation();
   const preview = usePreview();
   const [state, setState] = useState({});
   const working = useRef(false);
+  const unansweredCall = useRef(null);
 
   function fail(error) {
     setState({ error });
     if (!onRefused?.(error)) toast.failed(error);
   }
 
-  async function send(call, witness) {
-    const result = await operation.send({ ...call, body: { ...call.body, witness } });
+  function completeSave(result, call) {
+    unansweredCall.current = null;
     setState({});
     onSaved(result, call);
   }
+
+  async function send(call, witness) {
+    try {
+      completeSave(await operation.send({ ...call, body: { ...call.body, witness } }), call);
+    } catch (error) {
+      if (error instanceof Unreachable) unansweredCall.current = call;
+      throw error;
+    }
+  }
+
+  /** Completes the form if its unanswered call was saved, so that it is not entered twice. Returns whether it was. */
+  async function recoverUnansweredCall() {
+    const call = unansweredCall.current;
+    const result = call && (await operation.recoverResult(call));
+    if (!result) return false;
+    completeSave(result, call);
+    toast.note(t('connection.recovered'));
+    return true;
+  }
+
+  const onConfirmedSaved = useEffectEvent(() => recoverUnansweredCall().catch(toast.failed));
+  useEffect(() => {
+    if (operation.isConfirmedSaved) onConfirmedSaved();
+  }, [operation.isConfirmedSaved]);
 
   async function openStep(call) {
     const previewed = await preview(call);
@@ -46,12 +74,20 @@ export function useSaving({ onSaved, onRefused }) {
     }
   }
 
+  async function submitCall(call) {
+    // An identical unwitnessed call is retried under its client_id. A preview would treat it as a second operation.
+    const isPlainRetry =
+      !call.witnessed && JSON.stringify(call.body) === JSON.stringify(unansweredCall.current?.body);
+    if (!isPlainRetry && (await recoverUnansweredCall())) return;
+    await (call.witnessed ? openStep({ ...call, queueable: false }) : sendAlone(call));
+  }
+
   async function save(call) {
     if (working.current) return;
     working.current = true;
     Keyboard.dismiss();
     setState({ busy: true });
-    await (call.witnessed ? openStep({ ...call, queueable: false }) : sendAlone(call)).catch(fail);
+    await submitCall(call).catch(fail);
     working.current = false;
   }
 
