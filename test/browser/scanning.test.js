@@ -99,12 +99,13 @@ test('with a scanner that types, each wrong code gets its own message and an exp
   await says(typedPack(GTINS.tablets, 'NOWHERE', 100), 'The record shows no lot NOWHERE in A1');
 });
 
-test('a later lot is kept only by reporting the earlier one, and the record names the lot that was given', async () => {
+test('a later lot is kept only by reporting every earlier one, and the record names the lot that was given', async () => {
   await phone.open(`dispense?patientId=${patient.id}`);
   await phone.see('Paracetamol');
   await phone.scan(typedPack(GTINS.tablets, 'LATE', 300));
   await phone.see('Use lot EARLY first');
-  await phone.choose('It is damaged');
+  await phone.choose('They are all damaged');
+  await phone.see('A discrepancy opens for each of lots EARLY, TWIN');
   await phone.tap('Dispense');
   await phone.see('Dispensed by');
   assert.equal((await latest(tablets)).lot, 'LATE');
