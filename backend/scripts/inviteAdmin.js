@@ -20,7 +20,7 @@ async function invite([name, email, ...rest]) {
   );
   if (!user.invitation_sent)
     throw new SetupError(
-      'The invitation could not be mailed, so sign-in codes cannot be either. Check SMTP_URL and MAIL_FROM.',
+      'The invitation could not be mailed, so sign-in codes cannot be either. Check SMTP_URL and MAIL_FROM. Once mail works, this account can sign in without a new invitation.',
     );
 }
 
