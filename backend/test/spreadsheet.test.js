@@ -74,6 +74,15 @@ for (const [way, file] of Object.entries(SAVED)) {
   });
 }
 
+test('a workbook with data on several sheets says which of them are not read', async () => {
+  const workbook = workbookOf({ Cabinet: [HEADER, ROWS[0]], Cart: [HEADER, ROWS[1]], Sheet3: [] });
+  const table = await readSpreadsheet(Buffer.from(workbook), 'stock');
+  assert.deepEqual(
+    readRecords(table, 'stock', { today: '2027-01-07' }).notes.map((note) => note.message),
+    ['Only the sheet “Cabinet” is read. To import “Cart”, save it as a file of its own.'],
+  );
+});
+
 test('what is not a table is refused with its cause', async () => {
   const files = [
     ['', /no table/],

@@ -30,7 +30,11 @@ async function fromWorkbook(bytes, kind) {
     rows: data.map((row) => row.map(plainCell)),
   }));
   const header = findHeader(sheets, kind);
-  return header && { ...header.table, headerIndex: header.index };
+  if (!header) return undefined;
+  const ignoredSheets = sheets
+    .filter((table) => table !== header.table && table.rows.length > 1)
+    .map((table) => table.sheet);
+  return { ...header.table, headerIndex: header.index, ignoredSheets };
 }
 
 function fromText(bytes, kind) {
@@ -49,7 +53,7 @@ function fromText(bytes, kind) {
   return { rows: data, headerIndex: header.index };
 }
 
-/** The table of items, stock or patients in a CSV or XLSX file, as `{ rows, headerIndex, sheet }`. */
+/** The table of items, stock or patients in a CSV or XLSX file, as `{ rows, headerIndex, sheet, ignoredSheets }`. */
 export async function readSpreadsheet(bytes, kind) {
   const read = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length)) ? fromWorkbook : fromText;
   try {

@@ -79,6 +79,12 @@ const numberNotes = (columns) =>
       message: `The workbook stores ${quoted(header)} as numbers, which have no leading zeros. If any should, format the column as text.`,
     }));
 
+function getIgnoredSheetNotes(sheet, ignoredSheets = []) {
+  if (!ignoredSheets.length) return [];
+  const message = `Only the sheet ${quoted(sheet)} is read. To import ${ignoredSheets.map(quoted).join(' or ')}, save it as a file of its own.`;
+  return [{ row: null, code: 'sheets_ignored', message }];
+}
+
 function readLine({ row, cells }, { kind, columns, conventions, width }) {
   if (filled(cells.slice(width)).length) {
     const message = 'This row has more cells than the header. A value that holds the separator needs quotes.';
@@ -116,7 +122,7 @@ function readLine({ row, cells }, { kind, columns, conventions, width }) {
  * Reads a table into one record for each sound row, and a problem for each fault in the others.
  * `options` holds the ward's `today`, and what the user chose: `columns`, `date_order`, `decimal_mark`.
  */
-export function readRecords({ rows, headerIndex }, kind, options) {
+export function readRecords({ rows, headerIndex, sheet, ignoredSheets }, kind, options) {
   const notes = [];
   const lines = dataLines(rows, headerIndex, notes);
   const headers = nameColumns(rows[headerIndex].map(cleanCell));
@@ -145,6 +151,6 @@ export function readRecords({ rows, headerIndex }, kind, options) {
     count: lines.length,
     records: read.filter((line) => !line.problems.length).map((line) => line.record),
     problems: [...unreadable, ...questions, ...faults.filter((fault) => !fault.choices)],
-    notes: [...numberNotes(columns), ...notes],
+    notes: [...getIgnoredSheetNotes(sheet, ignoredSheets), ...numberNotes(columns), ...notes],
   };
 }
