@@ -108,7 +108,7 @@ async function saveViews(server, browser, options) {
   const openView = createViewer({
     browser,
     records: await loadRecords(server, options),
-    contextOptions: { isMobile: true },
+    getContextOptions: () => ({ isMobile: true }),
     waitForData: options.state !== 'loading',
     async onDeviceReady(phone, login) {
       await simulateFontScale(phone.page, options.fontScale);

@@ -43,16 +43,16 @@ async function signIn(phone, user) {
 /**
  * Returns `openView(view)`, which resolves to the Page that shows the view once its data has loaded.
  *
- * - `contextOptions` go to each user's browser context, and `onDeviceReady(phone, login)` runs once for each.
+ * - `getContextOptions(login)` configures each user's browser context, and `onDeviceReady(phone, login)` runs once for each.
  * - `waitForData: false` is for requests that never finish. It also reloads for each view, so that none times out.
  */
-export function createViewer({ browser, records, contextOptions, onDeviceReady, waitForData = true }) {
+export function createViewer({ browser, records, getContextOptions, onDeviceReady, waitForData = true }) {
   let device;
 
   async function getDevice(login) {
     if (device?.login === login) return device;
     await device?.phone.page.context().close();
-    const phone = await browser.phone(null, { reducedMotion: 'reduce', ...contextOptions });
+    const phone = await browser.phone(null, { reducedMotion: 'reduce', ...getContextOptions(login) });
     device = { login, phone, pendingRequests: trackPendingRequests(phone.page) };
     if (login) await signIn(phone, getDemoUser(login));
     await onDeviceReady?.(phone, login);

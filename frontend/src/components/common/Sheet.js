@@ -25,7 +25,7 @@ export function Sheet({ visible, title, onClose, footer, children }) {
             </Text>
             <RoundButton kind="plain" icon="close" label={t('common.close')} onPress={onClose} />
           </Inline>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
           {footer && (

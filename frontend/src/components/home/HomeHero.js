@@ -4,7 +4,6 @@ import { useNow } from '../../hooks/clock';
 import { useSessionActions, useUser, useWard } from '../../hooks/session';
 import { useTimeText } from '../../hooks/timeText';
 import { makeStyles } from '../../theme';
-import { initialsOf } from '../../utils/wording';
 import { Hero, Icon, Inline, RoundButton, Stack, Tappable, Text } from '../common';
 
 const GREETINGS = [
@@ -40,7 +39,7 @@ export function HomeHero() {
         )}
         <RoundButton
           kind="onSolid"
-          text={initialsOf(user.name)}
+          icon="person"
           label={t('home.profile')}
           onPress={() => navigation.navigate('Profile')}
         />

@@ -15,13 +15,16 @@ import {
 } from '../../components/common';
 import { WithUnit } from '../../components/storage/WithUnit';
 import { useOnline } from '../../hooks/connection';
+import { useLook } from '../../theme';
 import { unbroken } from '../../utils/wording';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'storage' }).t;
 
-function ShelfLabel({ compartment, large }) {
+function ShelfLabel({ compartment, isOnlyLabel }) {
   const t = useWords();
   const { item, label } = compartment;
+  const { isNarrow } = useLook();
+  const large = isOnlyLabel || isNarrow;
   const Frame = large ? Stack : Inline;
   return (
     <Panel>
@@ -71,7 +74,7 @@ export function LabelsScreen({ route }) {
             rows={unit.compartments.filter(({ id }) => id === (compartmentId ?? id))}
             header={<Notice icon="print">{t(online ? 'labels.advice' : 'labels.offline')}</Notice>}
             renderRow={(compartment) => (
-              <ShelfLabel compartment={compartment} large={Boolean(compartmentId)} />
+              <ShelfLabel compartment={compartment} isOnlyLabel={Boolean(compartmentId)} />
             )}
           />
         </Screen>
