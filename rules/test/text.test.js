@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { hasWords, itemSearchText, lookAlikes, namesakeIds, searchText, searchWords } from '../src/index.js';
+import {
+  hasWords,
+  itemSearchText,
+  lookAlikes,
+  namesakeIds,
+  searchText,
+  searchWords,
+  unbroken,
+} from '../src/index.js';
 
 const finds = (query, text) => hasWords(searchText(text), searchWords(query));
 
@@ -49,4 +57,14 @@ test('look-alikes share their first five letters, and consumables have none', ()
   ].map((item, id) => ({ ...item, id }));
   assert.deepEqual(lookAlikes(items[0], items), [items[1]]);
   assert.deepEqual(lookAlikes(items[3], items), []);
+});
+
+test('unbroken leaves no line break inside an amount, a dimension or a date', () => {
+  const splitAtLineBreaks = (text) =>
+    unbroken(text)
+      .split(' ')
+      .map((part) => part.replaceAll('\u00a0', ' '));
+  assert.deepEqual(splitAtLineBreaks('Morphine 10 mg/5 mL'), ['Morphine', '10 mg/5 mL']);
+  assert.deepEqual(splitAtLineBreaks('Gauze 10 × 10 cm'), ['Gauze', '10 × 10 cm']);
+  assert.deepEqual(splitAtLineBreaks('MS2328 · 31 May 2028'), ['MS2328', '·', '31 May 2028']);
 });

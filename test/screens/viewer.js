@@ -73,6 +73,8 @@ export function createViewer({ browser, records, getContextOptions, onDeviceRead
     const { phone } = await getDevice(login);
     const { page } = phone;
     for (const popup of page.context().pages().slice(1)) await popup.close();
+    // A click counts as activity, so that a long run does not reach the idle lock.
+    await page.mouse.click(0, 0);
 
     // `visit` makes each address new, since the navigator ignores the address that it already shows.
     const address = `${path}?${new URLSearchParams({ ...(await params?.(records)), visit: name })}`;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Loaded, Message, QueryList, RowGroup, Screen, Section } from '../../components/common';
+import { Loaded, QueryList, RowGroup, Screen, Section } from '../../components/common';
 import { CountRow } from '../../components/counts/CountRows';
 import { Handovers } from '../../components/counts/HandoverStatus';
 import { UnitToCount } from '../../components/counts/UnitToCount';
@@ -10,20 +10,11 @@ import { useStock } from '../../hooks/stock';
 
 function Units({ units }) {
   const { t } = useTranslation();
-  const stocked = sortUnitsByType(units).filter((unit) => unit.compartments.length);
-  if (!stocked.length)
-    return (
-      <Message
-        compact
-        icon="clipboard"
-        title={t('counts.nothing.title')}
-        message={t('counts.nothing.ward')}
-      />
-    );
+  if (!units.length) return null;
   return (
     <Section title={t('counts.chooseUnit')}>
       <RowGroup>
-        {stocked.map((unit) => (
+        {units.map((unit) => (
           <UnitToCount key={unit.id} unit={unit} />
         ))}
       </RowGroup>
@@ -36,6 +27,8 @@ export function ChooseUnit({ navigation }) {
   const ward = useWard();
   const stock = useStock();
   const recent = useRecentCounts();
+  const units = sortUnitsByType(stock.data?.units ?? []).filter((unit) => unit.compartments.length);
+  const empty = { icon: 'clipboard', title: t('counts.nothing.title'), message: t('counts.nothing.ward') };
   const report = {
     icon: 'flag-outline',
     label: t('discrepancies.report.title'),
@@ -45,7 +38,7 @@ export function ChooseUnit({ navigation }) {
     <>
       <Handovers />
       <Loaded compact query={stock}>
-        {({ units }) => <Units units={units} />}
+        {() => <Units units={units} />}
       </Loaded>
     </>
   );
@@ -54,6 +47,7 @@ export function ChooseUnit({ navigation }) {
       <QueryList
         query={recent}
         header={header}
+        empty={stock.data && !units.length ? empty : undefined}
         headingOf={() => t('counts.recent')}
         renderRow={(count) => <CountRow count={count} />}
       />
