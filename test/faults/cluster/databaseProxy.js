@@ -5,12 +5,16 @@ import { connect, createServer } from 'node:net';
 const IN_TRANSACTION_MESSAGE = Buffer.from('Z\0\0\0\x05T', 'latin1');
 const COMMIT_TAG = Buffer.from('COMMIT\0');
 
+const isInTransaction = (chunk) =>
+  chunk.subarray(-IN_TRANSACTION_MESSAGE.length).equals(IN_TRANSACTION_MESSAGE);
+const hasCommit = (chunk) => chunk.includes(COMMIT_TAG);
+
 /** Starts a loopback TCP proxy in front of the database at `databaseUrl`. Its methods inject network faults. */
 export async function startDatabaseProxy(databaseUrl) {
   const target = new URL(databaseUrl);
   const sockets = new Set();
   let isSilent = false;
-  let pendingCut = null;
+  let trigger = null;
 
   function trackSocket(socket) {
     sockets.add(socket);
@@ -28,13 +32,12 @@ export async function startDatabaseProxy(databaseUrl) {
     client.on('close', () => isSilent || database.end());
     database.on('close', () => isSilent || client.end());
     database.on('data', (chunk) => {
-      if (pendingCut?.matches(chunk)) {
-        client.resetAndDestroy();
-        pendingCut.resolve();
-        pendingCut = null;
-      } else if (!isSilent) {
-        client.write(chunk);
+      if (trigger?.matches(chunk)) {
+        if (trigger.resetsConnection) client.resetAndDestroy();
+        trigger.resolve();
+        trigger = null;
       }
+      if (!isSilent && !client.destroyed) client.write(chunk);
     });
   }
 
@@ -45,7 +48,7 @@ export async function startDatabaseProxy(databaseUrl) {
   url.host = `127.0.0.1:${port}`;
 
   const destroySockets = () => sockets.forEach((socket) => socket.destroy());
-  const cutAtResponse = (matches) => new Promise((resolve) => (pendingCut = { matches, resolve }));
+  const waitForResponse = (options) => new Promise((resolve) => (trigger = { ...options, resolve }));
 
   function refuseConnections() {
     listener.close();
@@ -55,11 +58,11 @@ export async function startDatabaseProxy(databaseUrl) {
   return {
     url: url.href,
     /** Resets the next connection that has an open transaction. Resolves when it has done so. */
-    cutNextTransaction: () =>
-      cutAtResponse((chunk) => chunk.subarray(-IN_TRANSACTION_MESSAGE.length).equals(IN_TRANSACTION_MESSAGE)),
+    cutNextTransaction: () => waitForResponse({ matches: isInTransaction, resetsConnection: true }),
     /** Resets the next connection that commits, after the commit and before its response is delivered. */
-    dropNextCommitResponse: () => cutAtResponse((chunk) => chunk.includes(COMMIT_TAG)),
-    cancelPendingCut: () => pendingCut?.resolve(),
+    dropNextCommitResponse: () => waitForResponse({ matches: hasCommit, resetsConnection: true }),
+    waitForTransaction: () => waitForResponse({ matches: isInTransaction }),
+    cancelWait: () => trigger?.resolve(),
     refuseConnections,
     /** Discards all traffic and closes nothing, as a network partition does. */
     discardTraffic: () => (isSilent = true),

@@ -4,9 +4,15 @@ import { DATABASE_TIMEOUTS } from '../../../backend/src/lib/databaseAvailability
 const MARGIN_MS = 1000;
 const REFUSAL_MS = 500;
 
+/** Waits until a transaction is open, and returns the server with the most requests in flight. */
+async function waitForBusyInstance({ proxy, instances }) {
+  await proxy.waitForTransaction();
+  return instances.toSorted((a, b) => b.activeRequestCount - a.activeRequestCount)[0];
+}
+
 /** Each function injects one fault into a cluster under load, and resolves when the fault has ended. */
 export const FAULTS = {
-  kill: (cluster, random) => cluster.killAndRestart(random.between(0, cluster.instances.length - 1)),
+  kill: async (cluster) => cluster.killAndRestart(await waitForBusyInstance(cluster)),
 
   cutTransaction: ({ proxy }) => proxy.cutNextTransaction(),
 
@@ -24,8 +30,8 @@ export const FAULTS = {
     await proxy.restoreTraffic();
   },
 
-  async freezeServer({ instances }, random) {
-    const instance = random.pick(instances);
+  async freezeServer(cluster) {
+    const instance = await waitForBusyInstance(cluster);
     instance.sendSignal('SIGSTOP');
     await sleep(DATABASE_TIMEOUTS.idle_in_transaction_session_timeout + MARGIN_MS);
     instance.sendSignal('SIGCONT');

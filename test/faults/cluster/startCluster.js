@@ -30,7 +30,10 @@ export async function startCluster() {
     PIN_PEPPER: control.settings.pinPepper,
     RATE_LIMIT_PER_MINUTE: control.settings.rateLimitPerMinute,
   };
-  const startInstance = () => startServerProcess(env, (line) => logLines.push(line));
+  const startInstance = async () => ({
+    ...(await startServerProcess(env, (line) => logLines.push(line))),
+    activeRequestCount: 0,
+  });
   const instances = await Promise.all(Array.from({ length: INSTANCE_COUNT }, startInstance));
   let requestCount = 0;
 
@@ -44,18 +47,21 @@ export async function startCluster() {
       'x-forwarded-proto': 'https',
     };
     const options = { dispatcher, method: 'POST', headers, body: JSON.stringify(body) };
+    instance.activeRequestCount += 1;
     try {
       const response = await request(instance.url + path, options);
       return { status: response.statusCode, body: await response.body.json() };
     } catch {
       assert.ok(!instance.hasCrashed(), 'A server process crashed.');
       return null;
+    } finally {
+      instance.activeRequestCount -= 1;
     }
   }
 
-  async function killAndRestart(index) {
-    await instances[index].kill();
-    instances[index] = await startInstance();
+  async function killAndRestart(instance) {
+    await instance.kill();
+    instances[instances.indexOf(instance)] = await startInstance();
   }
 
   async function stop() {

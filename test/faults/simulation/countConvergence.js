@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { pickCountedFigure } from './actions/counts.js';
 import { getBalance } from './model.js';
 import { readOpenDiscrepancies } from './records.js';
 
@@ -12,7 +13,10 @@ export async function checkCountConvergence(db, { random, ward, history }) {
   const countedById = new Map();
   for (const compartment of compartments) {
     const balance = getBalance(history, compartment);
-    const line = { compartment_id: compartment.id, counted: Math.max(0, balance + random.between(-2, 2)) };
+    const line = {
+      compartment_id: compartment.id,
+      counted: pickCountedFigure({ random, history }, compartment),
+    };
     const count = await admin.operate('/counts', { unit_id: compartment.unitId, lines: [line] });
     assert.equal(count.lines[0].expected, balance, `A count of ${compartment.id} expected a wrong figure.`);
     countedById.set(compartment.id, line.counted);

@@ -23,10 +23,10 @@ export function getDoseAccount(history, dispenseId) {
   const dispensed = filterByType(rows, 'dispense');
   const returns = filterByType(rows, 'return');
   const discardIds = findEvents(history, 'discardBag').map((event) => event.id);
-  const discarded = rows.filter((row) => discardIds.includes(row.client_id));
+  const discarded = sumBy(rows, (row) => (discardIds.includes(row.client_id) ? row.amount : 0));
   const unconfirmed = returns.filter((row) => !isReturnConfirmed(history, row));
 
-  const intended = sumBy(dispensed, getAmount) - sumBy(discarded, getAmount);
+  const intended = sumBy(dispensed, getAmount) - discarded;
   const out = getAmountOut(rows);
   const given = Math.min(intended, out);
   return {
@@ -34,6 +34,7 @@ export function getDoseAccount(history, dispenseId) {
     removed: sumBy(dispensed, getFullContent),
     wasted: sumBy(filterByType(rows, 'waste'), getAmount),
     returned: sumBy(returns, getAmount),
+    discarded,
     out,
     given,
     spare: out - given,

@@ -2,9 +2,10 @@
 import assert from 'node:assert/strict';
 import { hash } from 'node:crypto';
 import { sql } from '../../../backend/src/models/sql.js';
-import { getBagStatus } from './actions/bags.js';
+
 import { getOrderStatus, getReceivedQuantity } from './actions/orders.js';
 import { parseAmount, sumBy } from './amounts.js';
+import { getBagStatus } from './bagModel.js';
 import { getDoseAccount, listDispenseIds } from './doseModel.js';
 import { findEvents, findEventsOn, getLotQuantity, isReversed } from './model.js';
 

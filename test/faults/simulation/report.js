@@ -17,6 +17,7 @@ function listVariants({ body, witness, copyCount, settlement }) {
     pinWitness: witness.mode === 'pin',
     remoteWitness: witness.mode === 'remote',
     partDose: body.type === 'dispense' && body.dose,
+    linkedAdditive: body.additives?.[0].dispense_id,
     queued: body.queued,
     late: body.late,
     sentTwice: copyCount > 1,

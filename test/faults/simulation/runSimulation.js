@@ -11,6 +11,7 @@ import { runRound } from './runRound.js';
 
 // The model's queries scan its history, so a long run moves on to new wards.
 const MAX_OPERATIONS_PER_WARD = 1000;
+const REPORTED_LOG_LINE_COUNT = 3;
 const PROGRESS_POLL_INTERVAL_MS = 10;
 
 async function simulateWard(run) {
@@ -42,11 +43,10 @@ async function generateLoad(run) {
 }
 
 async function injectFaults(run) {
-  const random = seededRandom(`${run.seed} faults`);
   for (const { name, operationIndex } of scheduleFaults(run.faultCounts, run.operationCount)) {
     while (!run.error && run.report.operationCount < operationIndex) await sleep(PROGRESS_POLL_INTERVAL_MS);
     if (run.error) return;
-    await FAULTS[name](run.cluster, random);
+    await FAULTS[name](run.cluster);
     recordFault(run.report, name);
   }
   run.isInjectingFaults = false;
@@ -62,14 +62,17 @@ export async function runSimulation({ concurrentWardCount, ...options }) {
   const recordError = (error) => (run.error ??= error);
   const faultInjection = injectFaults(run).catch(recordError);
   await Promise.all(Array.from({ length: concurrentWardCount }, () => generateLoad(run).catch(recordError)));
-  // After an error, a cut can be waiting for traffic that no longer comes.
-  cluster.proxy.cancelPendingCut();
+  // After an error, a fault can be waiting for traffic that no longer comes.
+  cluster.proxy.cancelWait();
   await faultInjection;
   await cluster.stop();
 
   if (run.error) {
     const context = `seed ${run.seed}, after ${run.report.operationCount} operations`;
-    throw new Error(`The simulation failed (${context}).`, { cause: run.error });
+    const recentLog = cluster.logLines.slice(-REPORTED_LOG_LINE_COUNT).join('\n');
+    throw new Error(`The simulation failed (${context}). The servers last logged:\n${recentLog}`, {
+      cause: run.error,
+    });
   }
   return {
     ...run.report,

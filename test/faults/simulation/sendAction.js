@@ -3,7 +3,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const RETRY_INTERVAL_MS = 50;
 const RETRY_TIMEOUT_MS = 120_000;
-const LOG_LINE_COUNT = 5;
 
 const isConclusive = (response) => response !== null && response.status !== 503;
 
@@ -73,10 +72,10 @@ async function exchangeRequests(cluster, action) {
 export async function sendAction(cluster, action) {
   const { response, sentBody, settlement } = await exchangeRequests(cluster, action);
   const { data, code, details } = response.body;
-  if (response.status >= 500) {
-    const recentLog = cluster.logLines.slice(-LOG_LINE_COUNT).join('\n');
-    assert.fail(`POST ${action.path} ${JSON.stringify(sentBody)} answered ${response.status}.\n${recentLog}`);
-  }
+  assert.ok(
+    response.status < 500,
+    `POST ${action.path} ${JSON.stringify(sentBody)} answered ${response.status}.`,
+  );
   const isRefused = response.status !== 200 && !(await action.wasApplied?.());
   return {
     ...action,

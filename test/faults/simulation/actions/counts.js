@@ -1,14 +1,31 @@
 import { getBalance, getLotQuantity, hasEvent, selectCodes } from '../model.js';
 import { getIncomingSigning, getOutgoingSigning } from './choices.js';
 
-export function generateCount({ random, ward, history, compartment }) {
+export const pickCountedFigure = ({ random, history }, compartment) =>
+  Math.max(0, getBalance(history, compartment) + random.between(-2, 2));
+
+export function generateReport(context) {
+  const { compartment } = context;
+  return {
+    path: '/discrepancies',
+    body: {
+      compartment_id: compartment.id,
+      counted: pickCountedFigure(context, compartment),
+      note: 'Looks wrong',
+    },
+    predict: () => ({ refusals: [] }),
+  };
+}
+
+export function generateCount(context) {
+  const { random, ward, compartment } = context;
   const isHandover = compartment.item.restricted && random.chance(0.3);
   const compartments = isHandover
     ? ward.compartments.filter(({ unitId, item }) => unitId === compartment.unitId && item.restricted)
     : [compartment];
   const lines = compartments.map((counted) => ({
     compartment_id: counted.id,
-    counted: Math.max(0, getBalance(history, counted) + random.between(-2, 2)),
+    counted: pickCountedFigure(context, counted),
   }));
   return {
     path: '/counts',

@@ -11,9 +11,10 @@
 // `rowFields`. A line is `{ where, delta, amount? }`: the totals of the rows whose fields equal `where`.
 import { randomUUID } from 'node:crypto';
 import { chooseWitness } from '../witnesses.js';
-import { generateBagDiscard, generateBagRegistration, generateBagStart, generateBagStop } from './bags.js';
+import { generateBagRegistration } from './bagRegistration.js';
+import { generateBagDiscard, generateBagStart, generateBagStop } from './bags.js';
 import { pickLikelyManager } from './choices.js';
-import { generateCount, generateResolution } from './counts.js';
+import { generateCount, generateReport, generateResolution } from './counts.js';
 import { generateDispense } from './dispenses.js';
 import { generateHold, generateHoldLift } from './holds.js';
 import { generateDelivery, generateOrder, generateOrderStep } from './orders.js';
@@ -33,7 +34,7 @@ export const GENERATORS = {
   countersign: { weight: 3, generate: generateCountersignature },
   dispute: { weight: 2, generate: generateDispute },
   reverse: { weight: 8, generate: generateReversal },
-  registerBag: { weight: 5, generate: generateBagRegistration },
+  registerBag: { weight: 6, generate: generateBagRegistration },
   startBag: { weight: 3, generate: generateBagStart },
   stopBag: { weight: 3, generate: generateBagStop },
   discardBag: { weight: 3, generate: generateBagDiscard },
@@ -45,6 +46,7 @@ export const GENERATORS = {
   cancelOrder: { weight: 1, generate: generateOrderStep },
   receive: { weight: 5, generate: generateDelivery },
   count: { weight: 4, generate: generateCount },
+  report: { weight: 1, generate: generateReport },
   resolve: { weight: 9, generate: generateResolution },
   replay: { weight: 4, generate: generateReplay },
   reuseClientId: { weight: 1, generate: generateClientIdReuse },

@@ -1,9 +1,16 @@
 import { sumBy } from '../amounts.js';
+import { findBagUses } from '../bagModel.js';
 import { findEffectiveRows, getLotQuantity, hasEvent, isReversed, selectCodes } from '../model.js';
 import { getOutgoingSigning, isManager, pickRecent } from './choices.js';
 
+const getDispenseIds = ({ rows }) =>
+  rows.filter((row) => row.type === 'dispense').map((row) => row.dispense_id);
+
+const isInAnotherBag = (history, target) =>
+  getDispenseIds(target).some((id) => findBagUses(history, id).some(({ bag }) => bag.id !== target.id));
+
 function hasLaterEntries(history, target) {
-  const dispenseIds = target.rows.filter((row) => row.type === 'dispense').map((row) => row.dispense_id);
+  const dispenseIds = getDispenseIds(target);
   const isLaterEntry = (row) => dispenseIds.includes(row.dispense_id) && row.client_id !== target.id;
   return findEffectiveRows(history, isLaterEntry).length > 0;
 }
@@ -34,6 +41,7 @@ export function generateReversal({ random, ward, history, compartment }) {
         entry_disputed: hasEvent(current, target.id, 'dispute'),
         bag_started: hasEvent(current, target.id, 'startBag'),
         has_later_entries: hasLaterEntries(current, target),
+        in_a_bag: isInAnotherBag(current, target),
         insufficient_stock: wouldOverdrawLot(current, target),
       }),
       lines: target.rows.map((row) => ({

@@ -1,4 +1,5 @@
 import { formatAmount, sumBy } from '../amounts.js';
+import { findBagUses, getAmountOutsideBags, getBagStatus } from '../bagModel.js';
 import { getDoseAccount } from '../doseModel.js';
 import { selectCodes } from '../model.js';
 import { createQueuedFields, getIncomingSigning, getOutgoingSigning, pickRecent } from './choices.js';
@@ -6,8 +7,11 @@ import { createQueuedFields, getIncomingSigning, getOutgoingSigning, pickRecent 
 const findDispenseRows = (history, compartment) =>
   history.rows.filter((row) => row.type === 'dispense' && row.compartment === compartment);
 
+const isInPreparedBag = (history, dispenseId) =>
+  findBagUses(history, dispenseId).some(({ bag }) => getBagStatus(history, bag) === 'prepared');
+
 export function generateReturn({ random, history, compartment }) {
-  const candidates = findDispenseRows(history, compartment).filter((row) => !row.iv_id);
+  const candidates = findDispenseRows(history, compartment);
   if (!candidates.length) return null;
   const { dispense_id: dispenseId, patient_id: patientId } = pickRecent(random, candidates);
   const { item } = compartment;
@@ -28,6 +32,7 @@ export function generateReturn({ random, history, compartment }) {
         refusals: selectCodes({
           dispense_reversed: account.isReversed,
           more_than_out: quantity > wholeUnitsOut,
+          in_a_bag: getAmountOutsideBags(current, dispenseId, quantity * item.content) < 0,
         }),
         lines: [{ where: { type: 'return' }, delta: quantity }],
         rowFields: { dispense_id: dispenseId, patient_id: patientId },
@@ -40,8 +45,7 @@ export function generateDoseWaste({ random, history, compartment }) {
   const { item } = compartment;
   const isNotGiven = random.chance(0.3);
   const isLimitedToSpare = item.restricted && !isNotGiven;
-  // The part of a dose that is in a bag is wasted by discarding the bag.
-  const candidates = findDispenseRows(history, compartment).filter((row) => isLimitedToSpare || !row.iv_id);
+  const candidates = findDispenseRows(history, compartment);
   if (!candidates.length) return null;
 
   const { dispense_id: dispenseId, patient_id: patientId } = pickRecent(random, candidates);
@@ -60,6 +64,8 @@ export function generateDoseWaste({ random, history, compartment }) {
           dispense_reversed: account.isReversed,
           more_than_open: isLimitedToSpare && amount > account.spare,
           more_than_out: amount > account.out,
+          in_a_bag:
+            isInPreparedBag(current, dispenseId) && getAmountOutsideBags(current, dispenseId, amount) < 0,
         }),
         lines: [{ where: { type: 'waste' }, delta: 0, amount }],
         rowFields: { dispense_id: dispenseId, patient_id: patientId },
