@@ -10,4 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Terser's fast mode: it still mangles names and removes whitespace, which is nearly all of the size reduction.
+config.transformer.minifierConfig = { ...config.transformer.minifierConfig, compress: false };
+
 module.exports = config;

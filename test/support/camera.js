@@ -1,11 +1,12 @@
 import { writeFileSync } from 'node:fs';
-import bwip from 'bwip-js';
 import sharp from 'sharp';
 
 const [WIDTH, HEIGHT] = [640, 480];
 const PIXELS = WIDTH * HEIGHT;
 
 async function pictureOf(barcode) {
+  // Imported on demand: it is slow to load, and most test files show no barcode.
+  const { default: bwip } = await import('bwip-js');
   const code = Buffer.isBuffer(barcode)
     ? barcode
     : await bwip.toBuffer({ scale: 3, padding: 12, backgroundcolor: 'FFFFFF', ...barcode });

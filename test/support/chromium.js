@@ -30,10 +30,19 @@ const DISABLED_FEATURES = [
 
 // A test's page lives for seconds, so optimizing its code costs more CPU time than it saves.
 const LOW_CPU_FLAGS = [
-  '--js-flags=--no-turbofan --no-maglev --single-threaded-gc',
+  '--js-flags=--no-turbofan --no-maglev --single-threaded-gc --min-semi-space-size=32',
   '--in-process-gpu',
   '--num-raster-threads=1',
 ];
+
+/** Runs in the page. Without a GPU, each frame of a spinner, ripple or caret is drawn by the CPU. */
+function disableAnimations() {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync(`* {
+    animation-duration: 0s !important; transition-duration: 0s !important; caret-animation: manual !important;
+  }`);
+  document.adoptedStyleSheets.push(sheet);
+}
 
 function findChromium() {
   const names = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -45,8 +54,12 @@ function findChromium() {
   return found;
 }
 
-/** Chromium with a fake camera, for a `server` that has a `url` and a `mail` list. A benchmark passes `flags: []`. */
-export async function launchBrowser(server, { flags = LOW_CPU_FLAGS } = {}) {
+/**
+ * Chromium with a fake camera, for a `server` that has a `url` and a `mail` list.
+ * `lowCpu: false` keeps CSS animations, compression and the optimizing compilers, for a benchmark.
+ */
+export async function launchBrowser(server, { lowCpu = true } = {}) {
+  const flags = lowCpu ? LOW_CPU_FLAGS : [];
   const folder = mkdtempSync(join(tmpdir(), 'twinlatch-'));
   const camera = fakeCamera(join(folder, 'camera.y4m'));
   const browser = await chromium.launch({
@@ -62,8 +75,11 @@ export async function launchBrowser(server, { flags = LOW_CPU_FLAGS } = {}) {
       permissions: allowed ? ['camera'] : [],
       // It would fetch the whole build again for each phone, and hide requests from `route`.
       serviceWorkers: 'block',
+      // The server would otherwise compress the whole build again for each phone.
+      extraHTTPHeaders: lowCpu ? { 'accept-encoding': 'identity' } : {},
       ...options,
     });
+    if (lowCpu) await context.addInitScript(disableAnimations);
     context.on('request', (request) => {
       if (/^https?:/.test(request.url()) && !request.url().startsWith(server.url))
         problems.push(`Outside request: ${request.url()}`);
