@@ -50,9 +50,16 @@ function Steps({ step, of }) {
       aria-label={t('common.step', { step, of })}
       gap={of > MOST_SEPARATE_STEPS ? 'none' : 'xs'}
     >
-      {Array.from({ length: of }, (_, index) => (
-        <View key={index} style={[styles.step, index < step && styles.reached]} />
-      ))}
+      {of > MOST_SEPARATE_STEPS ? (
+        <>
+          <View style={[styles.step, styles.reached, { flex: step }]} />
+          <View style={[styles.step, { flex: of - step }]} />
+        </>
+      ) : (
+        Array.from({ length: of }, (_, index) => (
+          <View key={index} style={[styles.step, index < step && styles.reached]} />
+        ))
+      )}
     </Inline>
   );
 }

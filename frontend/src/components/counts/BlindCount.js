@@ -53,15 +53,19 @@ export function BlindCount({ unit, handover, title }) {
     ) : (
       <SubmitCount unit={unit} handover={handover} lines={counted} onSaved={showResult} />
     );
-    return (
-      <Screen key="review" {...frame} footer={footer}>
+    const notices = (
+      <>
         <CountNotices draft={draft} />
         {left > 0 && (
           <Notice tone="warning">
             {t(handover ? 'counts.review.handoverLeft' : 'counts.review.left', { count: left })}
           </Notice>
         )}
-        <CountReview lines={lines} onOpen={open} onDiscard={startAgain} />
+      </>
+    );
+    return (
+      <Screen key="review" scroll={false} {...frame} footer={footer}>
+        <CountReview lines={lines} notices={notices} onOpen={open} onDiscard={startAgain} />
       </Screen>
     );
   }

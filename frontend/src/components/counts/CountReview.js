@@ -2,7 +2,7 @@ import { itemTitle, quantityParts } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted, unbroken } from '../../utils/wording';
-import { ActionButton, ConfirmSheet, Figure, Pill, Row, RowGroup, Text } from '../common';
+import { ActionButton, ConfirmSheet, Figure, Pill, Row, Text, WindowedList } from '../common';
 import { getCaptionLabel } from '../stock/ItemIdentity';
 
 /** A compartment with the figure typed for it, and never with its balance. */
@@ -26,25 +26,32 @@ function TypedRow({ line, onPress }) {
   );
 }
 
-export function CountReview({ lines, onOpen, onDiscard }) {
+export function CountReview({ lines, notices, onOpen, onDiscard }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Text variant="caption">{t('counts.review.hint')}</Text>
-      <RowGroup>
-        {lines.map((line) => (
-          <TypedRow key={line.compartment.id} line={line} onPress={() => onOpen(line)} />
-        ))}
-      </RowGroup>
-      {lines.some((line) => line.text) && (
-        <ActionButton
-          kind="plain"
-          icon="refresh"
-          label={t('counts.review.startAgain')}
-          onPress={() => setAsking(true)}
-        />
-      )}
+      <WindowedList
+        header={
+          <>
+            {notices}
+            <Text variant="caption">{t('counts.review.hint')}</Text>
+          </>
+        }
+        rows={lines}
+        keyOf={(line) => line.compartment.id}
+        renderRow={(line) => <TypedRow line={line} onPress={() => onOpen(line)} />}
+        footer={
+          lines.some((line) => line.text) && (
+            <ActionButton
+              kind="plain"
+              icon="refresh"
+              label={t('counts.review.startAgain')}
+              onPress={() => setAsking(true)}
+            />
+          )
+        }
+      />
       <ConfirmSheet
         visible={asking}
         title={t('counts.review.discardTitle')}

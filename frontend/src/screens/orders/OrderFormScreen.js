@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   Message,
-  NeedsConnection,
+  NeedsConnectionList,
   Notice,
   Panel,
   Screen,
@@ -29,8 +29,30 @@ function OrderForm({ order, title, saveLabel, busy, onSave, children }) {
   const savedNote = order?.note ?? '';
   const note = typedNote ?? savedNote;
   const blank = !draft.lines.length;
+  const listFooter = (
+    <>
+      <ActionButton
+        kind="soft"
+        icon="add"
+        label={t(blank ? 'add.title' : 'add.another')}
+        onPress={() => setAdding(true)}
+      />
+      <Panel>
+        <TextField
+          optional
+          multiline
+          label={t('form.note')}
+          hint={t('form.noteHint')}
+          maxLength={MAX_ORDER_NOTE}
+          value={note}
+          onChange={setNote}
+        />
+      </Panel>
+    </>
+  );
   return (
     <Screen
+      scroll={false}
       title={title}
       subtitle={useWard().name}
       unsaved={draft.changed || note !== savedNote}
@@ -43,32 +65,17 @@ function OrderForm({ order, title, saveLabel, busy, onSave, children }) {
         />
       }
     >
-      <NeedsConnection what={t('form.what')}>
-        {children}
-        {blank && (
+      <NeedsConnectionList
+        apart
+        what={t('form.what')}
+        header={children}
+        rows={draft.lines}
+        renderRow={(line) => <LineEditor line={line} onChange={(text) => draft.type(line, text)} />}
+        ListEmptyComponent={
           <Message compact icon="cart" title={t('form.emptyTitle')} message={t('form.emptyMessage')} />
-        )}
-        {draft.lines.map((line) => (
-          <LineEditor key={line.id} line={line} onChange={(text) => draft.type(line, text)} />
-        ))}
-        <ActionButton
-          kind="soft"
-          icon="add"
-          label={t(blank ? 'add.title' : 'add.another')}
-          onPress={() => setAdding(true)}
-        />
-        <Panel>
-          <TextField
-            optional
-            multiline
-            label={t('form.note')}
-            hint={t('form.noteHint')}
-            maxLength={MAX_ORDER_NOTE}
-            value={note}
-            onChange={setNote}
-          />
-        </Panel>
-      </NeedsConnection>
+        }
+        footer={listFooter}
+      />
       <AddItem draft={draft} visible={adding} onClose={() => setAdding(false)} />
     </Screen>
   );

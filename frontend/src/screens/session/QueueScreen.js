@@ -7,11 +7,10 @@ import {
   Message,
   Notice,
   Row,
-  RowGroup,
   Screen,
-  Section,
   Text,
   toast,
+  WindowedList,
 } from '../../components/common';
 import { UnsentRow } from '../../components/connection/UnsentRow';
 import { ReportSheet, UndoSheet } from '../../components/connection/UnsentSheets';
@@ -57,13 +56,6 @@ function TryNow({ entry, ...button }) {
     />
   );
 }
-
-const Group = ({ title, children }) =>
-  children.length > 0 && (
-    <Section title={title}>
-      <RowGroup>{children}</RowGroup>
-    </Section>
-  );
 
 function RefusedRow({ entry, onReport }) {
   const t = useWords();
@@ -128,9 +120,22 @@ export function QueueScreen() {
       onPress={() => setUndoing(entry)}
     />
   );
-  return (
-    <Screen title={t('title')} footer={(!online || authors.length > 0) && <TryNow grow kind="soft" />}>
-      <Standing isEmpty={isEmpty} />
+  const toEntryRow = (entry) => ({ id: entry.id, group: entry.refusal ? 'needsYou' : 'yours', entry });
+  const rows = [
+    ...own.filter((entry) => entry.refusal).map(toEntryRow),
+    ...own.filter((entry) => !entry.refusal).map(toEntryRow),
+    ...authors
+      .filter(({ id }) => id !== user.id)
+      .map((author) => ({ id: author.id, group: 'others', author })),
+  ];
+  function renderRow({ entry, author }) {
+    if (author) return <ColleagueRow author={author} onReport={setReporting} />;
+    if (entry.refusal) return <RefusedRow entry={entry} onReport={setReporting} />;
+    return <UnsentRow entry={entry} trailing={canUndo(entry) && undoButton(entry)} />;
+  }
+  const header = !isEmpty && (
+    <>
+      <Standing />
       {damaged.count > 0 && (
         <Notice
           tone="danger"
@@ -140,27 +145,21 @@ export function QueueScreen() {
           {t('damaged')}
         </Notice>
       )}
-      <Group title={t('needsYou')}>
-        {own
-          .filter((entry) => entry.refusal)
-          .map((entry) => (
-            <RefusedRow key={entry.id} entry={entry} onReport={setReporting} />
-          ))}
-      </Group>
-      <Group title={t('yours')}>
-        {own
-          .filter((entry) => !entry.refusal)
-          .map((entry) => (
-            <UnsentRow key={entry.id} entry={entry} trailing={canUndo(entry) && undoButton(entry)} />
-          ))}
-      </Group>
-      <Group title={t('others')}>
-        {authors
-          .filter(({ id }) => id !== user.id)
-          .map((author) => (
-            <ColleagueRow key={author.id} author={author} onReport={setReporting} />
-          ))}
-      </Group>
+    </>
+  );
+  return (
+    <Screen
+      scroll={false}
+      title={t('title')}
+      footer={(!online || authors.length > 0) && <TryNow grow kind="soft" />}
+    >
+      <WindowedList
+        header={header}
+        rows={rows}
+        headingOf={(row) => t(row.group)}
+        renderRow={renderRow}
+        ListEmptyComponent={isEmpty && <Standing isEmpty />}
+      />
       {undoing && <UndoSheet entry={undoing} onClose={() => setUndoing(null)} />}
       {reporting && <ReportSheet entries={reporting} onClose={() => setReporting(null)} />}
     </Screen>

@@ -6,6 +6,7 @@ import {
   Choices,
   Message,
   NeedsConnection,
+  NeedsConnectionList,
   NotLoaded,
   Screen,
   Text,
@@ -43,38 +44,45 @@ function PickList({ cart, units, navigation }) {
 
   return (
     <Screen
+      scroll={false}
       title={t('title')}
       subtitle={cart.name}
       unsaved={form.unsaved}
       footer={form.moves.length > 0 && <SaveButton {...form.button} />}
     >
-      <NeedsConnection what={t('what')}>
-        <Choices unlabelled label={t('scope')} options={scopes} value={toMax} onChange={setToMax} />
-        {form.moves.length > 0 && <Text variant="caption">{t('howTo')}</Text>}
-        {needs.map((need) => (
-          <DrawerNeed
-            key={need.compartment.id}
-            need={need}
-            moves={form.moves.filter((move) => move.to === need.compartment)}
-          />
-        ))}
-        {needs.some(isUnmet) && (
-          <ActionButton
-            kind="soft"
-            icon="cart"
-            label={t('toOrders')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Orders', params: { view: 'suggested' } })}
-          />
+      <NeedsConnectionList
+        apart
+        what={t('what')}
+        header={
+          <>
+            <Choices unlabelled label={t('scope')} options={scopes} value={toMax} onChange={setToMax} />
+            {form.moves.length > 0 && <Text variant="caption">{t('howTo')}</Text>}
+          </>
+        }
+        rows={needs}
+        keyOf={(need) => need.compartment.id}
+        renderRow={(need) => (
+          <DrawerNeed need={need} moves={form.moves.filter((move) => move.to === need.compartment)} />
         )}
-        {!needs.length && (
+        ListEmptyComponent={
           <Message
             icon="checkmark"
             tone="success"
             title={t('emptyTitle')}
             message={t(toMax ? 'full' : 'atPar')}
           />
-        )}
-      </NeedsConnection>
+        }
+        footer={
+          needs.some(isUnmet) && (
+            <ActionButton
+              kind="soft"
+              icon="cart"
+              label={t('toOrders')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Orders', params: { view: 'suggested' } })}
+            />
+          )
+        }
+      />
       {form.witnessStep}
     </Screen>
   );
