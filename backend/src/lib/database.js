@@ -9,6 +9,10 @@ const DEADLOCK_TRIES = 3;
 const MAX_PREPARED = 1000;
 const GIVE_WAY_MS = 20;
 
+// With PostgreSQL's defaults, a large ledger makes the planner JIT-compile queries that read one page of
+// rows, and prefer a scan with a sort to the index that already has the order.
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+
 const types = new pg.TypeOverrides();
 // A date stays text: as a Date it would shift with the server's time zone.
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -60,6 +64,7 @@ export function openDatabase(options, log) {
     max: 16,
     ...DATABASE_TIMEOUTS,
     ...options,
+    options: [PLANNER_OPTIONS, options.options].join(' '),
     types,
     pipeline: true,
     stream: () => new GatheringSocket(),
