@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { wardInstant } from '@twinlatch/rules';
+import { countingOn } from '../../test/support/counting.js';
 import { GLOVES, MORPHINE, openHospital, PARACETAMOL } from '../../test/support/hospital.js';
 import { additive, CEFUROXIME, openIvWard } from '../../test/support/iv.js';
 
@@ -210,4 +211,23 @@ test('reversing a registration cancels the bag and puts its stock back, unless i
     (await nurse.get('/iv?lot=UNDO')).map((bag) => bag.id),
     [hung.id],
   );
+});
+
+test('a dispense that a resolution recorded cannot be reversed once it is in a bag', async () => {
+  const { dose, refused, resolve } = countingOn(hospital, ward);
+  const cefuroxime = await ward.stock(CEFUROXIME, 1);
+  const { resolution_id: dispenseId } = await resolve(await refused('dispense', dose(cefuroxime, 2)));
+  await prepare({ additives: [additive(cefuroxime, '1500', { dispense_id: dispenseId })] });
+  await assert.rejects(
+    ward.pharmacist.operate(`/transactions/${dispenseId}/reverse`, { reason: 'Mistake' }),
+    {
+      code: 'in_a_bag',
+    },
+  );
+});
+
+test('a lot that expires on 9999-12-31 can go in a bag', async () => {
+  const { lots } = await ward.stock(saline.item, [{ lot: 'NS999', expiry: '9999-12-31', quantity: 1 }]);
+  const bag = await ward.start(await prepare({ base_lot_id: lots[0].id }));
+  assert.equal(bag.status, 'running');
 });

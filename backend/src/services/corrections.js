@@ -51,8 +51,10 @@ async function reverse(op, id, reason) {
     op,
     lines.map((line) => ({ ...line, reason })),
   );
+  // In a resolution, an adjustment can precede the dispense.
+  const dispenseRow = rows.find((row) => row.type === 'dispense');
   if (bag) await followReversal(op, bag, id, reason);
-  else if (rows[0].type === 'dispense') await checkBagsKept(op, rows[0].dispense_id, 'reversal');
+  else if (dispenseRow) await checkBagsKept(op, dispenseRow.dispense_id, 'reversal');
   if (order) await settleReceipts(op, order, { kind: 'corrected', reason });
   await answerSignature(op.db, id, { status: 'void' }, op.now);
   await allowForReversalOf(op, rows);
