@@ -63,6 +63,26 @@ test('an entry dated before a count that agreed without it opens a discrepancy',
   );
 });
 
+test('an entry dated before a dismissed miscount is checked against the recount', async () => {
+  const shelf = await ward.stock(PARACETAMOL, 8);
+  const claimedAt = moment();
+  await count(shelf, 5);
+  await resolve((await openOn(shelf))[0], { adjust: false });
+  await count(shelf, 8);
+  await nurse.dispense(dose(shelf, 1, { queued: true, occurred_at: claimedAt }));
+  assert.deepEqual(await outstandingOn(shelf), [1]);
+});
+
+test('an entry that explains a dismissed shortage, counted twice, opens no discrepancy', async () => {
+  const shelf = await ward.stock(PARACETAMOL, 8);
+  const takenAt = moment();
+  await count(shelf, 6);
+  await count(shelf, 6);
+  await resolve((await openOn(shelf))[0], { adjust: false });
+  await nurse.dispense(dose(shelf, 2, { queued: true, occurred_at: takenAt }));
+  assert.deepEqual(await openOn(shelf), []);
+});
+
 test('reversing the entry behind a difference explains it, and reversing a late arrival brings it back', async () => {
   const reverse = ({ id }) => nurse.operate(`/transactions/${id}/reverse`, { reason: 'Entered by mistake' });
   const shelf = await ward.stock(PARACETAMOL, 8);

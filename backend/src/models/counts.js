@@ -1,3 +1,4 @@
+import { COUNTED_KINDS } from '@twinlatch/rules';
 import { insertAll, itemOf, nameOf, sql, when } from './sql.js';
 
 const LINE_COLUMNS =
@@ -42,13 +43,18 @@ export const findMovedSince = (db, lines) =>
           where d.compartment_id = w.compartment_id and d.status = 'resolved' and d.resolved_at > w.at) since) m
     order by w.position`);
 
-/** A compartment's first count after `moment`, if that raised nothing. */
+/**
+ * A compartment's first count after `moment` that raised nothing. It skips a count that only repeated a
+ * difference which was found after `moment` and then closed without an adjustment.
+ */
 export const findQuietCountAfter = (db, compartmentId, moment) =>
   db.row(sql`
-    select compartment_id, item_id, count_id, counted_at as observed_at from (
-      select * from count_lines where compartment_id = ${compartmentId} and counted_at > ${moment}
-      order by counted_at limit 1) first_line
-    where difference = 0`);
+    select compartment_id, item_id, count_id, counted_at as observed_at from count_lines l
+    where compartment_id = ${compartmentId} and counted_at > ${moment} and difference = 0 and not exists (
+      select from discrepancies d
+      where d.compartment_id = ${compartmentId} and d.observed_at > ${moment} and d.kind = any(${COUNTED_KINDS})
+        and not d.adjusted and d.outstanding <> 0 and d.observed_at <= l.counted_at and l.counted_at < d.resolved_at)
+    order by counted_at limit 1`);
 
 export const findCount = (db, id) =>
   db.row(sql`
