@@ -39,7 +39,12 @@ function BySession() {
     <View style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
       {/* Hidden rather than unmounted, so that the same person comes back to the form that they left. */}
       {user && (locked || status === 'signedIn') && (
-        <View key={user.id} aria-hidden={locked} style={locked ? styles.hidden : styles.fill}>
+        <View
+          key={user.id}
+          collapsable={false}
+          aria-hidden={locked}
+          style={locked ? styles.hidden : styles.fill}
+        >
           <CrashGuard>
             <WardStack />
           </CrashGuard>
@@ -73,4 +78,11 @@ export function Shell() {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: Platform.select({
+    // On iOS `display: 'none'` destroys the native views, and with them the stack's screens and scroll positions.
+    ios: { position: 'absolute', width: '100%', height: '100%', opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
+});
