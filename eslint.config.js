@@ -3,6 +3,7 @@ import imports from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATIC_MEMBERS } from './frontend/hermesGaps.js';
 
 /** Each folder may import those after it, and none before it. */
 const oneWay = (root, layers) =>
@@ -11,11 +12,17 @@ const oneWay = (root, layers) =>
     from: layers.slice(0, index + 1).map((above) => `${root}/${above}`),
   }));
 
+const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'services'];
+
 const zones = [
   ...oneWay('backend/src', ['routes', 'services', 'ledger', 'models', 'lib']),
   { target: 'backend/src/routes', from: ['backend/src/ledger', 'backend/src/models'] },
-  ...oneWay('frontend/src', ['navigation', 'screens', 'components', 'hooks', 'store', 'services']),
-  { target: 'rules', from: ['backend', 'frontend', 'dev', 'test'] },
+  ...oneWay('frontend/src', APP_LAYERS),
+  {
+    target: ['theme', 'utils', 'i18n', 'locales'].map((directory) => `frontend/src/${directory}`),
+    from: APP_LAYERS.map((layer) => `frontend/src/${layer}`),
+  },
+  { target: 'rules', from: ['backend', 'frontend', 'dev', 'test', 'bench'] },
   {
     target: ['backend/src', 'backend/scripts', 'backend/server.js'],
     from: ['frontend', 'dev', 'test', 'bench'],
@@ -24,6 +31,31 @@ const zones = [
 ];
 
 const app = ['frontend/src/**', 'frontend/index.js', 'frontend/test/**', 'dev/app/*.js'];
+
+const HERMES_MESSAGE = 'Hermes, the engine on phones, does not implement this.';
+
+const hermesRules = {
+  'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE }))],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+    ),
+    ...[...Object.values(MISSING_METHODS).flat(), 'formatToParts', 'formatRange'].map((property) => ({
+      property,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
+    {
+      selector:
+        'MemberExpression[property.name!="next"] > CallExpression.object[callee.object.name!="Object"][callee.property.name=/^(keys|values|entries|matchAll)$/]',
+      message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+    },
+  ],
+};
 
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'frontend/android/', 'frontend/ios/'] },
@@ -72,6 +104,16 @@ export default [
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },
+  },
+  {
+    files: ['frontend/src/**', 'frontend/index.js', 'rules/src/**'],
+    ignores: ['**/*.web.js'],
+    rules: { ...hermesRules, 'import/no-nodejs-modules': 'error' },
+  },
+  {
+    // `zones` matches relative paths only, so imports by workspace name need their own rule.
+    files: ['rules/src/**', 'frontend/src/**', 'backend/src/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['@twinlatch/*', '!@twinlatch/rules'] }] },
   },
   { files: ['frontend/**/*.web.js'], languageOptions: { globals: globals.browser } },
   {
