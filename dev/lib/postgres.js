@@ -34,8 +34,10 @@ export async function administer(statement, database = 'postgres') {
   }
 }
 
-export const createDatabase = (name) =>
-  administer(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+export const createDatabase = (name, template = 'template0') =>
+  administer(
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+  );
 
 export const dropDatabase = (name) =>
   administer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);

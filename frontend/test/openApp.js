@@ -1,11 +1,8 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createStandIns } from '../../dev/app/standIns';
-import { nodeCipher } from '../../test/support/nodeCipher';
-import { createApp } from '../src/createApp';
 import { Unreachable } from '../src/services/errors';
-import { memoryStorage } from '../src/services/memoryStorage';
-import { soleInstance } from '../src/services/soleInstance';
+import { renderApp } from './renderApp';
 
 export const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
@@ -34,14 +31,7 @@ export async function openApp() {
   };
   let onNetwork;
 
-  const App = createApp({
-    storage: memoryStorage(),
-    secrets: memoryStorage(),
-    pinSecrets: memoryStorage(),
-    cipher: nodeCipher,
-    newId: randomUUID,
-    soleInstance,
-    watchForeground: () => ({ remove() {} }),
+  renderApp({
     watchNetwork(listener) {
       onNetwork = listener;
       return { remove() {} };
@@ -56,7 +46,6 @@ export async function openApp() {
     await wait(100);
   };
 
-  render(<App />);
   await tap('Sign in');
   await see('Ward 4');
   return app;

@@ -11,8 +11,11 @@ const { admin, nurse } = ward;
 const phone = await browser.phone(admin, { timezoneId: 'Asia/Tokyo' });
 
 async function chooseFile(button, name, content) {
-  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap(button)]);
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await phone.chooseFile(button, {
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
   await phone.see('Check the columns');
 }
 

@@ -115,8 +115,11 @@ test('a nurse reports a surplus with a photo cut to 1600 px, and it is booked to
   await amara.open(`report-discrepancy?compartmentId=${shelf.id}`);
   await amara.fill('There now', '3');
   await amara.fill('What is wrong?', 'A strip lay at the back.');
-  const [chooser] = await Promise.all([amara.page.waitForEvent('filechooser'), amara.tap('Choose file')]);
-  await chooser.setFiles({ name: 'shelf.png', mimeType: 'image/png', buffer: await wide.png().toBuffer() });
+  await amara.chooseFile('Choose file', {
+    name: 'shelf.png',
+    mimeType: 'image/png',
+    buffer: await wide.png().toBuffer(),
+  });
   const preview = amara.page.getByAltText('Photo evidence');
   assert.equal(await preview.evaluate((image) => image.decode().then(() => image.naturalWidth)), 1600);
   await amara.tap('Report');

@@ -41,8 +41,11 @@ async function scanBagAndWristband(phone, bag, patient) {
 
 async function chooseImportFile(phone) {
   const csv = 'Name,Strength,Unit\nMethadone,5 mg,tablet\nCetirizine,10 mg,tablet\nLoperamide,2 mg,capsule';
-  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap('Choose file')]);
-  await chooser.setFiles({ name: 'items.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await phone.chooseFile('Choose file', {
+    name: 'items.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csv),
+  });
   await phone.see('Check the columns');
 }
 

@@ -40,6 +40,12 @@ export function phoneOn(page, server) {
     setOffline: (offline) => page.context().setOffline(offline),
     shot: (path) => page.screenshot({ path }),
 
+    /** Taps the button, and answers its file chooser with `file`: `{ name, mimeType, buffer }`. */
+    async chooseFile(buttonName, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), phone.tap(buttonName)]);
+      await chooser.setFiles(file);
+    },
+
     async pin(digits) {
       await page.getByRole('button', { name: digits[0], exact: true, disabled: false }).last().waitFor();
       await page.keyboard.type(digits);

@@ -19,12 +19,15 @@ function movableClock() {
   return clock;
 }
 
-/** A database of its own, with `drop`. */
-export async function emptyDatabase() {
+/** Copies the database `templateName`, which must have no open connection. Returns `{ name, url, drop }`. */
+export async function copyDatabase(templateName) {
   const name = `twinlatch_test_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name);
+  await createDatabase(name, templateName);
   return { name, url: databaseUrl(name), drop: () => dropDatabase(name) };
 }
+
+/** A database of its own, with `drop`. */
+export const emptyDatabase = () => copyDatabase('template0');
 
 /** The same, migrated. */
 export async function throwawayDatabase() {

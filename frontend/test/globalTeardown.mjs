@@ -1,0 +1,3 @@
+export default async function tearDownDemoServers() {
+  await globalThis.stopDemoServers();
+}
