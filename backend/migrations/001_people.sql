@@ -32,6 +32,7 @@ create table users (
 );
 create index on users using gin (ward_ids);
 create index on users (search_text, id);
+create index on users (id) where role = 'admin';
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
@@ -40,7 +41,7 @@ create table sessions (
   locked_at timestamptz,
   ended_at timestamptz
 );
-create index on sessions (user_id) where ended_at is null;
+create index on sessions (user_id, ended_at);
 
 -- The asker is the nurse who wants a witness, or the session in which owners type their own PIN.
 create table pin_misses (

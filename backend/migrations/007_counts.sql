@@ -32,7 +32,9 @@ create table count_lines (
   primary key (count_id, compartment_id)
 );
 create index on count_lines (compartment_id, counted_at);
-create index on count_lines (compartment_id, after_seq);
+create index on count_lines (compartment_id, item_id, after_seq);
+-- Without this the planner takes the two columns for independent, and expects one row where there are thousands.
+create statistics count_lines_item (dependencies) on compartment_id, item_id from count_lines;
 create trigger append_only before update or delete or truncate on count_lines
   for each statement execute function refuse_change();
 

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { DAY } from '@twinlatch/rules';
 import { MORPHINE, openHospital, PARACETAMOL } from '../../test/support/hospital.js';
+import { lengthen } from '../../test/support/ledgers.js';
 import { writeRegister } from '../../test/support/registerStory.js';
+import { RECENT_ROWS } from '../src/services/verification.js';
 
 const hospital = await openHospital();
 const ward = await hospital.openWard();
@@ -72,6 +74,24 @@ test('it lists the patients and people who appear in it, discharged ones too', a
   assert.deepEqual(await names('patients?q=0048213'), [other.name]);
   assert.deepEqual(await names('people'), ['Amara Okafor', 'Jonas Berg', 'Rania Haddad']);
   assert.deepEqual(await names(`people?from=${days[1]}&to=${days[1]}`), ['Amara Okafor', 'Jonas Berg']);
+});
+
+test('a patient from before the most recent entries is listed only by a search', async () => {
+  const compartment = await ward.stock(MORPHINE);
+  await nurse.dispense({
+    compartment_id: compartment.id,
+    patient_id: ward.patient.id,
+    quantity: 1,
+    witness: colleague.witness,
+  });
+  await lengthen(hospital, ward, compartment, RECENT_ROWS);
+
+  const patientsPath = `/compartments/${compartment.id}/register/patients`;
+  assert.deepEqual(await nurse.get(patientsPath), []);
+  assert.deepEqual(
+    (await nurse.get(`${patientsPath}?q=horvat`)).map(({ id }) => id),
+    [ward.patient.id],
+  );
 });
 
 test('a late entry is on the page of the day when it was written', async () => {

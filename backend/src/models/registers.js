@@ -68,8 +68,8 @@ const reading = (oldestFirst) =>
 const entriesOf = ({ compartmentId, itemId, afterSeq, upToSeq }) => sql`
   t.compartment_id = ${compartmentId} and t.item_id = ${itemId} and t.seq > ${afterSeq} and t.seq <= ${upToSeq}`;
 
-const countsOf = ({ compartmentId, itemId, since, until }) => sql`
-  l.compartment_id = ${compartmentId} and l.item_id = ${itemId}
+const countsOf = ({ compartmentId, itemId, afterSeq, upToSeq, since, until }) => sql`
+  l.compartment_id = ${compartmentId} and l.item_id = ${itemId} and l.after_seq between ${afterSeq} and ${upToSeq}
   ${when(since, sql`and l.counted_at >= ${since}`)} ${when(until, sql`and l.counted_at < ${until}`)}`;
 
 const secondSignerOf = (idColumn) => raw(`(select witness_id from signatures where id = ${idColumn})`);
@@ -93,7 +93,7 @@ export function findRegisterEntries(db, selection, { after, limit, oldestFirst }
 }
 
 export function findRegisterCounts(db, selection, { after, limit, oldestFirst }) {
-  const { userId, afterSeq, upToSeq } = selection;
+  const { userId } = selection;
   const { order, beyond } = reading(oldestFirst);
   return db.rows(sql`
     select k.id, k.id as client_id, l.compartment_id, ${itemOf('l.item_id')} as item, 0 as quantity, 0 as delta,
@@ -101,7 +101,7 @@ export function findRegisterCounts(db, selection, { after, limit, oldestFirst })
       k.user_id, ${nameOf('k.user_id')} as user_name, ${signatureOf('k.id')} as signature,
       json_build_array(l.after_seq, k.n) as page_key
     from count_lines l join counts k on k.id = l.count_id
-    where ${countsOf(selection)} and l.after_seq between ${afterSeq} and ${upToSeq}
+    where ${countsOf(selection)}
       ${when(userId, sql`and ${userId}::uuid in (${COUNT_SIGNERS})`)}
       ${when(after, sql`and l.after_seq ${beyond}= ${after?.[0]} and (l.after_seq, k.n) ${beyond} (${after?.[0]}, ${after?.[1]})`)}
     order by l.after_seq ${order}, k.n ${order} limit ${limit}`);

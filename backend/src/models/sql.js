@@ -29,6 +29,9 @@ export const patientOf = (column) =>
 export const selectPatientRecordIds = (patientId) =>
   sql`array(select id from patients where upper(mrn) = (select upper(mrn) from patients where id = ${patientId}))`;
 
+/** `ward_id in wardIds`, in a form that no index serves, for a query whose other conditions are more selective. */
+export const filterByWards = (wardIds) => sql`array[ward_id] <@ ${wardIds}`;
+
 /** A condition that a folded text column holds every word of `query`. */
 export function holdsWords(column, query = '') {
   const patterns = searchWords(query).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);

@@ -1,6 +1,6 @@
 import { lotKey } from '@twinlatch/rules';
 import { HOLD } from './holds.js';
-import { itemOf, nameOf, sql, when } from './sql.js';
+import { filterByWards, itemOf, nameOf, sql, when } from './sql.js';
 
 const MOST_PRODUCTS = 200;
 
@@ -65,7 +65,7 @@ export const findLotUses = (db, { lotId, wardIds }, { after, limit }) =>
           and (select lot_id from stock_lots where id = t.stock_lot_id) = ${lotId}) as returned,
       json_build_array(u.occurred_at, u.id) as page_key
     from (
-      select * from (${usesOf(lotId)}) u where ward_id = any(${wardIds})
+      select * from (${usesOf(lotId)}) u where ${filterByWards(wardIds)}
         ${when(after, sql`and (occurred_at, id) < (${after?.[0]}, ${after?.[1]})`)}
       order by occurred_at desc, id desc limit ${limit}) u
     join wards w on w.id = u.ward_id

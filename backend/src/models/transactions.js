@@ -1,4 +1,14 @@
-import { insertAll, itemOf, nameOf, raw, selectPatientRecordIds, sql, toRowSource, when } from './sql.js';
+import {
+  filterByWards,
+  insertAll,
+  itemOf,
+  nameOf,
+  raw,
+  selectPatientRecordIds,
+  sql,
+  toRowSource,
+  when,
+} from './sql.js';
 
 /** A ledger row's fields, in the order in which they are hashed. The order is part of the stored format. */
 export const ROW_FIELDS = `
@@ -67,8 +77,7 @@ export const findOperationEntries = (db, id) =>
 /** Newest first, within the wards that the reader may see. */
 export function findEntries(db, { wardIds, compartmentId, patientId }, { after, limit }) {
   const position = raw(compartmentId ? 'seq' : 'n');
-  const inWards =
-    compartmentId || patientId ? sql`array[ward_id] <@ ${wardIds}` : sql`ward_id = ${wardIds[0]}`;
+  const inWards = compartmentId || patientId ? filterByWards(wardIds) : sql`ward_id = ${wardIds[0]}`;
   return db.rows(sql`
     select ${ENTRY}, json_build_array(t.${position}) as page_key
     from (

@@ -62,16 +62,21 @@ export const findUsers = (db, { q, status, ward_id: wardId }, { after, limit }) 
       ${when(after, sql`and (search_text, id) > (${after?.[0]}, ${after?.[1]})`)}
     order by search_text, id limit ${limit}`);
 
-/** Everyone who could witness for `userId`, the ward's own people first. One who has signed `since` is `recent`. */
-export const findWitnesses = (db, { wardId, userId, q, since }, { after, limit }) =>
-  db.rows(sql`
-    select id, name, role, has_pin, not away as on_ward,
-      not away and exists (
+/** Active users other than `userId`, members of `wardId` first. A member who has signed after `since` is `recent`. */
+export function findWitnesses(db, { wardId, userId, q, since }, { after, limit }) {
+  const isMember = wardId ? sql`ward_ids @> array[${wardId}::uuid]` : sql`true`;
+  // Members and non-members are selected separately, so that each query can use an index.
+  const selectPage = (condition) => sql`(
+    select id, name, role, search_text, pin_hash is not null as has_pin, not ${isMember} as off_ward
+    from users
+    where ${condition} and active and id <> ${userId} and ${holdsWords('search_text', q)}
+      ${when(after, sql`and (not ${isMember}, search_text, id) > (${after?.[0]}, ${after?.[1]}, ${after?.[2]})`)}
+    order by search_text, id limit ${limit})`;
+  return db.rows(sql`
+    select id, name, role, has_pin, not off_ward as on_ward,
+      not off_ward and exists (
         select from signatures where witness_id = u.id and status = 'signed' and answered_at > ${since}) as recent,
-      json_build_array(away, search_text, id) as page_key
-    from (
-      select id, name, role, search_text, pin_hash is not null as has_pin,
-        not coalesce(${wardId}::uuid = any(ward_ids), true) as away
-      from users where active and id <> ${userId} and ${holdsWords('search_text', q)}) u
-    ${when(after, sql`where (away, search_text, id) > (${after?.[0]}, ${after?.[1]}, ${after?.[2]})`)}
-    order by away, search_text, id limit ${limit}`);
+      json_build_array(off_ward, search_text, id) as page_key
+    from (${selectPage(isMember)} union all ${selectPage(sql`not ${isMember}`)}) u
+    order by off_ward, search_text, id limit ${limit}`);
+}

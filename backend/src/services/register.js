@@ -12,7 +12,7 @@ import {
   findSeqBefore,
   findWardRegisters,
 } from '../models/registers.js';
-import { checkRecent, verifyCompartment } from './verification.js';
+import { checkRecent, RECENT_ROWS, verifyCompartment } from './verification.js';
 
 /**
  * A register, and the part of it that a query selects. Days are those on which entries were written,
@@ -73,13 +73,22 @@ export async function verifyRegister(ctx, compartmentId) {
   return checkRecent(ctx.db, compartmentId);
 }
 
-const lister =
-  (read) =>
-  async ({ db }, compartmentId, query) => {
-    const { selection } = await openRegister(db, compartmentId, query);
-    return readPage(query, (page) => read(db, selection, { ...page, q: query.q }));
-  };
+export async function listRegisterLines({ db }, compartmentId, query) {
+  const { selection } = await openRegister(db, compartmentId, query);
+  return readPage(query, (page) => readLines(db, selection, page));
+}
 
-export const listRegisterLines = lister(readLines);
-export const listRegisterPatients = lister(findRegisterPatients);
-export const listRegisterPeople = lister(findRegisterPeople);
+/** Without `query.q`, reads only the selection's last RECENT_ROWS entries, so that the cost does not grow with it. */
+async function listRegisterNames(db, compartmentId, query, findNames) {
+  const { selection } = await openRegister(db, compartmentId, query);
+  const afterSeq = query.q
+    ? selection.afterSeq
+    : Math.max(selection.afterSeq, selection.upToSeq - RECENT_ROWS);
+  return readPage(query, (page) => findNames(db, { ...selection, afterSeq }, { ...page, q: query.q }));
+}
+
+export const listRegisterPatients = ({ db }, compartmentId, query) =>
+  listRegisterNames(db, compartmentId, query, findRegisterPatients);
+
+export const listRegisterPeople = ({ db }, compartmentId, query) =>
+  listRegisterNames(db, compartmentId, query, findRegisterPeople);

@@ -39,7 +39,7 @@ export function NameSheet({ book, list, params, onChoose, onClose }) {
           )
         }
       </Loaded>
-      {query.hasNextPage && <Notice>{t('register.moreNames')}</Notice>}
+      {query.data?.length > 0 && (!typed || query.hasNextPage) && <Notice>{t('register.moreNames')}</Notice>}
     </Sheet>
   );
 }
