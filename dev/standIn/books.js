@@ -2,7 +2,7 @@
 import {
   checkIncomingLot,
   checkMember,
-  isLot,
+  isSameLot,
   needsWitnessFirst,
   notFound,
   sortLots,
@@ -74,8 +74,7 @@ export const shelvesOf = (books, place) =>
 export function arrival(books, type, { compartment_id, quantity, lot, expiry = null }) {
   const { item } = shelfOf(books, compartment_id);
   const label = { lot: lot?.trim() || null, expiry };
-  const isSame = (other) => (label.lot ? isLot(other, label.lot) : !other.lot && other.expiry === expiry);
-  const known = books.where('lot', { item_id: item.id }).filter(isSame);
+  const known = books.where('lot', { item_id: item.id }).filter((other) => isSameLot(other, label));
   checkIncomingLot(item, label, known[0]);
   const { id } =
     known.find((other) => other.compartment_id === compartment_id) ??

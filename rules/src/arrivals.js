@@ -6,7 +6,7 @@ import { matchPack } from './scan/matching.js';
 import { otherReadings, readScan } from './scan/readScan.js';
 import { readDay } from './typedDates.js';
 
-export const MAX_LOT_LENGTH = 60;
+const MAX_LOT_LENGTH = 60;
 export const BOX = { unit: 'box' };
 
 /** What a form starts with, from whatever a scan gave. A scanned box counts as one box. */

@@ -3,7 +3,7 @@ import { standingRows } from './doses.js';
 import { conflict, forbidden } from './refusal.js';
 import { isManager } from './roles.js';
 
-export const OWN_CORRECTION_MS = DAY;
+const OWN_CORRECTION_MS = DAY;
 
 /** Anyone may reverse their own entry for 24 hours; a pharmacist or admin may reverse anyone's. */
 export const mayReverse = (user, entry, now) =>

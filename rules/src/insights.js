@@ -3,6 +3,7 @@
 import Big from 'big.js';
 import { measureOf } from './amounts.js';
 import { daysBetween, shiftDay } from './calendar.js';
+import { sum } from './doses.js';
 import { usableLots, usableQuantity } from './lots.js';
 
 export const INSIGHT_WEEKS = 8;
@@ -15,7 +16,6 @@ const MIN_DAYS_USED = 5;
 /** A level within a fifth of the proposed one is not worth anyone's time. */
 const CLOSE_ENOUGH = 0.2;
 
-const sum = (amounts) => amounts.reduce((total, amount) => total.plus(amount), new Big(0));
 const hasCost = (item) => Boolean(item.unit_cost);
 const costOf = (quantity, item) =>
   hasCost(item) ? new Big(item.unit_cost).times(quantity).toFixed(2) : null;

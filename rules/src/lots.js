@@ -4,12 +4,14 @@ import { daysBetween, formatDay } from './calendar.js';
 import { needsLot } from './items.js';
 import { badField, conflict } from './refusal.js';
 
-export const EXPIRING_DAYS = 30;
+const EXPIRING_DAYS = 30;
 
 export const lotKey = (lot) => lot.trim().toUpperCase();
 
 /** Goods with no lot number are told apart by expiry. The leading space keeps those keys from any lot's. */
 export const storedLotKey = ({ lot, expiry }) => (lot ? lotKey(lot) : ` ${expiry ?? ''}`);
+
+export const isSameLot = (a, b) => storedLotKey(a) === storedLotKey(b);
 
 export const isLot = (candidate, number) =>
   Boolean(candidate.lot) && lotKey(candidate.lot) === lotKey(number);

@@ -6,7 +6,7 @@ import { isExpired } from './lots.js';
 import { checkOrderStatus } from './orders.js';
 import { badField, conflict } from './refusal.js';
 
-export const SHORT_DATED_DAYS = 90;
+const SHORT_DATED_DAYS = 90;
 
 /** Worth a second look before it is accepted, since it may expire before the ward has used it. */
 export const isShortDated = ({ expiry }, today) =>

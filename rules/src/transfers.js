@@ -1,8 +1,6 @@
 import { itemTitle } from './items.js';
-import { checkUsable, isLot, isLow, sortLots, tooLittle, usableLots, usableQuantity } from './lots.js';
+import { checkUsable, isLow, isSameLot, sortLots, tooLittle, usableLots, usableQuantity } from './lots.js';
 import { conflict } from './refusal.js';
-
-const isSameLot = (a, b) => (b.lot ? isLot(a, b.lot) : !a.lot && a.expiry === b.expiry);
 
 /** Good packs put with a share that was reported missing or damaged would be blocked along with it. */
 const isReportedIn = (compartment, lot) => compartment.lots.some((own) => own.missing && isSameLot(own, lot));

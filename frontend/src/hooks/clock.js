@@ -3,8 +3,6 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { currentTime } from '../services/clock';
 import { useWard } from './session';
 
-export { currentTime };
-
 /** The server's time, renewed every so often. */
 export function useNow(everyMs = 30 * SECOND) {
   const [now, setNow] = useState(currentTime);

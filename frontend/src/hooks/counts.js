@@ -1,6 +1,7 @@
 import { compartmentsToCount, isHandoverOverdue, isLineCurrent, readQuantity } from '@twinlatch/rules';
+import { currentTime } from '../services/clock';
 import { usePagedRead, useRead } from './api';
-import { currentTime, useNow } from './clock';
+import { useNow } from './clock';
 import { useDraft } from './drafts';
 import { useHome } from './home';
 import { useWard } from './session';

@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { concerns } from '../store/doubts';
 import { canWithdraw } from '../store/queue';
-import { useApi, useWrite } from './api';
+import { useWrite } from './api';
 import { useDevice } from './device';
 import { useUser, useWard } from './session';
 
@@ -78,20 +77,4 @@ export function useOnEntryRaised(listener) {
     if (raised !== before.raised && roster.isUsing(raised.about.user_id)) listener(raised);
   });
   useEffect(() => queue.store.subscribe((now, before) => onChange(now, before)), [queue]);
-}
-
-/** The oldest unanswered operation that this person has yet to hear the end of. */
-export function useFirstDoubt() {
-  const userId = useUser()?.id;
-  return useStore(useDevice().doubts.store, ({ list }) => list.find((doubt) => concerns(doubt, userId)));
-}
-
-/** A mutation that asks the server about a doubt or, once that is known, notes that it has been read. */
-export function useDoubtAnswer(options) {
-  const { doubts } = useDevice();
-  const api = useApi();
-  const userId = useUser()?.id;
-  const mutationFn = ({ id, saved }) =>
-    saved === undefined ? doubts.settleAll(api) : doubts.acknowledge(id, userId);
-  return useMutation({ ...options, mutationFn });
 }

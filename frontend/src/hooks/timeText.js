@@ -2,7 +2,7 @@ import { DAY, daysBetween, formatDay, formatMoment, HOUR, MINUTE, wardClock } fr
 import { getCalendars } from 'expo-localization';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { currentTime } from './clock';
+import { currentTime } from '../services/clock';
 import { useWard } from './session';
 
 const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };

@@ -1,6 +1,7 @@
 import { readDay, readTime, wardInstant } from '@twinlatch/rules';
 import { useState } from 'react';
-import { currentTime, useToday } from './clock';
+import { currentTime } from '../services/clock';
+import { useToday } from './clock';
 import { useTimeText } from './timeText';
 
 /** Gives a reader of a MomentField's value. Its result has `value`, an ISO time, only if day and time are both sound. */

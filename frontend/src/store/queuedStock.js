@@ -6,7 +6,7 @@ import {
   checkPatientOnWard,
   conflict,
   isLot,
-  lotKey,
+  isSameLot,
   notFound,
   planDispense,
   planReturn,
@@ -19,10 +19,8 @@ import {
 const needsConnection = () =>
   conflict('needs_connection', 'This needs a connection. Nothing has been saved.');
 
-// By label, since a lot that came in offline gets its id only from the server.
-const isSameLot = (a, b) => lotKey(a.lot ?? '') === lotKey(b.lot ?? '') && a.expiry === b.expiry;
-
 function moveLots(lots, { stock_lot_id: id, lot, expiry, held = false, delta }) {
+  // By label, since a lot that came in offline gets its id only from the server.
   const known = lots.find((candidate) => isSameLot(candidate, { lot, expiry }));
   const moved = { id, lot, expiry, held, missing: false, ...known, quantity: (known?.quantity ?? 0) + delta };
   return sortLots([...lots.filter((other) => other !== known), ...(moved.quantity > 0 ? [moved] : [])]);

@@ -1,7 +1,5 @@
 import { REMOVED_USER } from '@twinlatch/rules';
 
-export { unbroken } from '@twinlatch/rules';
-
 /** Joins the parts of a caption that are there: "Tablet · A1 · lot K12". */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 

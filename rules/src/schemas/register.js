@@ -1,6 +1,6 @@
 import * as f from './fields.js';
 
-export const REGISTER_FORMATS = ['pdf', 'csv'];
+const REGISTER_FORMATS = ['pdf', 'csv'];
 
 const book = { item_id: f.id() };
 const period = { ...book, from: f.day(), to: f.day() };

@@ -1,17 +1,6 @@
 import { lazy } from 'yup';
 import * as f from './fields.js';
 
-export const ENTRY_TYPES = [
-  'dispense',
-  'return',
-  'waste',
-  'restock',
-  'receive',
-  'count_adjust',
-  'transfer',
-  'reversal',
-];
-
 const reason = () => f.text(300);
 const lot = () => f.text(60);
 
@@ -27,14 +16,14 @@ const transaction = (fields) =>
     })
     .test('late', 'A late entry needs its occurred_at.', (body) => !body.late || Boolean(body.occurred_at));
 
-export const restockSchema = transaction({
+const restockSchema = transaction({
   compartment_id: f.required(f.id()),
   quantity: f.required(f.quantity()),
   lot: lot().nullable(),
   expiry: f.day().nullable(),
 });
 
-export const dispenseSchema = transaction({
+const dispenseSchema = transaction({
   compartment_id: f.required(f.id()),
   quantity: f.required(f.quantity()),
   patient_id: f.id().nullable(),

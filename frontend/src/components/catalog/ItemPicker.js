@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../../hooks/items';
 import { useWrongCode } from '../../hooks/scanning';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { Pill, RestrictedPill, Row, Screen } from '../common';
 import { Chooser } from '../scan/Chooser';
 
@@ -21,7 +21,7 @@ function ItemRow({ item, onPress }) {
     <Row
       icon={KIND_ICONS[item.kind]}
       tone={(!item.active && 'neutral') || (item.restricted ? 'restricted' : 'action')}
-      title={unbroken(itemTitle(item))}
+      title={itemTitle(item)}
       caption={dotted(item.form || t(`catalog.kinds.${item.kind}`), item.code)}
       pills={
         <>

@@ -1,7 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../hooks/connection';
-import { useFirstDoubt, useQueueCounts } from '../../hooks/queue';
+import { useFirstDoubt } from '../../hooks/doubts';
+import { useQueueCounts } from '../../hooks/queue';
 import { makeStyles, useLook } from '../../theme';
 import { dotted } from '../../utils/wording';
 import { Icon } from '../common/Icon';

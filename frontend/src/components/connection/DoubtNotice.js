@@ -1,6 +1,6 @@
 import { formatQuantity, itemTitle } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { useDoubtAnswer } from '../../hooks/queue';
+import { useDoubtAnswer } from '../../hooks/doubts';
 import { useUser } from '../../hooks/session';
 import { useTimeText } from '../../hooks/timeText';
 import { dotted } from '../../utils/wording';

@@ -1,7 +1,7 @@
 import { formatQuantity, itemTitle } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { Row, Text } from '../common';
 
 const LOOKS = {
@@ -13,11 +13,11 @@ const LOOKS = {
 export function UnsentRow({ entry: { about, body }, trailing, children }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'connection.queue' });
   const { when } = useTimeText();
-  const amount = unbroken(formatQuantity(body.quantity, about.item));
+  const amount = formatQuantity(body.quantity, about.item);
   return (
     <Row
       {...LOOKS[body.type]}
-      title={unbroken(itemTitle(about.item))}
+      title={itemTitle(about.item)}
       caption={dotted(t(`types.${body.type}`), amount, about.compartment_label)}
       trailing={trailing}
     >

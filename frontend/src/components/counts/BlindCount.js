@@ -7,8 +7,9 @@ import { ActionButton, Notice, Screen, toast } from '../common';
 import { CountNotices } from './CountNotices';
 import { CountPad } from './CountPad';
 import { CountReview } from './CountReview';
-import { JumpSheet, useJump } from './JumpSheet';
+import { JumpSheet } from './JumpSheet';
 import { SubmitCount } from './SubmitCount';
+import { useJump } from './useJump';
 
 /** Counts a unit a compartment at a time, and then reviews it. It opens at the first that has no figure. */
 export function BlindCount({ unit, handover, title }) {

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../hooks/connection';
 import { makeStyles } from '../../theme';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { Disc, ErrorText, Inline, NumberPad, Panel, RestrictedPill, Rule, Stack, Text } from '../common';
 import { placeName } from '../stock/ItemIdentity';
 import { useCountKeys } from './useCountKeys';
@@ -19,7 +19,7 @@ function Place({ compartment, next, crowded }) {
   const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const { item, label } = compartment;
-  const title = unbroken(itemTitle(item));
+  const title = itemTitle(item);
   const roomy = !crowded && (height - top - bottom) / fontScale >= ROOMY_HEIGHT && title.length < LONG_TITLE;
   const align = roomy ? 'center' : undefined;
 

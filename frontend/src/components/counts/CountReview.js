@@ -1,7 +1,7 @@
 import { itemTitle, quantityParts } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { ActionButton, ConfirmSheet, Figure, Pill, Row, Text, WindowedList } from '../common';
 import { getCaptionLabel } from '../stock/ItemIdentity';
 
@@ -16,7 +16,7 @@ function TypedRow({ line, onPress }) {
     <Row
       letters={label}
       tone={item.restricted ? 'restricted' : 'action'}
-      title={unbroken(itemTitle(item))}
+      title={itemTitle(item)}
       caption={dotted(item.form, getCaptionLabel(label))}
       trailing={line.problem ? undefined : <Figure {...quantityParts(line.value, item)} />}
       onPress={onPress}

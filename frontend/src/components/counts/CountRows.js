@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatChange, itemTitle, lineOutcome, quantityParts } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { Figure, Row, Text } from '../common';
 import { getCaptionLabel } from '../stock/ItemIdentity';
 
@@ -33,7 +33,7 @@ export function ResultRow({ line }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { item, label, counted, expected, discrepancy_id: discrepancyId } = line;
-  const row = { letters: label, title: unbroken(itemTitle(item)) };
+  const row = { letters: label, title: itemTitle(item) };
   if (lineOutcome(line) === 'agreed')
     return (
       <Row

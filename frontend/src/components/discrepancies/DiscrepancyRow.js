@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { itemTitle } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { Figure, Pill, Row, Text } from '../common';
-import { differenceFigure, KIND_ICONS, kindName, placeOf } from './wording';
+import { formatRecordLocation } from '../stock/ItemIdentity';
+import { differenceFigure, KIND_ICONS, kindName } from './wording';
 
 export function DiscrepancyRow({ discrepancy }) {
   const { t } = useTranslation();
@@ -18,8 +19,8 @@ export function DiscrepancyRow({ discrepancy }) {
     <Row
       icon={open ? KIND_ICONS[discrepancy.kind] : 'checkmark'}
       tone={open ? tone : 'success'}
-      title={unbroken(itemTitle(item))}
-      caption={placeOf(discrepancy)}
+      title={itemTitle(item)}
+      caption={formatRecordLocation(discrepancy)}
       trailing={
         shown ? <Figure {...differenceFigure(shown, item)} {...(!open && { tone: 'muted' })} /> : undefined
       }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
 import { dotted } from '../../utils/wording';
 import { ActionButton, Facts, Inline, Notice, Panel, Pill, Rule, Text } from '../common';
-import { ItemHeading } from '../stock/ItemIdentity';
+import { formatRecordLocation, ItemHeading } from '../stock/ItemIdentity';
 import { StoredPhoto } from './Photo';
-import { differenceFigure, placeOf, signedAmount, storyOf } from './wording';
+import { differenceFigure, signedAmount, storyOf } from './wording';
 
 /** The item, its place and the `difference`, in large figures. */
 export function DifferenceHeading({ discrepancy, difference }) {
@@ -14,7 +14,7 @@ export function DifferenceHeading({ discrepancy, difference }) {
   const { amount, unit, tone } = differenceFigure(difference, item);
   return (
     <>
-      <ItemHeading item={item} caption={dotted(item.form, placeOf(discrepancy))} />
+      <ItemHeading item={item} caption={dotted(item.form, formatRecordLocation(discrepancy))} />
       {difference !== 0 && (
         <Inline gap="sm" align="baseline">
           <Text

@@ -1,5 +1,4 @@
 import { formatChange, formatQuantity, quantityParts } from '@twinlatch/rules';
-import { placeName } from '../stock/ItemIdentity';
 
 export const KIND_ICONS = {
   count: 'clipboard',
@@ -22,8 +21,6 @@ function varietyOf({ kind, handover, details }) {
 }
 
 export const kindName = (t, discrepancy) => t(`discrepancies.kinds.${varietyOf(discrepancy)}.name`);
-
-export const placeOf = ({ unit_name, compartment_label: label }) => label && placeName({ unit_name, label });
 
 /** What happened, in a sentence. */
 export function storyOf(t, discrepancy) {

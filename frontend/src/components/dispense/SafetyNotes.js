@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useLastDispense } from '../../hooks/lastDispense';
 import { useStock } from '../../hooks/stock';
 import { useTimeText } from '../../hooks/timeText';
-import { unbroken } from '../../utils/wording';
 import { Notice } from '../common';
 
 export function LastDispenseNote({ patient, item }) {
@@ -37,7 +36,7 @@ export function LookAlikeNote({ item }) {
       item,
       (compartments ?? []).map((compartment) => compartment.item),
     );
-    return [...new Set(others.map((other) => itemTitle({ ...other, strength: unbroken(other.strength) })))];
+    return [...new Set(others.map((other) => itemTitle(other)))];
   }, [item, compartments]);
   return names.length ? (
     <Notice icon="eye">{t('dispense.lookAlike', { names: names.join(', ') })}</Notice>

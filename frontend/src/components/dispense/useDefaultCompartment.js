@@ -1,7 +1,7 @@
 import { HOUR } from '@twinlatch/rules';
-import { currentTime } from '../../hooks/clock';
 import { useRecentDispenses } from '../../hooks/dispenses';
 import { useUser } from '../../hooks/session';
+import { currentTime } from '../../services/clock';
 
 const ROUND_DURATION_MS = HOUR;
 

@@ -10,12 +10,10 @@ import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
 import { dotted } from '../../utils/wording';
 import { Facts, Panel } from '../common';
-import { ItemHeading, placeName } from '../stock/ItemIdentity';
+import { formatRecordLocation, ItemHeading } from '../stock/ItemIdentity';
 import { amountOf, countDiffered, doseOf } from './entryText';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'activity.facts' }).t;
-
-export const placeOf = (entry) => placeName({ unit_name: entry.unit_name, label: entry.compartment_label });
 
 export const changeOf = (delta, item) => `${formatChange(delta, item)} ${quantityParts(delta, item).unit}`;
 
@@ -34,7 +32,7 @@ function LinePanel({ line }) {
     <Panel>
       <ItemHeading
         item={{ ...item, restricted: line.restricted }}
-        caption={dotted(item.form, placeOf(line))}
+        caption={dotted(item.form, formatRecordLocation(line))}
       />
       <Facts
         bare

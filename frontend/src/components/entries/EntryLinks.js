@@ -5,7 +5,7 @@ import { useDispense } from '../../hooks/dispenses';
 import { useUser, useWard } from '../../hooks/session';
 import { dotted } from '../../utils/wording';
 import { Notice, Row, RowGroup, Section } from '../common';
-import { placeOf } from './EntryDetail';
+import { formatRecordLocation } from '../stock/ItemIdentity';
 import { EntryGroup } from './EntryList';
 import { doseOf } from './entryText';
 
@@ -106,7 +106,7 @@ export function EntryLinks({ entries }) {
       icon: 'book',
       tone: 'restricted',
       title: t('register', { number: line.seq }),
-      caption: dotted(itemTitle(line.item), placeOf(line)),
+      caption: dotted(itemTitle(line.item), formatRecordLocation(line)),
       onPress: open('Register', { compartmentId: line.compartment_id, itemId: line.item_id }),
     })),
   ].filter(Boolean);

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatChange, itemTitle, quantityParts, secondSigner } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { currentTime } from '../../hooks/clock';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted, unbroken } from '../../utils/wording';
+import { currentTime } from '../../services/clock';
+import { dotted } from '../../utils/wording';
 import { Figure, Inline, Pill, Row, Strong, Text } from '../common';
 import { actionOf, amountOf, countDiffered, doseOf, signersOf, signOf } from './entryText';
 
@@ -67,7 +67,7 @@ function amongItems(t, line, at, patient) {
   const plainDose = patient && line.type === 'dispense' && !line.iv_id;
   const [amount, ...unit] = amountOf(line).split(/\s/);
   return {
-    title: unbroken(itemTitle(line.item)),
+    title: itemTitle(line.item),
     what: dotted(!plainDose && actionOf(t, line), patient, dosing(t, line)),
     who: dotted(at, signersOf(t, line)),
     trailing: <Figure variant="heading" amount={amount} unit={unit.join(' ')} />,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatDay, formatQuantity, itemTitle, PAR_DAYS, quantityParts } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { ActionButton, Figure, LevelBar, Notice, Row, RowGroup, Section, Text } from '../common';
 import { placeName } from '../stock/ItemIdentity';
 import { formatMoney } from './figures';
@@ -44,7 +44,7 @@ function PlaceRow({ place, ...row }) {
   return (
     <Row
       letters={place.label}
-      title={unbroken(itemTitle(place.item))}
+      title={itemTitle(place.item)}
       caption={placeName(place)}
       onPress={() => navigation.navigate('Compartment', { id: place.compartment_id })}
       {...row}

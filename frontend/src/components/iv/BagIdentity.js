@@ -1,7 +1,6 @@
 import { bagAlert, bagExpiry, formatQuantity, recipeOf } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
-import { unbroken } from '../../utils/wording';
 import { Disc, Icon, Inline, Panel, Pill, RestrictedPill, Stack, Text } from '../common';
 import { identityLine } from '../patients/PatientIdentity';
 
@@ -23,7 +22,7 @@ const STATUS_LOOKS = {
 export function spokenIngredients(t, bag) {
   const { base, additives } = recipeOf(bag);
   const last = additives.length ? { ...base, title: t('iv.inBase', { base: base.title }) } : base;
-  return [...additives, last].map((line) => ({ ...line, title: unbroken(line.title) }));
+  return [...additives, last];
 }
 
 /** "Lot CX51 · 2 vials from C5" */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/session';
 import { useTimeText } from '../../hooks/timeText';
 import { ActionButton, Choices, Inline, MomentField, Panel, Rule, Text } from '../common';
-import { ColleagueSheet } from '../witness/WitnessChoice';
+import { ColleagueSheet } from '../witness/ColleagueSheet';
 import { NowOrEarlier } from './NowOrEarlier';
 import { BAG_HOURS, TYPED_EXPIRY } from './useBagTimes';
 

@@ -3,7 +3,7 @@ import { formatDose, formatQuantity, itemTitle } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
 import { useLotUses } from '../../hooks/trace';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { ActionButton, Loaded, Pill, Row, RowGroup, Text } from '../common';
 import { identityLine } from '../patients/PatientIdentity';
 
@@ -78,7 +78,7 @@ export function HoldRow({ hold, onPress }) {
     <Row
       icon={lifted ? 'checkmark' : 'hand-left'}
       tone={lifted ? 'neutral' : 'danger'}
-      title={unbroken(itemTitle(hold.item))}
+      title={itemTitle(hold.item)}
       caption={t('common.stock.lot', { lot: hold.lot })}
       onPress={onPress}
     >

@@ -1,8 +1,9 @@
 import { HOUR, latestBagExpiry, MINUTE } from '@twinlatch/rules';
 import { useRef, useState } from 'react';
-import { currentTime, useNow } from '../../hooks/clock';
+import { useNow } from '../../hooks/clock';
 import { useUser, useWard } from '../../hooks/session';
 import { useMomentReader } from '../../hooks/typedTimes';
+import { currentTime } from '../../services/clock';
 
 export const BAG_HOURS = [1, 4, 8, 12, 24];
 export const TYPED_EXPIRY = 'typed';

@@ -18,7 +18,7 @@ export function useNamesakes() {
   return useMemo(() => namesakeIds(patients ?? []), [patients]);
 }
 
-export function AllergyNote({ patient }) {
+function AllergyNote({ patient }) {
   const { t } = useTranslation();
   const tone = notesAnAllergy(patient) ? 'danger' : 'neutral';
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeave } from '../../hooks/navigation';
-import { useChangePatient, useOpenDosesOf } from '../../hooks/patientRecords';
+import { useChangePatient, useOpenDosesOf } from '../../hooks/patients';
 import { useAllWards } from '../../hooks/wards';
 import { Choices, ConfirmSheet, Loaded, NeedsConnection, Notice, Text, toast } from '../common';
 import { identityLine } from './PatientIdentity';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { formatQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
-import { unbroken } from '../../utils/wording';
 import { Row, Strong, Text } from '../common';
 import { ChangeAndBalance, LineFlags } from '../entries/EntryRow';
 import { signersOf } from '../entries/entryText';
@@ -13,7 +12,7 @@ export function CountLineRow({ line }) {
   const { time } = useTimeText();
   const { item, balance } = line;
   const difference = line.counted - balance;
-  const amount = unbroken(formatQuantity(Math.abs(difference), item));
+  const amount = formatQuantity(Math.abs(difference), item);
   return (
     <Row
       icon="clipboard"

@@ -1,6 +1,6 @@
 import { itemTitle, quantityParts, usableQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { Figure, Inline, MOST_LETTERS, Pill, RestrictedPill, Row, Stack, Text } from '../common';
 
 /** "Drug cabinet, A1" */
@@ -8,6 +8,10 @@ export const placeName = (compartment) => `${compartment.unit_name}, ${compartme
 
 /** A compartment's `label` for a row's caption, or null if the row's disc already shows it. */
 export const getCaptionLabel = (label) => (label.length > MOST_LETTERS ? label : null);
+
+/** The same for a ledger entry, dispense or discrepancy. A discrepancy may have no compartment. */
+export const formatRecordLocation = ({ unit_name, compartment_label: label }) =>
+  label && placeName({ unit_name, label });
 
 /** An item's whole name over a caption, at the head of a card. */
 export function ItemHeading({ item, caption = item.form }) {
@@ -37,7 +41,7 @@ export function CompartmentRow({ compartment, today, ...row }) {
     <Row
       letters={label}
       tone={item.restricted ? 'restricted' : 'action'}
-      title={unbroken(itemTitle(item))}
+      title={itemTitle(item)}
       caption={dotted(item.form, compartment.unit_name, getCaptionLabel(label))}
       pills={pills}
       trailing={

@@ -1,6 +1,6 @@
 import { isLow, isUsable, itemTitle, quantityParts, usableQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import {
   Figure,
   Inline,
@@ -27,7 +27,7 @@ export function ShelfRow({ compartment: { item, label }, quantity, children, ...
       {...row}
       letters={label}
       tone={toneOf(item)}
-      title={unbroken(itemTitle(item))}
+      title={itemTitle(item)}
       trailing={<Figure variant="figure" {...quantityParts(quantity, item)} />}
     >
       <Text variant="caption">

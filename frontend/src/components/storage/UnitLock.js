@@ -1,7 +1,8 @@
 import { HOUR, SECOND } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { currentTime, useNow } from '../../hooks/clock';
+import { useNow } from '../../hooks/clock';
 import { useUnlockedUntil } from '../../hooks/storage';
+import { currentTime } from '../../services/clock';
 import { countdown } from '../../utils/wording';
 import { Pill, Strong } from '../common';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatAccounted, itemTitle, quantityParts, totalQuantity } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../../hooks/timeText';
-import { dotted, shortName, unbroken } from '../../utils/wording';
+import { dotted, shortName } from '../../utils/wording';
 import { Figure, Inline, Pill, Row, Text } from '../common';
 
 export const quantityTaken = ({ entries }) =>
@@ -33,7 +33,7 @@ export function DispenseRow({ dispense, now, withPatient = true }) {
     <Row
       icon={getIcon(dispense)}
       tone={dispense.restricted ? 'restricted' : 'action'}
-      title={unbroken(itemTitle(item))}
+      title={itemTitle(item)}
       trailing={<Figure variant="heading" {...quantityParts(quantityTaken(dispense), item)} />}
       caption={withPatient && patient && t('patient', patient)}
       onPress={() => navigation.navigate('Unused', { dispenseId: dispense.dispense_id })}

@@ -1,12 +1,11 @@
 import { formatAccounted, formatQuantity, measureOf } from '@twinlatch/rules';
 import { useTranslation } from 'react-i18next';
-import { unbroken } from '../../utils/wording';
 import { CheckRow, DoseField, Facts, Labelled, Notice, Panel, QuantityField, ReasonField } from '../common';
 
 export function UnusedFields({ form, account, showErrors }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'unused' });
   const { item, type, typed, change, after } = form;
-  const accounted = (amount) => unbroken(formatAccounted(amount, item));
+  const accounted = (amount) => formatAccounted(amount, item);
   const amount = {
     label: t(`amount.${type}`),
     value: typed.amount,

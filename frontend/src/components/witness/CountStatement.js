@@ -1,7 +1,7 @@
 import { itemTitle, quantityParts } from '@twinlatch/rules';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 import { Figure, Inline, Panel, Rule, Stack, Text } from '../common';
 import { actionName } from './statementText';
 
@@ -18,7 +18,7 @@ export function CountStatement({ statement }) {
           <Rule />
           <Inline>
             <Stack grow gap="none">
-              <Text variant="label">{unbroken(itemTitle(item))}</Text>
+              <Text variant="label">{itemTitle(item)}</Text>
               <Text variant="caption">{dotted(compartment.label, item.form)}</Text>
             </Stack>
             <Figure variant="section" {...quantityParts(counted, item)} />

@@ -13,8 +13,9 @@ import {
   Text,
   toast,
 } from '../../components/common';
-import { changeOf, placeOf } from '../../components/entries/EntryDetail';
+import { changeOf } from '../../components/entries/EntryDetail';
 import { actionOf, amountOf, titleOf } from '../../components/entries/entryText';
+import { formatRecordLocation } from '../../components/stock/ItemIdentity';
 import { SaveButton } from '../../components/witness/SaveButton';
 import { useSaving } from '../../components/witness/useSaving';
 import { useEntry } from '../../hooks/entries';
@@ -36,7 +37,7 @@ function Undoing({ line }) {
   const { t } = useTranslation();
   const { when } = useTimeText();
   const effect = line.delta
-    ? [placeOf(line), changeOf(-line.delta, line.item)]
+    ? [formatRecordLocation(line), changeOf(-line.delta, line.item)]
     : [t('activity.facts.wasteUndone'), amountOf(line)];
   return (
     <Stack gap="sm">

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { NeedsConnection, Panel, Screen, toast } from '../../components/common';
-import { EvidenceFields, useSavingWithEvidence } from '../../components/discrepancies/Evidence';
+import { EvidenceFields } from '../../components/discrepancies/EvidenceFields';
+import { useSavingWithEvidence } from '../../components/discrepancies/useSavingWithEvidence';
 import { ItemHeading } from '../../components/stock/ItemIdentity';
 import { SaveButton } from '../../components/witness/SaveButton';
 import { useDiscrepancy } from '../../hooks/discrepancies';

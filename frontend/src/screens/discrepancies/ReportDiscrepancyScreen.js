@@ -2,12 +2,13 @@ import { readQuantity } from '@twinlatch/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NeedsConnection, Panel, QuantityField, Screen, toast } from '../../components/common';
-import { EvidenceFields, useSavingWithEvidence } from '../../components/discrepancies/Evidence';
+import { EvidenceFields } from '../../components/discrepancies/EvidenceFields';
+import { useSavingWithEvidence } from '../../components/discrepancies/useSavingWithEvidence';
 import { ItemHeading, placeName } from '../../components/stock/ItemIdentity';
 import { StockPicker } from '../../components/stock/StockPicker';
 import { SaveButton } from '../../components/witness/SaveButton';
-import { currentTime } from '../../hooks/clock';
 import { useStock } from '../../hooks/stock';
+import { currentTime } from '../../services/clock';
 import { dotted } from '../../utils/wording';
 
 const NOT_COUNTED = { text: '' };

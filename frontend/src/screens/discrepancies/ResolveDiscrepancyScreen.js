@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Message, NeedsConnection, NotLoaded, Panel, Screen, toast } from '../../components/common';
-import { EvidenceFields, useSavingWithEvidence } from '../../components/discrepancies/Evidence';
+import { EvidenceFields } from '../../components/discrepancies/EvidenceFields';
 import { ResolutionFields } from '../../components/discrepancies/ResolutionFields';
 import { Advice, DifferenceHeading } from '../../components/discrepancies/Summary';
 import { useResolution } from '../../components/discrepancies/useResolution';
+import { useSavingWithEvidence } from '../../components/discrepancies/useSavingWithEvidence';
 import { SaveButton } from '../../components/witness/SaveButton';
 import { useDiscrepancy } from '../../hooks/discrepancies';
 import { useLeave } from '../../hooks/navigation';

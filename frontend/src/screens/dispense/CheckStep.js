@@ -2,7 +2,6 @@ import { formatQuantity, itemTitle } from '@twinlatch/rules';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  ActionButton,
   Choices,
   LateEntryField,
   NeedsConnection,
@@ -20,14 +19,13 @@ import { useDefaultCompartment } from '../../components/dispense/useDefaultCompa
 import { useDoseForm } from '../../components/dispense/useDoseForm';
 import { PatientPanel } from '../../components/patients/PatientIdentity';
 import { ItemHeading, placeName } from '../../components/stock/ItemIdentity';
+import { SaveButton } from '../../components/witness/SaveButton';
 import { useSaving } from '../../components/witness/useSaving';
-import { useOnline } from '../../hooks/connection';
 import { dotted } from '../../utils/wording';
 
 /** `places` are the compartments that the pack can have come from, the likeliest first. */
 export function CheckStep({ patient, places, scannedLot, reentry, onSaved, ...screen }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'dispense' });
-  const online = useOnline();
   const countField = useRef(null);
   const page = useRef(null);
   const countDiffers = useRef(false);
@@ -41,7 +39,7 @@ export function CheckStep({ patient, places, scannedLot, reentry, onSaved, ...sc
   const form = useDoseForm({ compartment, patient, scannedLot, reentry });
   const witnessed = item.restricted || form.lateEntry.late;
   const saving = useSaving({
-    onSaved: (result, { receipt }) => onSaved({ ...receipt(), result, countDiffers: countDiffers.current }),
+    onSaved: (result, { receipt }) => onSaved({ ...receipt, result, countDiffers: countDiffers.current }),
   });
 
   function askForCount() {
@@ -71,7 +69,7 @@ export function CheckStep({ patient, places, scannedLot, reentry, onSaved, ...sc
     const { body, plan, rest } = form;
     const label = t('label', { item: itemTitle(item), quantity: formatQuantity(body.quantity, item) });
     // The stock as it was before this dispense, which is what a queued one's receipt is worked out from.
-    const receipt = () => ({ compartment, body, plan, rest });
+    const receipt = { compartment, body, plan, rest };
     saving.save({
       path: '/transactions',
       body,
@@ -83,9 +81,6 @@ export function CheckStep({ patient, places, scannedLot, reentry, onSaved, ...sc
     });
   }
 
-  const action = witnessed
-    ? { icon: 'people', label: t('toWitness'), disabled: !online }
-    : { icon: 'checkmark', label: t('save') };
   return (
     <Screen
       {...screen}
@@ -94,7 +89,15 @@ export function CheckStep({ patient, places, scannedLot, reentry, onSaved, ...sc
       scrollRef={page}
       title={t('checkTitle')}
       actions={[{ icon: 'scan', label: t('packCheck.title'), onPress: () => setCheckingPack(true) }]}
-      footer={<ActionButton grow {...action} busy={saving.busy} onPress={save} />}
+      footer={
+        <SaveButton
+          label={t('save')}
+          witnessed={witnessed}
+          queueable={!witnessed}
+          busy={saving.busy}
+          onPress={save}
+        />
+      }
     >
       <NeedsConnection what={t('what')} advice={t('offlineAdvice')} when={witnessed}>
         {reentry && <Notice icon="refresh">{t('reentry')}</Notice>}

@@ -4,7 +4,7 @@ import { Screen, Waiting } from '../../components/common';
 import { usePatientChoice } from '../../components/patients/PatientPicker';
 import { Chooser } from '../../components/scan/Chooser';
 import { useStockChoice } from '../../components/stock/StockPicker';
-import { usePatient } from '../../hooks/patientRecords';
+import { usePatient } from '../../hooks/patients';
 import { useWard } from '../../hooks/session';
 import { CheckStep } from './CheckStep';
 import { ReceiptStep } from './ReceiptStep';

@@ -6,9 +6,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ActionButton, Facts, Message, Notice, Page } from '../../components/common';
 import { ConnectionBar } from '../../components/connection/ConnectionBar';
 import { PickUpCard } from '../../components/dispense/PickUpCard';
-import { currentTime } from '../../hooks/clock';
 import { useUser } from '../../hooks/session';
 import { useTimeText } from '../../hooks/timeText';
+import { currentTime } from '../../services/clock';
 import { buzzSaved } from '../../services/haptics';
 
 /** What the server recorded, or for a queued dispense what this device planned. */

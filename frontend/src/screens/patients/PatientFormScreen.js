@@ -23,7 +23,7 @@ import {
 import { SaveButton } from '../../components/witness/SaveButton';
 import { useToday } from '../../hooks/clock';
 import { useLeave } from '../../hooks/navigation';
-import { useAdmitPatient, useChangePatient, usePatient } from '../../hooks/patientRecords';
+import { useAdmitPatient, useChangePatient, usePatient } from '../../hooks/patients';
 import { useWard } from '../../hooks/session';
 
 const NOBODY = { name: '', mrn: '', wristband_code: '', allergies: '' };

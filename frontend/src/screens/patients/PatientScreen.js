@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Loaded, Screen, Section, toast } from '../../components/common';
 import { RecentEntries } from '../../components/entries/EntryList';
 import { PatientSummary } from '../../components/patients/PatientSummary';
-import { useChangePatient, usePatient } from '../../hooks/patientRecords';
+import { useChangePatient, usePatient } from '../../hooks/patients';
 import { useWard } from '../../hooks/session';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'patients' }).t;

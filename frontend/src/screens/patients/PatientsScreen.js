@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Choices, Pill, QueryList, Screen, SearchField } from '../../components/common';
 import { PatientRow, useNamesakes } from '../../components/patients/PatientIdentity';
 import { PatientPicker } from '../../components/patients/PatientPicker';
-import { useDischargedPatients } from '../../hooks/patientRecords';
+import { useDischargedPatients } from '../../hooks/patients';
 import { useSettledText } from '../../hooks/search';
 import { useWard } from '../../hooks/session';
 import { useTimeText } from '../../hooks/timeText';

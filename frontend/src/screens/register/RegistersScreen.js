@@ -5,7 +5,7 @@ import { LastCounted } from '../../components/register/RegisterSummary';
 import { getCaptionLabel } from '../../components/stock/ItemIdentity';
 import { useRegisters } from '../../hooks/registers';
 import { useWard } from '../../hooks/session';
-import { dotted, unbroken } from '../../utils/wording';
+import { dotted } from '../../utils/wording';
 
 function RegisterRow({ register, onPress }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'register.list' });
@@ -15,7 +15,7 @@ function RegisterRow({ register, onPress }) {
       icon="book"
       letters={register.label}
       tone={closed ? 'neutral' : 'restricted'}
-      title={unbroken(itemTitle(item))}
+      title={itemTitle(item)}
       caption={dotted(item.form, register.unit_name, getCaptionLabel(register.label))}
       trailing={closed ? undefined : <Figure {...quantityParts(register.balance, item)} />}
       onPress={onPress}

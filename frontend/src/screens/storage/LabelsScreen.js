@@ -16,7 +16,6 @@ import {
 import { WithUnit } from '../../components/storage/WithUnit';
 import { useOnline } from '../../hooks/connection';
 import { useLook } from '../../theme';
-import { unbroken } from '../../utils/wording';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'storage' }).t;
 
@@ -32,7 +31,7 @@ function ShelfLabel({ compartment, isOnlyLabel }) {
         <QrCode small={!large} value={compartmentCode(compartment)} label={t('labels.qrOf', { label })} />
         <Stack grow={!large} gap="xxs">
           <Text variant="figure">{label}</Text>
-          <Text variant="heading">{unbroken(itemTitle(item))}</Text>
+          <Text variant="heading">{itemTitle(item)}</Text>
           <Text variant="caption">{item.form}</Text>
           <RestrictedPill item={item} />
         </Stack>

@@ -13,9 +13,8 @@ import {
   Stack,
   toast,
 } from '../../components/common';
-import { placeOf } from '../../components/entries/EntryDetail';
 import { PatientPanel } from '../../components/patients/PatientIdentity';
-import { ItemHeading } from '../../components/stock/ItemIdentity';
+import { formatRecordLocation, ItemHeading } from '../../components/stock/ItemIdentity';
 import { quantityTaken } from '../../components/unused/DispenseRow';
 import { AccountAfter, UnusedFields } from '../../components/unused/UnusedFields';
 import { useUnusedForm } from '../../components/unused/useUnusedForm';
@@ -34,7 +33,7 @@ function TakenOut({ dispense, onLayout }) {
   const { item, patient } = dispense;
   const taken = t('taken', {
     quantity: formatQuantity(quantityTaken(dispense), item),
-    place: placeOf(dispense),
+    place: formatRecordLocation(dispense),
   });
   return (
     <Stack onLayout={onLayout}>
@@ -79,7 +78,7 @@ function UnusedForm({ dispense }) {
     setTried(true);
     if (!form.complete) return requestAnimationFrame(showProblem);
     const amount = body.dose ? formatDose(body.dose, item.dose_unit) : formatQuantity(body.quantity, item);
-    const words = { amount, item: itemTitle(item), place: placeOf(dispense) };
+    const words = { amount, item: itemTitle(item), place: formatRecordLocation(dispense) };
     const label = t(`label.${type}`, words);
     return saving.save({
       path: '/transactions',

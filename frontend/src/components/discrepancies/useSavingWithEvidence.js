@@ -1,12 +1,10 @@
-import { MAX_NOTE_LENGTH } from '@twinlatch/rules';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhotoUpload } from '../../hooks/photos';
 import { discardFile } from '../../services/discardFile';
 import { failureText } from '../../utils/failureText';
-import { Panel, TextField, toast } from '../common';
+import { toast } from '../common';
 import { useSaving } from '../witness/useSaving';
-import { PhotoField } from './PhotoField';
 
 /**
  * `useSaving` for a form with a note and a photo, which it adds to the call's body. Pass `fields` to EvidenceFields.
@@ -58,22 +56,4 @@ export function useSavingWithEvidence(options) {
     started: Boolean(note || photo.uri),
     fields: { note, onNote: setNote, photo, onPhoto: (uri) => setPhoto({ uri }), tried },
   };
-}
-
-export function EvidenceFields({ label, placeholder, note, onNote, photo, onPhoto, tried }) {
-  const { t } = useTranslation();
-  return (
-    <Panel>
-      <TextField
-        multiline
-        label={label}
-        placeholder={placeholder}
-        maxLength={MAX_NOTE_LENGTH}
-        value={note}
-        onChange={onNote}
-        error={tried && !note.trim() && t('discrepancies.noteRequired')}
-      />
-      <PhotoField value={photo.uri} onChange={onPhoto} error={photo.error} />
-    </Panel>
-  );
 }
