@@ -1,11 +1,12 @@
 import {
+  admissionSchema,
   barcodeKey,
   compartmentSchema,
   itemSchema,
   lockState,
   MANAGERS,
-  namedPatientSchema,
   unitSchema,
+  unknownPatient,
 } from '@twinlatch/rules';
 import { shelfOf, shelvesOf } from './books.js';
 
@@ -52,9 +53,11 @@ export const storageCalls = {
     query.status === 'discharged' ? [] : books.where('patient', { ward_id: query.ward_id }),
   'get /patients/:id': (books, { id }) => books.find('patient', id),
   'post /patients': {
-    schema: namedPatientSchema,
-    run(books, { body: { client_id: id, ...details } }) {
-      books.find('ward', details.ward_id);
+    schema: admissionSchema,
+    run(books, { body: { client_id: id, ...request } }) {
+      books.find('ward', request.ward_id);
+      const defaults = request.emergency && unknownPatient(books.where('patient', {}).length + 1);
+      const details = { ...defaults, ...request };
       const stay = { admitted_at: books.at, discharged_at: null };
       return books.add('patient', {
         id,

@@ -39,6 +39,11 @@ for (const [name, backend] of Object.entries(backends)) {
       assert.equal((await nurse.get('/items')).length, 4);
     });
 
+    test('an emergency admission gets a generated MRN', async () => {
+      const body = { client_id: randomUUID(), ward_id: ward.id, emergency: true };
+      assert.match((await nurse.post('/patients', body)).mrn, /^EMG-\d{5}$/);
+    });
+
     test('keeps to roles and wards, and refuses bad input', async () => {
       const other = await admin.post('/wards', { name: 'Ward 7', time_zone: 'UTC' });
       await assert.rejects(nurse.get(`/wards/${other.id}/stock`), { code: 'not_ward_member' });
