@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '@twinlatch/rules';
 import { randomUUID } from 'node:crypto';
 import { Unreachable } from '../src/services/errors';
@@ -109,4 +110,20 @@ test('a session that cannot be refreshed leads to Sign-in with a message, and it
   await tap('Sign in');
   await see('Ward 4');
   expect(await balanceOf(app)).toBe(9);
+});
+
+test("Home's low stock figure follows a colleague's dispense", async () => {
+  const { colleague, paracetamol, patients } = await openApp();
+  await screen.findByRole('button', { name: 'Low stock: 0' });
+  await colleague.post('/transactions', {
+    client_id: randomUUID(),
+    type: 'dispense',
+    compartment_id: paracetamol.id,
+    patient_id: patients[0].id,
+    quantity: 6,
+  });
+  // The first wait covers the poll, and the second the refetch that it schedules.
+  await wait(5 * SECOND);
+  await wait(10 * SECOND);
+  expect(screen.getByRole('button', { name: 'Low stock: 1' })).toBeOnTheScreen();
 });

@@ -17,6 +17,22 @@ export const searchWords = (query) => foldText(query).split(/[ ,]/).filter(Boole
 /** True when folded text holds every word, in any order. */
 export const hasWords = (folded, words) => words.every((word) => folded.includes(word));
 
+/**
+ * Returns the `rows` whose folded `texts` hold all `words`.
+ * Word-prefix matches come first, so that "morph" lists Morphine above HYDROmorphone.
+ */
+export function rankMatches(rows, texts, words) {
+  const prefixes = words.map((word) => ` ${word}`);
+  const prefixMatches = [];
+  const infixMatches = [];
+  texts.forEach((text, index) => {
+    if (!hasWords(text, words)) return;
+    const matches = hasWords(` ${text}`, prefixes) ? prefixMatches : infixMatches;
+    matches.push(rows[index]);
+  });
+  return [...prefixMatches, ...infixMatches];
+}
+
 export const searchText = (...parts) => foldText(parts.filter(Boolean).join(' '));
 
 /** The label that would follow this one on a shelf (A9, A10), or nothing if it ends in no number. */

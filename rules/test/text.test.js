@@ -6,6 +6,7 @@ import {
   itemSearchText,
   lookAlikes,
   namesakeIds,
+  rankMatches,
   searchText,
   searchWords,
   unbroken,
@@ -67,4 +68,10 @@ test('unbroken leaves no line break inside an amount, a dimension or a date', ()
   assert.deepEqual(splitAtLineBreaks('Morphine 10 mg/5 mL'), ['Morphine', '10 mg/5 mL']);
   assert.deepEqual(splitAtLineBreaks('Gauze 10 × 10 cm'), ['Gauze', '10 × 10 cm']);
   assert.deepEqual(splitAtLineBreaks('MS2328 · 31 May 2028'), ['MS2328', '·', '31 May 2028']);
+});
+
+test('a word-prefix match ranks above a match inside a word', () => {
+  const names = ['HYDROmorphone', 'Ibuprofen', 'Morphine', 'Oral morphine'];
+  const texts = names.map((name) => searchText(name));
+  assert.deepEqual(rankMatches(names, texts, ['morph']), ['Morphine', 'Oral morphine', 'HYDROmorphone']);
 });

@@ -132,3 +132,28 @@ test('with the camera denied the app says how to allow it, and search does the j
   const { user_id: userId, patient_id: patientId } = await latest(tablets);
   assert.deepEqual([userId, patientId], [colleague.id, patient.id]);
 });
+
+test('a pack that two units hold is taken from the unit that the nurse used last', async () => {
+  const cart = await ward.pharmacist.post(`/wards/${ward.id}/units`, {
+    name: 'Night cart',
+    type: 'med_cart',
+  });
+  const drawer = await ward.stock(tablets.item, 10, { unitId: cart.id, label: 'D1' });
+
+  await phone.open(`dispense?patientId=${patient.id}&compartmentId=${drawer.id}`);
+  await phone.tap('Dispense');
+  await phone.tap('Add an item');
+  await phone.see('Night cart');
+  await phone.scan(GTINS.tablets);
+  await phone.tap('Dispense');
+  await phone.see('Add an item');
+  assert.equal(await ward.balance(drawer), 8);
+});
+
+test('an emergency admission goes straight on to choosing the item for that patient', async () => {
+  await phone.open('dispense');
+  await phone.tap('Admit a patient');
+  await phone.tap('Emergency admission');
+  await phone.see('What do you need?');
+  await phone.see('Dispense · Unknown patient EMG-');
+});

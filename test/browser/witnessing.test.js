@@ -116,6 +116,48 @@ test('a dose done on paper is entered with its real time, witnessed and marked l
   assert.equal((await entriesOf(morphine))[0].late, true);
 });
 
+test('a dose done on paper can be entered after its patient is discharged', async () => {
+  const { id: dischargedId } = await ward.admit({ name: 'Chidi Eze' });
+  await nurse.patch(`/patients/${dischargedId}`, { discharged: true });
+  await amara.open(`patient?id=${dischargedId}`);
+  await amara.tap('Dose from paper');
+  await amara.tap('1 mL ampoule');
+  await amara.choose('Yesterday');
+  await amara.fill('Time', '12:00');
+  await amara.tap('Continue to witness');
+  await amara.choose('Jonas Berg');
+  await amara.pin(colleague.pin);
+  await amara.see('Add an item');
+  const [entry] = await entriesOf(morphine);
+  assert.deepEqual([entry.patient_id, entry.late], [dischargedId, true]);
+});
+
+test('going back from a typed dose asks first, and can keep it', async () => {
+  await begin(morphine);
+  await amara.fill('Dose to give', '4');
+  await amara.tap('Back');
+  await amara.tap('Keep editing');
+  assert.equal(await amara.valueOf('Dose to give'), '4');
+});
+
+for (const buttonName of [/^Check$/, /^Continue to witness$/]) {
+  test(`a form whose response was lost ends at its receipt after ${buttonName}`, async () => {
+    const initialBalance = await ward.balance(morphine);
+    await reachWitnessStep();
+    await amara.choose('Jonas Berg');
+    await amara.page.route('**/transactions', (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+    await amara.pin(colleague.pin);
+    await amara.see('The server did not answer');
+    await amara.tap('Back');
+
+    await amara.tap(buttonName);
+    await amara.see('Add an item');
+    assert.equal(await ward.balance(morphine), initialBalance - 1);
+  });
+}
+
 test('stock that came in alone is countersigned from Home, and a signature can be disowned', async () => {
   await nurse.restock({ compartment_id: morphine.id, quantity: 5, lot: 'NEW7', expiry: ward.day(600) });
   await jonas.open('home');

@@ -1,4 +1,4 @@
-import { hasWords, searchWords } from '@twinlatch/rules';
+import { rankMatches, searchWords } from '@twinlatch/rules';
 import debounce from 'lodash.debounce';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
@@ -12,19 +12,6 @@ function getSearchTexts(rows, textOf) {
     if (searchTextCache.get(row)?.textOf !== textOf) searchTextCache.set(row, { textOf, text: textOf(row) });
     return searchTextCache.get(row).text;
   });
-}
-
-/** Word-prefix matches come first, so that "morph" lists Morphine above HYDROmorphone. */
-function rankMatches(rows, texts, words) {
-  const prefixes = words.map((word) => ` ${word}`);
-  const prefixMatches = [];
-  const infixMatches = [];
-  texts.forEach((text, index) => {
-    if (!hasWords(text, words)) return;
-    const matches = hasWords(` ${text}`, prefixes) ? prefixMatches : infixMatches;
-    matches.push(rows[index]);
-  });
-  return [...prefixMatches, ...infixMatches];
 }
 
 /** The rows that hold every word of `query`. `textOf` gives a row's folded text, and must not change between renders. */
