@@ -62,6 +62,11 @@ for (const [scheme, { colors, tones }] of Object.entries({ light: lightPalette, 
     assertContrast(fixedColors.onSolid, [...solids, blendColors(fixedColors.glow, tones.action.solid)]);
   });
 
+  test(`${scheme}: each tone's bar reaches 3:1 on a card and on its track`, () => {
+    for (const { bar } of Object.values(tones))
+      assertContrast(bar, [colors.surface, colors.line], MIN_GRAPHIC_CONTRAST);
+  });
+
   test(`${scheme}: a field's border reaches 3:1 on every surface`, () => {
     assertContrast(colors.fieldLine, surfaces, MIN_GRAPHIC_CONTRAST);
   });

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text } from '../components/common';
 import { useIsOffered } from '../hooks/navigation';
@@ -32,14 +33,16 @@ function TabLabel({ focused, children }) {
 export function WardTabs() {
   const { t } = useTranslation();
   const { size, space } = useLook();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sideMargin = Math.max(left, right, (width - size.column) / 2);
   const isOffered = useIsOffered();
   const screenOptions = {
     headerShown: false,
     tabBarHideOnKeyboard: true,
     tabBarLabelPosition: 'below-icon',
     tabBarLabel: (props) => <TabLabel {...props} />,
-    tabBarStyle: { height: size.tabBar + bottom, paddingTop: space.xs },
+    tabBarStyle: { height: size.tabBar + bottom, paddingTop: space.xs, paddingHorizontal: sideMargin },
   };
   return (
     <Tab.Navigator screenOptions={screenOptions}>

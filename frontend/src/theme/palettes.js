@@ -1,5 +1,5 @@
 // A tone has an `ink` for text and icons, a `tint` behind that ink, a `line` around the tint,
-// and a `solid` fill for white text. Every ink reaches 4.5:1 on each surface and on its own tint.
+// a `solid` fill for white text, and a `bar` for levels and charts.
 export const lightPalette = {
   colors: {
     page: '#F8FAFB',
@@ -11,12 +11,12 @@ export const lightPalette = {
     muted: '#5E696B',
   },
   tones: {
-    action: { ink: '#00707E', tint: '#E1F2F4', line: '#B5DDE2', solid: '#007A89' },
-    restricted: { ink: '#283593', tint: '#EAECF8', line: '#C5CAE9', solid: '#283593' },
-    warning: { ink: '#8F5500', tint: '#FFF3E0', line: '#F3D9AE', solid: '#A05F00' },
-    danger: { ink: '#C02424', tint: '#FDECEA', line: '#F3C2BE', solid: '#C62828' },
-    success: { ink: '#2E6F32', tint: '#E8F5E9', line: '#BFE0C1', solid: '#377C3B' },
-    neutral: { ink: '#556163', tint: '#F0F4F7', line: '#D5DBE1', solid: '#556163' },
+    action: { ink: '#00707E', tint: '#E1F2F4', line: '#B5DDE2', solid: '#007A89', bar: '#00707E' },
+    restricted: { ink: '#283593', tint: '#EAECF8', line: '#C5CAE9', solid: '#283593', bar: '#283593' },
+    warning: { ink: '#8F5500', tint: '#FFF3E0', line: '#F3D9AE', solid: '#A05F00', bar: '#C26C00' },
+    danger: { ink: '#C02424', tint: '#FDECEA', line: '#F3C2BE', solid: '#C62828', bar: '#C02424' },
+    success: { ink: '#2E6F32', tint: '#E8F5E9', line: '#BFE0C1', solid: '#377C3B', bar: '#2E6F32' },
+    neutral: { ink: '#556163', tint: '#F0F4F7', line: '#D5DBE1', solid: '#556163', bar: '#556163' },
   },
 };
 
@@ -31,12 +31,12 @@ export const darkPalette = {
     muted: '#A3B1B8',
   },
   tones: {
-    action: { ink: '#5CCFDE', tint: '#12363D', line: '#1D545E', solid: '#007A89' },
-    restricted: { ink: '#B4BDFA', tint: '#242B52', line: '#3A448A', solid: '#35429F' },
-    warning: { ink: '#F5BD6A', tint: '#3A2D17', line: '#5E4720', solid: '#A05F00' },
-    danger: { ink: '#FF9A92', tint: '#412021', line: '#6B2F2F', solid: '#B92626' },
-    success: { ink: '#8BD690', tint: '#1B3521', line: '#2C5634', solid: '#377C3B' },
-    neutral: { ink: '#B3C0C6', tint: '#212F37', line: '#3A4B55', solid: '#4A5A63' },
+    action: { ink: '#5CCFDE', tint: '#12363D', line: '#1D545E', solid: '#007A89', bar: '#5CCFDE' },
+    restricted: { ink: '#B4BDFA', tint: '#242B52', line: '#3A448A', solid: '#35429F', bar: '#B4BDFA' },
+    warning: { ink: '#F5BD6A', tint: '#3A2D17', line: '#5E4720', solid: '#A05F00', bar: '#F5BD6A' },
+    danger: { ink: '#FF9A92', tint: '#412021', line: '#6B2F2F', solid: '#B92626', bar: '#FF9A92' },
+    success: { ink: '#8BD690', tint: '#1B3521', line: '#2C5634', solid: '#377C3B', bar: '#8BD690' },
+    neutral: { ink: '#B3C0C6', tint: '#212F37', line: '#3A4B55', solid: '#4A5A63', bar: '#B3C0C6' },
   },
 };
 

@@ -68,21 +68,25 @@ export function Header({ progress, ...titleBar }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: top }, !progress && styles.ruled]}>
+    <View style={[styles.header, { paddingTop: top }]}>
       <Column style={styles.padding}>
         <TitleBar {...titleBar} />
       </Column>
-      {progress && <Steps {...progress} />}
+      {progress && (
+        <Column style={styles.steps}>
+          <Steps {...progress} />
+        </Column>
+      )}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, space, size }) => ({
-  header: { backgroundColor: colors.surface },
-  ruled: { borderBottomWidth: size.line, borderColor: colors.line },
+  header: { backgroundColor: colors.surface, borderBottomWidth: size.line, borderColor: colors.line },
   padding: { paddingHorizontal: space.lg, paddingVertical: space.md },
   bar: { minHeight: size.touch },
   outdent: { marginLeft: -space.md },
+  steps: { marginBottom: -size.line },
   step: { flex: 1, height: space.xs, backgroundColor: colors.line },
   reached: { backgroundColor: colors.accent },
 }));

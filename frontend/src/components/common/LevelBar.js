@@ -8,7 +8,7 @@ export function LevelBar({ value, max, mark, tone = 'action' }) {
   const share = (amount) => `${Math.min(100, (100 * amount) / Math.max(max, 1))}%`;
   return (
     <View aria-hidden style={styles.track}>
-      <View style={[styles.fill, { width: share(value), backgroundColor: tones[tone].ink }]} />
+      <View style={[styles.fill, { width: share(value), backgroundColor: tones[tone].bar }]} />
       {mark > 0 && <View style={[styles.mark, { left: share(mark) }]} />}
     </View>
   );

@@ -25,7 +25,7 @@ function WeeklyChart({ title, tone, weeks, field, format }) {
     axis: colors.line,
     text: colors.text,
     mutedText: colors.muted,
-    series: [tones[tone].ink],
+    series: [tones[tone].bar],
     typography: { fontFamily: fonts.regular, axisLabelSize: type.small.fontSize },
   };
   return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Loaded, QueryList, RowGroup, Screen, Section } from '../../components/common';
+import { QueryList, RowGroup, Screen, Section } from '../../components/common';
 import { CountRow } from '../../components/counts/CountRows';
 import { Handovers } from '../../components/counts/HandoverStatus';
 import { UnitToCount } from '../../components/counts/UnitToCount';
@@ -37,17 +37,16 @@ export function ChooseUnit({ navigation }) {
   const header = (
     <>
       <Handovers />
-      <Loaded compact query={stock}>
-        {() => <Units units={units} />}
-      </Loaded>
+      <Units units={units} />
     </>
   );
   return (
     <Screen scroll={false} title={t('counts.title')} subtitle={ward.name} actions={[report]}>
       <QueryList
-        query={recent}
+        // Until the stock has loaded, the list shows that query's state alone.
+        query={stock.data ? recent : stock}
         header={header}
-        empty={stock.data && !units.length ? empty : undefined}
+        empty={units.length ? undefined : empty}
         headingOf={() => t('counts.recent')}
         renderRow={(count) => <CountRow count={count} />}
       />
