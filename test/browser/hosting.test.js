@@ -6,7 +6,7 @@ import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import axe from 'axe-core';
 import { openBrowser } from '../support/browser.js';
-import { openHospital } from '../support/hospital.js';
+import { GLOVES, openHospital } from '../support/hospital.js';
 import { codeIn } from '../support/signIn.js';
 
 // A proxy in front of the server. Playwright's own offline switch does not reach a service worker.
@@ -97,4 +97,13 @@ test('the bundle is compressed and kept for good, and the page is checked on eac
   assert.match(script.headers.get('cache-control'), /immutable/);
   await script.arrayBuffer();
   assert.equal((await (await fetch(`${url}/application`)).json()).code, 'not_found');
+});
+
+test('a large API response is compressed', async () => {
+  const itemCount = 100;
+  for (let index = 0; index < itemCount; index += 1)
+    await hospital.admin.post('/items', { ...GLOVES, name: `Gloves ${index}`.padEnd(100, 'x') });
+  const { headers, body } = await hospital.admin.send('GET', `/items?limit=${itemCount}`);
+  assert.equal(headers.get('content-encoding'), 'gzip');
+  assert.equal(body.data.length, itemCount);
 });

@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { Download } from '../lib/download.js';
 import { Page } from '../lib/paging.js';
 import { admit, checkCaller } from './admit.js';
+import { compressJson } from './compressJson.js';
 import { checkBodyParsed } from './jsonBody.js';
 
 async function respond(res, result) {
@@ -36,5 +37,10 @@ export function handlersFor(route, signedIn) {
     req.ctx.wardId = await admit(route, req.ctx, request);
     await respond(res, await route.handle(req.ctx, request));
   };
-  return [...(route.roles ? [...signedIn, caller] : []), ...(route.before ?? []), call];
+  return [
+    ...(route.roles ? [...signedIn, caller] : []),
+    ...(route.before ?? []),
+    ...(route.method === 'get' ? [compressJson] : []),
+    call,
+  ];
 }
