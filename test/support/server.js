@@ -64,6 +64,8 @@ export async function startServer({ settings: overrides, log = createLog('error'
   http.on('request', createApp(parts));
 
   async function stop() {
+    // Requests that are still in progress fail once the pool closes, which is not worth logging.
+    log.silent = true;
     http.close();
     http.closeAllConnections();
     await db.close();

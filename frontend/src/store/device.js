@@ -84,8 +84,10 @@ export function createDevice(services) {
 
   function onForeground(active) {
     idleLock.check();
-    if (active && connection.isOnline()) resume();
-    else if (active) connection.check();
+    // Timers stop in the background, where the system may end the process.
+    if (!active) reads.savePending();
+    else if (connection.isOnline()) resume();
+    else connection.check();
   }
 
   function watch() {

@@ -40,7 +40,9 @@ export function createReads(vault) {
   const inOrder = createLane();
   /** What is on disk, by record name: `{ length, data, readAt }`. */
   const stored = new Map();
-  const saveTimers = new Map();
+  /** The query keys of amended reads that are not yet on disk, by record name. */
+  const pendingKeys = new Map();
+  let saveTimer;
 
   function erase(name) {
     stored.delete(name);
@@ -68,14 +70,15 @@ export function createReads(vault) {
       }
     });
 
+  function savePending() {
+    clearTimeout(saveTimer);
+    pendingKeys.forEach((key) => save(key));
+    pendingKeys.clear();
+  }
+
   function scheduleSave(key) {
-    const name = key.join('/');
-    if (saveTimers.has(name)) return;
-    const timer = setTimeout(() => {
-      saveTimers.delete(name);
-      save(key);
-    }, AMEND_SAVE_DELAY_MS);
-    saveTimers.set(name, timer);
+    if (pendingKeys.size === 0) saveTimer = setTimeout(savePending, AMEND_SAVE_DELAY_MS);
+    pendingKeys.set(key.join('/'), key);
   }
 
   async function loadRecord(name) {
@@ -89,6 +92,7 @@ export function createReads(vault) {
 
   return {
     client,
+    savePending,
     kept: (subject, wardId) => client.getQueryData(keptKey(subject, wardId)),
 
     async loadWards() {
@@ -130,8 +134,8 @@ export function createReads(vault) {
     },
 
     stop() {
-      saveTimers.forEach((timer) => clearTimeout(timer));
-      saveTimers.clear();
+      clearTimeout(saveTimer);
+      pendingKeys.clear();
       client.clear();
     },
 
