@@ -83,6 +83,28 @@ test('an entry that explains a dismissed shortage, counted twice, opens no discr
   assert.deepEqual(await openOn(shelf), []);
 });
 
+/** Counts 6 of 8, explains the shortage with a queued dispense of 2, and closes the discrepancy. */
+async function createExplainedCount() {
+  const shelf = await ward.stock(PARACETAMOL, 8);
+  const beforeCount = { queued: true, occurred_at: moment() };
+  await count(shelf, 6);
+  const explanation = await nurse.dispense(dose(shelf, 2, beforeCount));
+  await resolve((await openOn(shelf))[0]);
+  return { shelf, beforeCount, explanation };
+}
+
+test('a further entry dated before a count that is already explained opens a discrepancy', async () => {
+  const { shelf, beforeCount } = await createExplainedCount();
+  await nurse.dispense(dose(shelf, 1, beforeCount));
+  assert.deepEqual(await outstandingOn(shelf), [1]);
+});
+
+test('reversing the entry that explained a closed shortage brings the shortage back', async () => {
+  const { shelf, explanation } = await createExplainedCount();
+  await nurse.operate(`/transactions/${explanation.id}/reverse`, { reason: 'Never taken' });
+  assert.deepEqual(await outstandingOn(shelf), [-2]);
+});
+
 test('reversing the entry behind a difference explains it, and reversing a late arrival brings it back', async () => {
   const reverse = ({ id }) => nurse.operate(`/transactions/${id}/reverse`, { reason: 'Entered by mistake' });
   const shelf = await ward.stock(PARACETAMOL, 8);

@@ -41,12 +41,15 @@ export const findOpenSince = (db, compartmentIds, since) =>
     select * from discrepancies where compartment_id = any(${compartmentIds}) and status = 'resolved' and resolved_at > ${since}
     order by n`);
 
-/** What stands for the first count after `moment` that found a difference: open, or taken into the books. */
+/**
+ * The discrepancy of the first count after `moment` that found a difference and was not dismissed:
+ * it is open, was applied, or was closed because other entries had reduced `outstanding` to 0.
+ */
 export const findFirstCountedAfter = (db, compartmentId, moment) =>
   db.row(sql`
     select * from discrepancies
     where compartment_id = ${compartmentId} and observed_at > ${moment} and kind = any(${COUNTED_KINDS})
-      and difference <> 0 and (status = 'open' or adjusted)
+      and difference <> 0 and (status = 'open' or adjusted or outstanding = 0)
     order by observed_at, n desc limit 1`);
 
 /** One with a compartment is changed only under that compartment's lock, so take that first. */
