@@ -122,9 +122,9 @@ test('bins that each hold several items become storage units, and items are foun
   const { columns, rows } = await commit('stock', file);
   assert.deepEqual([columns.quantity, rows[2].lot, rows[2].expiry], ['Physical QOH', '0898', '2025-12-31']);
   assert.deepEqual(await shelvesOf('RACK1'), [
-    ['1', 'Gauze', 30],
-    ['2', 'Tape', 4],
-    ['3', 'Gliclazide 80mg', 9800],
+    ['A1', 'Gauze', 30],
+    ['A2', 'Tape', 4],
+    ['A3', 'Gliclazide 80mg', 9800],
   ]);
 });
 

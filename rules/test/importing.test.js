@@ -150,3 +150,11 @@ test('opening stock warns of new compartments that have no par level', () => {
   assert.equal(report.notes.length, 1);
   assert.match(report.notes[0].message, /^1 of the new compartments has no par level/);
 });
+
+test('a compartment that the file does not name gets a label that starts with a letter', () => {
+  const { writes } = planOpeningStock({ name: 'Gloves', kind: 'consumable', unit: 'box' }, [
+    ['Item', 'Quantity'],
+    ['Gloves', '12'],
+  ]);
+  assert.equal(writes.compartments[0].label, 'A1');
+});

@@ -17,10 +17,13 @@ function likelyType({ name, compartments }) {
   return supplies ? 'consumables' : 'drug_cabinet';
 }
 
-/** A compartment holds one item, so a second item in bin A1 gets A1-2. With no bin, they are numbered. */
+/**
+ * A compartment holds one item, so a second item in bin A1 gets A1-2. With no bin, labels are A1, A2 and so on:
+ * a bare number beside a dose could be read as its quantity.
+ */
 function freeLabel(unit, wanted = '') {
   for (let number = unit.tried.get(wanted) ?? 1; ; number += 1) {
-    const label = wanted ? [wanted, number].slice(0, number > 1 ? 2 : 1).join('-') : String(number);
+    const label = wanted ? [wanted, number].slice(0, number > 1 ? 2 : 1).join('-') : `A${number}`;
     unit.tried.set(wanted, number);
     if (!unit.compartments.has(foldText(label))) return label;
   }
