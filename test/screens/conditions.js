@@ -1,5 +1,6 @@
 // Simulates what a browser does not do by itself: a failing server, and a phone's font scale.
 /* global CSSStyleSheet, document */
+import { waitUntil } from '../support/waitUntil.js';
 import { isApiRequest } from './viewer.js';
 
 const SERVER_ERROR = {
@@ -15,6 +16,11 @@ const API_HANDLERS = {
 
 const isSessionRequest = (request) => /^\/(auth\/|me$)/.test(new URL(request.url()).pathname);
 
+const hasCachedWard = () =>
+  ['stock', 'patients', 'dispenses'].every((subject) =>
+    Object.keys(localStorage).some((key) => key.includes(`kept/${subject}`)),
+  );
+
 function removeCachedReads() {
   for (const key of Object.keys(localStorage)) if (key.includes('kept/')) localStorage.removeItem(key);
 }
@@ -23,7 +29,7 @@ function removeCachedReads() {
 export async function simulateNetworkState(page, state) {
   const handleRequest = API_HANDLERS[state];
   if (!handleRequest) return;
-  await page.waitForLoadState('networkidle');
+  if (state === 'offline') await waitUntil(() => page.evaluate(hasCachedWard));
   await page.route('**/*', (route) => {
     const request = route.request();
     const isAffected = isApiRequest(request) && (state === 'offline' || !isSessionRequest(request));

@@ -55,6 +55,7 @@ export function createViewer({ browser, records, getContextOptions, onDeviceRead
     const phone = await browser.phone(null, { reducedMotion: 'reduce', ...getContextOptions(login) });
     device = { login, phone, pendingRequests: trackPendingRequests(phone.page) };
     if (login) await signIn(phone, getDemoUser(login));
+    await waitUntilLoaded(device);
     await onDeviceReady?.(phone, login);
     return device;
   }

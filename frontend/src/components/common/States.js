@@ -4,6 +4,7 @@ import { failureText } from '../../utils/failureText';
 import { ActionButton } from './ActionButton';
 import { Disc } from './Disc';
 import { Stack } from './Layout';
+import { Notice } from './Notice';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
@@ -42,19 +43,23 @@ export function Waiting({ label, compact }) {
   );
 }
 
+/** Why a read failed. `compact` is for one section of a screen, where it is a notice. */
 export function Failure({ error, onRetry, busy, compact }) {
   const { t } = useTranslation();
   const offline = error?.reason === 'offline';
-  return (
-    <Message
-      compact={compact}
-      icon={offline ? 'cloud-offline' : 'alert-circle'}
-      tone="warning"
-      title={t(offline ? 'common.failure.offlineTitle' : 'common.failure.title')}
-      message={failureText(error)}
-      action={onRetry && { label: t('common.retry'), icon: 'refresh', kind: 'soft', busy, onPress: onRetry }}
-    />
-  );
+  const icon = offline ? 'cloud-offline' : 'alert-circle';
+  const title = t(offline ? 'common.failure.offlineTitle' : 'common.failure.title');
+  const message = offline ? t('common.failure.offlineMessage') : failureText(error);
+  const retry = onRetry && { label: t('common.retry'), busy, onPress: onRetry };
+  if (compact) {
+    return (
+      <Notice icon={icon} title={title} action={retry}>
+        {message}
+      </Notice>
+    );
+  }
+  const action = retry && { ...retry, icon: 'refresh', kind: 'soft' };
+  return <Message icon={icon} tone="warning" title={title} message={message} action={action} />;
 }
 
 const useStyles = makeStyles(({ space, size }) => ({

@@ -2,7 +2,6 @@ import { ROLES, userSchema } from '@twinlatch/rules';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  ActionButton,
   Choices,
   FormField,
   Labelled,
@@ -15,6 +14,7 @@ import {
   toast,
   useRecordForm,
 } from '../../components/common';
+import { SaveButton } from '../../components/witness/SaveButton';
 import { useLeave } from '../../hooks/navigation';
 import { usePerson, useSavePerson } from '../../hooks/people';
 import { useWard } from '../../hooks/session';
@@ -74,9 +74,8 @@ function PersonForm({ person }) {
       subtitle={person?.name}
       unsaved={unsaved}
       footer={
-        <ActionButton
-          grow
-          icon={person ? undefined : 'paper-plane'}
+        <SaveButton
+          icon={person ? 'checkmark' : 'paper-plane'}
           label={t(person ? 'save' : 'send')}
           busy={busy}
           onPress={submit}

@@ -4,7 +4,6 @@ import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { TimeZoneField } from '../../components/admin/TimeZoneField';
 import {
-  ActionButton,
   FormField,
   NeedsConnection,
   NotLoaded,
@@ -15,6 +14,7 @@ import {
   toast,
   useRecordForm,
 } from '../../components/common';
+import { SaveButton } from '../../components/witness/SaveButton';
 import { useLeave } from '../../hooks/navigation';
 import { useAllWards, useSaveWard } from '../../hooks/wards';
 
@@ -38,7 +38,7 @@ function WardForm({ ward }) {
       title={t(ward ? 'editTitle' : 'newTitle')}
       subtitle={ward?.name}
       unsaved={unsaved}
-      footer={<ActionButton grow label={t(ward ? 'save' : 'create')} busy={busy} onPress={submit} />}
+      footer={<SaveButton label={t(ward ? 'save' : 'create')} busy={busy} onPress={submit} />}
     >
       <NeedsConnection what={t('what')}>
         <Panel gap="lg">

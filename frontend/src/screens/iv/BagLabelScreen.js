@@ -80,7 +80,12 @@ export function BagLabelScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen title={t('iv.label.title')} subtitle={t('iv.label.size')} actions={[share]} footer={footer}>
+    <Screen
+      title={t('iv.label.title')}
+      subtitle={t('iv.label.size')}
+      actions={[query.data && share]}
+      footer={query.data && footer}
+    >
       {Boolean(fresh) && (
         <Notice alert tone="success" title={t('iv.label.registered')}>
           {t('iv.label.registeredAdvice')}
