@@ -11,7 +11,13 @@ export default {
   icon: './assets/icon.png',
   // A browser prefers the second address. With neither, it calls the server that the page came from.
   extra: { apiUrl: process.env.API_URL, webApiUrl: process.env.WEB_API_URL },
-  ios: { bundleIdentifier: APP_ID, buildNumber: '1', supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: '1',
+    supportsTablet: true,
+    // iOS asks before an app contacts a server on the phone's own subnet.
+    infoPlist: { NSLocalNetworkUsageDescription: "Twinlatch connects to your hospital's server." },
+  },
   android: {
     package: APP_ID,
     versionCode: 1,

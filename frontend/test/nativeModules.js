@@ -12,6 +12,8 @@ jest.mock('expo-camera', () => {
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
+
 jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
   preventScreenCaptureAsync: jest.fn(async () => {}),

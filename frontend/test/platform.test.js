@@ -1,11 +1,15 @@
 // Behaviour that exists only on a phone, driven by the events that the native side emits.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { HOUR, SECOND } from '@twinlatch/rules';
+import { addNetworkStateListener } from 'expo-network';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
+import { createRef } from 'react';
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Keyboard, Platform, TextInput } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { toast } from '../src/components/common';
+import { FormScrollView } from '../src/components/common/FormScrollView';
 import { enableCaptureProtection } from '../src/services/captureProtection';
+import { watchNetwork } from '../src/services/network';
 import { openApp, see, seeNo, tap, typePin, wait } from './openApp';
 
 const WRISTBAND_CODE = '0048213';
@@ -86,7 +90,29 @@ test('capture protection that was refused is requested again when the app become
   warn.mockRestore();
 });
 
+test('network events that report no change are ignored', () => {
+  const listener = jest.fn();
+  watchNetwork(listener);
+  const [emitNetworkState] = addNetworkStateListener.mock.lastCall;
+  emitNetworkState({ type: 'WIFI', isConnected: true });
+  emitNetworkState({ type: 'WIFI', isConnected: true });
+  emitNetworkState({ type: 'NONE', isConnected: false });
+  expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
 if (Platform.OS === 'ios') {
+  test('a form scrolls to its focused input when the keyboard covers it', () => {
+    const scrollRef = createRef();
+    render(<FormScrollView ref={scrollRef} testID="form" />);
+    const input = { getBoundingClientRect: () => ({ bottom: 600 }) };
+    const geometry = { scrollTop: 30, contains: () => true, getBoundingClientRect: () => ({ bottom: 400 }) };
+    const scrollView = Object.assign(scrollRef.current, geometry);
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(input);
+
+    fireEvent(screen.getByTestId('form'), 'layout');
+    expect(scrollView.scrollTo).toHaveBeenCalledWith({ y: 278 });
+  });
+
   test('a sheet is covered in the app switcher', async () => {
     await openApp();
     await tap('Enter it');

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLook } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { Column, Inline } from './Layout';
 
 /** The frame of a full screen, with no tie to the navigator: `top`, a body that scrolls with its `hero`, and a `footer`. */
@@ -16,15 +17,10 @@ export function Page({ top, hero, heroTone = 'action', footer, scroll = true, sc
     <View style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }, !footer && clear]}>
       {top}
       {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.fill}
-        >
+        <FormScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.fill}>
           {hero}
           <Column style={[styles.fill, styles.body]}>{children}</Column>
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.page}>{children}</View>
       )}

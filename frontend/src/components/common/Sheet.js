@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme';
 import { ActionButton } from './ActionButton';
+import { FormScrollView } from './FormScrollView';
 import { getTitleVariant } from './Header';
 import { Column, Inline } from './Layout';
 import { Overlay } from './Overlay';
@@ -25,9 +26,9 @@ export function Sheet({ visible, title, onClose, footer, children }) {
             </Text>
             <RoundButton kind="plain" icon="close" label={t('common.close')} onPress={onClose} />
           </Inline>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <FormScrollView tabIndex={0} contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer && (
             <Inline align="stretch" style={styles.footer}>
               {footer}
