@@ -14,6 +14,16 @@ async function choose(drug) {
   await tap(drug);
 }
 
+function dispenseAsColleague({ colleague, paracetamol, patients }, quantity) {
+  return colleague.post('/transactions', {
+    client_id: randomUUID(),
+    type: 'dispense',
+    compartment_id: paracetamol.id,
+    patient_id: patients[0].id,
+    quantity,
+  });
+}
+
 async function dispenseOffline(app) {
   await app.setConnected(false);
   await choose(/Paracetamol/);
@@ -113,17 +123,20 @@ test('a session that cannot be refreshed leads to Sign-in with a message, and it
 });
 
 test("Home's low stock figure follows a colleague's dispense", async () => {
-  const { colleague, paracetamol, patients } = await openApp();
+  const app = await openApp();
   await screen.findByRole('button', { name: 'Low stock: 0' });
-  await colleague.post('/transactions', {
-    client_id: randomUUID(),
-    type: 'dispense',
-    compartment_id: paracetamol.id,
-    patient_id: patients[0].id,
-    quantity: 6,
-  });
+  await dispenseAsColleague(app, 6);
   // The first wait covers the poll, and the second the refetch that it schedules.
   await wait(5 * SECOND);
   await wait(10 * SECOND);
   expect(screen.getByRole('button', { name: 'Low stock: 1' })).toBeOnTheScreen();
+});
+
+test("an open dispense form shows a colleague's dose of the same item", async () => {
+  const app = await openApp();
+  await choose(/Paracetamol/);
+  await see('Not dispensed for this patient before');
+  await dispenseAsColleague(app, 1);
+  await wait(11 * SECOND);
+  await see('by Jonas Berg');
 });

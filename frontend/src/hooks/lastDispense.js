@@ -2,6 +2,7 @@ import { sumOfDoses, totalQuantity } from '@twinlatch/rules';
 import { useRead } from './api';
 import { useOnline } from './connection';
 import { useRecentDispenses } from './dispenses';
+import { useListPolling } from './polling';
 
 function asLastDispense(dispense) {
   const rows = dispense.entries.filter((row) => row.type === 'dispense');
@@ -14,7 +15,7 @@ export function useLastDispense(patientId, itemId) {
   const query = useRead(
     `/patients/${patientId}/last-dispense`,
     { item_id: itemId },
-    { staleTime: 0, gcTime: 0 },
+    { staleTime: 0, gcTime: 0, ...useListPolling() },
   );
   // The kept list is only the fallback for `query`, so it is not fetched again.
   const kept = useRecentDispenses({ refetchOnMount: false }).data?.find(

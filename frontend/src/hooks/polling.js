@@ -3,5 +3,5 @@ import { useInFront } from './navigation';
 
 const LIST_POLL_INTERVAL_MS = 10 * SECOND;
 
-/** Query options for a list that colleagues also work through. It is polled only while its screen is in front. */
+/** Query options for records that colleagues also change. They are polled only while their screen is in front. */
 export const useListPolling = () => ({ refetchInterval: useInFront() && LIST_POLL_INTERVAL_MS });
