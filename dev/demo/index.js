@@ -51,8 +51,16 @@ async function openHospital(server, { day }) {
 /**
  * Fills an empty, migrated database. Every file in stories/ exports `plan(demo)`, which puts that
  * feature's steps on the timeline; the steps of all of them are then played in the order of their times.
+ * `excludedStories` lists the file names of stories to skip.
  */
-export async function loadDemo({ db, settings, log, now = new Date(), timeZone = localTimeZone() }) {
+export async function loadDemo({
+  db,
+  settings,
+  log,
+  now = new Date(),
+  timeZone = localTimeZone(),
+  excludedStories = [],
+}) {
   log.info('Making the demo hospital, with five weeks of history.');
   const timeline = createTimeline(now, timeZone);
   const parts = {
@@ -69,7 +77,7 @@ export async function loadDemo({ db, settings, log, now = new Date(), timeZone =
     const server = { db, url, timeZone, clock: timeline.calendar.now, newContext: createContexts(parts) };
     const hospital = await openHospital(server, timeline.calendar);
     for (const file of readdirSync(STORIES).sort()) {
-      if (!file.endsWith('.js')) continue;
+      if (!file.endsWith('.js') || excludedStories.includes(file)) continue;
       const { plan } = await import(new URL(file, STORIES));
       await plan({ ...hospital, ...timeline.calendar, random: seededRandom(file) });
     }

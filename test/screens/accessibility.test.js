@@ -12,7 +12,9 @@ import { VIEWS } from './views.js';
 const VIEWPORT = { width: 320, height: 568 };
 
 const server = await startServer();
-const [browser] = await Promise.all([openBrowser(server), loadDemo(server)]);
+// The daily rounds take most of the demo's load time, and only make lists longer.
+await loadDemo({ ...server, excludedStories: ['rounds.js'] });
+const browser = await openBrowser(server);
 after(() => server.stop());
 const records = await findDemoRecords(server);
 // The pharmacist's views cover the viewfinder, and the nurse's cover the notice that replaces it.

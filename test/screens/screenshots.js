@@ -25,6 +25,7 @@ const OPTIONS = {
   'font-scale': { type: 'string', default: '1' },
   'long-names': { type: 'boolean', default: false },
   'full-page': { type: 'boolean', default: false },
+  'pixel-ratio': { type: 'string', default: '1' },
   output: { type: 'string', default: 'screenshots' },
 };
 
@@ -44,6 +45,7 @@ function parseOptions() {
     fontScale: Number(values['font-scale']),
     longNames: values['long-names'],
     fullPage: values['full-page'],
+    pixelRatio: Number(values['pixel-ratio']),
     outputDirectory: values.output,
   };
   if (!STATES.includes(options.state)) throw new Error(`--state must be one of: ${STATES.join(', ')}`);
@@ -52,6 +54,7 @@ function parseOptions() {
   if (!options.widths.every((width) => Number.isInteger(width) && width > 0))
     throw new Error('--width must be a list of widths in pixels, such as 320,390');
   if (!(options.fontScale > 0)) throw new Error('--font-scale must be a positive number, such as 1.5');
+  if (!(options.pixelRatio > 0)) throw new Error('--pixel-ratio must be a positive number, such as 2');
   if (options.views.length === 0)
     throw new Error(`No view matches --filter "${values.filter}" with --state ${options.state}`);
   return options;
@@ -108,7 +111,7 @@ async function saveViews(server, browser, options) {
   const openView = createViewer({
     browser,
     records: await loadRecords(server, options),
-    getContextOptions: () => ({ isMobile: true }),
+    getContextOptions: () => ({ isMobile: true, deviceScaleFactor: options.pixelRatio }),
     waitForData: options.state !== 'loading',
     async onDeviceReady(phone, login) {
       await simulateFontScale(phone.page, options.fontScale);

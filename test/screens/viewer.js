@@ -4,17 +4,24 @@ import { WARD_NAMES } from '../../dev/demo/people.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { getDemoUser } from './records.js';
 
+// A flow goes back one step for each attempt to leave it, and then asks about unsaved input.
+const MAX_NAVIGATION_ATTEMPTS = 4;
+
 /**
  * Runs in the page. Hands `url` to the navigator as a history event, which replaces every mounted screen.
- * Returns false if the app is not loaded, or if the previous screen stays because it guards unsaved input.
+ * Returns false if the app is not loaded, or if the previous screen is still mounted after `maxAttempts`.
  */
-async function navigateInApp(url) {
+async function navigateInApp({ url, maxAttempts }) {
+  const waitForRender = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
   const previousTitle = document.querySelector('h1');
-  if (!previousTitle) return false;
-  history.replaceState(null, '', url);
-  dispatchEvent(new PopStateEvent('popstate'));
-  await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-  return !previousTitle.isConnected;
+  for (let attempt = 0; previousTitle?.isConnected && attempt < maxAttempts; attempt += 1) {
+    history.replaceState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await waitForRender();
+    document.querySelector('button[aria-label=Leave]')?.click();
+    await waitForRender();
+  }
+  return previousTitle?.isConnected === false;
 }
 
 export const waitForPaint = (page) =>
@@ -79,7 +86,8 @@ export function createViewer({ browser, records, getContextOptions, onDeviceRead
 
     // `visit` makes each address new, since the navigator ignores the address that it already shows.
     const address = `${path}?${new URLSearchParams({ ...(await params?.(records)), visit: name })}`;
-    const navigated = waitForData && (await page.evaluate(navigateInApp, `/app/${address}`));
+    const target = { url: `/app/${address}`, maxAttempts: MAX_NAVIGATION_ATTEMPTS };
+    const navigated = waitForData && (await page.evaluate(navigateInApp, target));
     if (!navigated) await phone.open(address);
     await waitUntilLoaded(device);
     if (!new URL(page.url()).pathname.endsWith(`/${path}`))
