@@ -113,3 +113,12 @@ test('a lot reported missing can be neither moved away nor added to', async () =
   await assert.rejects(transfer([move(shelf, drawer, 1)]), { code: 'lot_missing' });
   await assert.rejects(transfer([move(drawer, shelf, 1)]), { code: 'lot_missing' });
 });
+
+test('a lot reported damaged cannot be added to after its packs were wasted', async () => {
+  const early = { lot: 'A', expiry: ward.day(100), quantity: 2 };
+  const [shelf, drawer] = await twoPlaces(PARACETAMOL, [early, { lot: 'B', quantity: 5 }], [early]);
+  const skippingA = { lot: 'B', skip_reason: 'damaged' };
+  await nurse.dispense({ compartment_id: shelf.id, patient_id: ward.patient.id, quantity: 1, ...skippingA });
+  await nurse.waste({ stock_lot_id: shelf.lots[0].id, quantity: 2 });
+  await assert.rejects(transfer([move(drawer, shelf, 1)]), { code: 'lot_missing' });
+});

@@ -50,6 +50,13 @@ export const findStockLots = (db, ids) =>
 
 export const findStockLot = async (db, id) => (await findStockLots(db, [id]))[0];
 
+/** Lots with an open missing or damaged report and no stock left. A compartment's `lots` omits them. */
+export const findEmptyReportedLots = (db, compartmentIds) =>
+  db.rows(sql`
+    select s.id, s.compartment_id, s.quantity, l.lot, l.expiry, true as missing
+    from discrepancies d join stock_lots s on s.id = d.stock_lot_id join lots l on l.id = s.lot_id
+    where d.compartment_id = any(${compartmentIds}) and d.status = 'open' and d.kind = 'skipped_lot' and not s.stocked`);
+
 /** The last two lots, by expiry, that a compartment has held of its item: enough to tell one from several. */
 export const findFormerStockLots = (db, compartment) =>
   db.rows(sql`

@@ -1,6 +1,6 @@
 import { notFound, planTransfer } from '@twinlatch/rules';
 import { lockShelves, post, shelveLots } from '../ledger/index.js';
-import { findStockLots } from '../models/lots.js';
+import { findEmptyReportedLots, findStockLots } from '../models/lots.js';
 import { runOperation } from './operations.js';
 import { getOperation } from './transactions.js';
 
@@ -20,9 +20,21 @@ async function lockMoves(op, lines) {
   return lines.map((line, index) => ({ ...line, from: ends[2 * index], to: ends[2 * index + 1] }));
 }
 
+/** A report also blocks packs that arrive after its lot was emptied, so the plan must see those lots. */
+async function addEmptyReportedLots(db, moves) {
+  const reportedLots = await findEmptyReportedLots(
+    db,
+    moves.map(({ to }) => to.id),
+  );
+  return moves.map(({ to, ...move }) => {
+    const lots = [...to.lots, ...reportedLots.filter((lot) => lot.compartment_id === to.id)];
+    return { ...move, to: { ...to, lots } };
+  });
+}
+
 async function transfer(op, { lines, reason }) {
   const locked = await lockMoves(op, lines);
-  const moves = planTransfer(locked, locked[0].from.today);
+  const moves = planTransfer(await addEmptyReportedLots(op.db, locked), locked[0].from.today);
   const arrivedIds = await shelveLots(
     op,
     moves.map(({ to, lot }) => ({ shelf: to, lot: lot.lot, expiry: lot.expiry })),
