@@ -1,4 +1,5 @@
 // Checks that concurrent results are linearizable: that the model gives the same results in some serial order.
+import { isDeepStrictEqual } from 'node:util';
 import { isManager } from './actions/choices.js';
 import { sumBy } from './amounts.js';
 import { appendEvent, selectCodes } from './model.js';
@@ -7,7 +8,13 @@ import { getWitnessRefusals } from './witnesses.js';
 const hasFields = (row, fields) => Object.entries(fields).every(([name, value]) => row[name] === value);
 
 function getVerdict(history, result) {
-  const verdict = { lines: [], rowFields: {}, toleratedRefusals: [], ...result.predict(history) };
+  const verdict = {
+    lines: [],
+    rowFields: {},
+    skippedLotIds: [],
+    toleratedRefusals: [],
+    ...result.predict(history),
+  };
   const commonRefusals = selectCodes({
     role_not_allowed: result.isForManagers && !isManager(result.actor),
     client_id_closed: result.settlement?.saved === false,
@@ -27,7 +34,9 @@ function matchesLine(rows, { where, delta, amount }) {
   return hasAmount && sumBy(matching, (row) => row.delta) === delta;
 }
 
-function matchesVerdict(rows, { refusals, lines, rowFields }) {
+function matchesVerdict({ rows, skippedLotIds }, verdict) {
+  const { refusals, lines, rowFields } = verdict;
+  if (!isDeepStrictEqual(new Set(skippedLotIds), new Set(verdict.skippedLotIds))) return false;
   const isPredicted = (row) => hasFields(row, rowFields) && lines.some(({ where }) => hasFields(row, where));
   return refusals.length === 0 && rows.every(isPredicted) && lines.every((line) => matchesLine(rows, line));
 }
@@ -52,9 +61,8 @@ function searchOrders(history, results) {
   for (const result of remaining.filter(({ refusalCode }) => !refusalCode)) {
     const others = remaining.filter((other) => other !== result);
     if (others.some((other) => isPrecededBy(result, other))) continue;
-    const verdict = getVerdict(history, result);
-    if (!matchesVerdict(result.rows, verdict)) continue;
-    const finalHistory = searchOrders(appendEvent(history, { ...result, ...verdict.eventFields }), others);
+    if (!matchesVerdict(result, getVerdict(history, result))) continue;
+    const finalHistory = searchOrders(appendEvent(history, result), others);
     if (finalHistory) return finalHistory;
   }
   return null;
@@ -63,7 +71,7 @@ function searchOrders(history, results) {
 function describeResult(history, result) {
   const { kind, actor, path, body, witness, refusalCode, rows } = result;
   const verdict = getVerdict(history, result);
-  const agrees = refusalCode ? isJustifiedRefusal(history, result) : matchesVerdict(rows, verdict);
+  const agrees = refusalCode ? isJustifiedRefusal(history, result) : matchesVerdict(result, verdict);
   const written = rows.map(({ seq, type, stock_lot_id, delta, amount }) => ({
     seq,
     type,

@@ -38,7 +38,7 @@ export const isHeld = (history, lot) => findActiveHolds(history).some((hold) => 
 
 /** A lot that a dispense skipped stays blocked until the discrepancy of each such dispense is resolved. */
 export function isReportedMissing(history, lot) {
-  const reports = history.events.filter((event) => event.skippedLots?.includes(lot));
+  const reports = history.events.filter((event) => event.skippedLotIds.includes(lot.id));
   const resolutions = history.events.filter((event) => event.unblockedLotId === lot.id);
   return reports.length > resolutions.length;
 }

@@ -21,3 +21,7 @@ export const readOpenDiscrepancies = (db, ward) =>
   db.rows(sql`
     select id, kind, compartment_id, stock_lot_id, operation_id, outstanding, details
     from discrepancies where ward_id = ${ward.id} and status = 'open' order by n`);
+
+export const readSkippedLots = (db, operationIds) =>
+  db.rows(sql`
+    select operation_id, stock_lot_id from discrepancies where operation_id = any(${operationIds}) and kind = 'skipped_lot'`);

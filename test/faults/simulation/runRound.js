@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { generateAction } from './actions/index.js';
 import { linearizeResults } from './linearize.js';
 import { appendEvent } from './model.js';
-import { readLedgerRows, readOpenDiscrepancies } from './records.js';
+import { readLedgerRows, readOpenDiscrepancies, readSkippedLots } from './records.js';
 import { sendAction } from './sendAction.js';
 
 const MAX_CONCURRENT_ACTIONS = 6;
@@ -53,8 +53,13 @@ export async function runRound(cluster, { random, ward, history }) {
   const answered = await Promise.all(actions.map((action) => sendAction(cluster, action)));
 
   const newRows = await readLedgerRows(db, ward, Math.max(...history.rows.map((row) => row.n)));
+  const skippedLots = await readSkippedLots(
+    db,
+    actions.map(({ id }) => id),
+  );
   const results = answered.map((result) => ({
     ...result,
+    skippedLotIds: skippedLots.filter((lot) => lot.operation_id === result.id).map((lot) => lot.stock_lot_id),
     rows: newRows.filter((row) => row.client_id === result.id),
   }));
   const attributedRows = results.flatMap((result) => result.rows);

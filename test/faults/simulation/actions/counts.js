@@ -59,6 +59,8 @@ export function generateResolution({ random, ward, openDiscrepancies }) {
     path: `/discrepancies/${discrepancy.id}/resolve`,
     body: { note: 'Checked', adjust, stock_lot_id: lot.id, outstanding: discrepancy.outstanding },
     targetId: discrepancy.id,
+    unblockedLotId: discrepancy.kind === 'skipped_lot' ? discrepancy.stock_lot_id : null,
+    settledDisputeId: discrepancy.kind === 'disputed' ? discrepancy.operation_id : null,
     isForManagers: true,
     signing: getOutgoingSigning(compartment.item),
     predict: (history) => ({
@@ -67,10 +69,6 @@ export function generateResolution({ random, ward, openDiscrepancies }) {
       toleratedRefusals: ['discrepancy_changed'],
       lines: adjust ? predictAdjustment(history, { discrepancy, compartment, lot }) : [],
       rowFields: { compartment_id: compartment.id },
-      eventFields: {
-        unblockedLotId: discrepancy.kind === 'skipped_lot' ? discrepancy.stock_lot_id : null,
-        settledDisputeId: discrepancy.kind === 'disputed' ? discrepancy.operation_id : null,
-      },
     }),
   };
 }

@@ -37,7 +37,7 @@ function predictDispense(history, { compartment, body, dose, scannedLot }) {
     }),
     lines,
     rowFields: { patient_id: body.patient_id },
-    eventFields: { skippedLots: body.skip_reason ? earlierLots : [] },
+    skippedLotIds: body.skip_reason ? earlierLots.map(({ id }) => id) : [],
   };
 }
 

@@ -9,6 +9,7 @@
 // A verdict has `refusals`, the codes that apply. If there are none, the server must accept the action, unless
 // it answers with one of `toleratedRefusals`. It must then write rows that add up to `lines` and all have
 // `rowFields`. A line is `{ where, delta, amount? }`: the totals of the rows whose fields equal `where`.
+// It must also open a discrepancy for each of `skippedLotIds`.
 import { randomUUID } from 'node:crypto';
 import { chooseWitness } from '../witnesses.js';
 import { generateBagRegistration } from './bagRegistration.js';
