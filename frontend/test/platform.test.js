@@ -4,12 +4,21 @@ import { HOUR, SECOND } from '@twinlatch/rules';
 import { addNetworkStateListener } from 'expo-network';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { createRef } from 'react';
-import { AccessibilityInfo, AppState, DeviceEventEmitter, Keyboard, Platform, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  DeviceEventEmitter,
+  Keyboard,
+  Platform,
+  Pressable,
+  TextInput,
+} from 'react-native';
 import Toast from 'react-native-toast-message';
 import { toast } from '../src/components/common';
 import { FormScrollView } from '../src/components/common/FormScrollView';
 import { enableCaptureProtection } from '../src/services/captureProtection';
 import { watchNetwork } from '../src/services/network';
+import { findNativeProblems } from './nativeProblems';
 import { openApp, see, seeNo, tap, typePin, wait } from './openApp';
 
 const WRISTBAND_CODE = '0048213';
@@ -98,6 +107,19 @@ test('network events that report no change are ignored', () => {
   emitNetworkState({ type: 'WIFI', isConnected: true });
   emitNetworkState({ type: 'NONE', isConnected: false });
   expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
+test('findNativeProblems reports text outside a Text, and a nested button', () => {
+  render(
+    <Pressable>
+      {0}
+      <Pressable aria-label="Take one" />
+    </Pressable>,
+  );
+  expect(findNativeProblems(screen.toJSON())).toEqual([
+    '"0" is outside a <Text>',
+    '"Take one" is inside an accessible element, where VoiceOver cannot reach it',
+  ]);
 });
 
 if (Platform.OS === 'ios') {
