@@ -86,7 +86,6 @@ test('acceptance check 3: dispensing 2 shows 8, and the entry names patient and 
   await phone.tap('Admit a patient');
   await fillIn({ 'Full name': 'Elena Horvat', 'Birth date': '14/3/58', MRN: '0048213' });
   await phone.tap('Admit');
-  await phone.tap('Elena Horvat');
   await phone.tap('Paracetamol');
   await phone.tap('More: Quantity');
   await phone.tap('Dispense');
