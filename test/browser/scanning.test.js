@@ -66,7 +66,7 @@ test('an ordinary dispense is 2 scans and 2 taps, and a further item 1 scan and 
 test('a restricted dispense is 2 scans, 3 taps, the count and the PIN', async () => {
   await scanWristbandFromHome();
   await browser.showCamera(printedPack(GTINS.morphine, 'LOT1', 400));
-  await phone.see('Not to be confused with Morphine 10 mg/5 mL');
+  await phone.see('Do not confuse with Morphine 10 mg/5 mL');
   await phone.fill('Count A2', '12');
   await phone.tap('Continue to witness');
   await phone.choose('Jonas Berg');
