@@ -10,7 +10,8 @@ async function loadDemoInto(database) {
   const log = createLog('error');
   const db = openDatabase({ connectionString: database.url }, log);
   const settings = { ...SECRETS, publicUrl: 'http://127.0.0.1', appOrigins: [] };
-  await loadDemo({ db, log, settings }).finally(() => db.close());
+  // The routine rounds take most of the load time, and no view needs them.
+  await loadDemo({ db, log, settings, excludedStories: ['rounds.js'] }).finally(() => db.close());
 }
 
 /** Starts `serverCount` servers, each on its own copy of the demo hospital. The demo is loaded only once. */
