@@ -107,3 +107,12 @@ test("a unit's labels come 21 to a page, or one alone, and never for another uni
     status: 404,
   });
 });
+
+test('a lot can be read by its id', async () => {
+  const compartment = await ward.stock(PARACETAMOL, 7);
+  const lot = await ward.nurse.get(`/lots/${compartment.lots[0].id}`);
+  assert.deepEqual(
+    [lot.compartment_id, lot.lot, lot.expiry, lot.quantity],
+    [compartment.id, 'LOT1', ward.day(400), 7],
+  );
+});

@@ -6,7 +6,7 @@ import {
   MANAGERS,
 } from '@twinlatch/rules';
 import { mendLot } from '../services/lotMending.js';
-import { getCompartment } from '../services/stock.js';
+import { getCompartment, getStockLot } from '../services/stock.js';
 import { changeCompartment, createCompartment } from '../services/storage.js';
 import { route, wardOf } from './declare.js';
 
@@ -23,6 +23,9 @@ export const compartmentRoutes = [
     '/compartments/:id',
     { roles: MANAGERS, ward: wardOf('compartment'), body: compartmentChangeSchema },
     (ctx, { params, body }) => changeCompartment(ctx, params.id, body),
+  ),
+  route.get('/lots/:id', { roles: EVERYONE, ward: wardOf('lot') }, (ctx, { params }) =>
+    getStockLot(ctx, params.id),
   ),
   route.patch(
     '/lots/:id',

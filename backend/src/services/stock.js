@@ -1,6 +1,7 @@
 import { lockState, sortLots } from '@twinlatch/rules';
 import { groupBy } from '../lib/tidy.js';
 import { findCompartment, findUnitCompartments, findWardCompartments } from '../models/compartments.js';
+import { findStockLot } from '../models/lots.js';
 import { findUnit, findUnits } from '../models/units.js';
 
 // Numeric, so that A2 comes before A10.
@@ -31,3 +32,5 @@ export async function getWardStock({ db, wardId, now }) {
 }
 
 export const getCompartment = async ({ db }, id) => presentCompartment(await findCompartment(db, id));
+
+export const getStockLot = ({ db }, id) => findStockLot(db, id);

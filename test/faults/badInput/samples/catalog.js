@@ -64,6 +64,7 @@ export async function createCatalogSamples({ ward, paracetamol }) {
       id: emptyCompartment.id,
       body: { ...createCompartmentFields(), archived: false },
     }),
+    'GET /lots/:id': async () => ({ id: (await ward.stock(PARACETAMOL)).lots[0].id }),
     'PATCH /lots/:id': async () => ({
       id: (await ward.stock(PARACETAMOL)).lots[0].id,
       body: { lot: 'LOT2', expiry: ward.day(300), reason: 'Mistyped' },
