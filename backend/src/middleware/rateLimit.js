@@ -1,7 +1,7 @@
 import { MINUTE, Refusal } from '@twinlatch/rules';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
-export const tooManyRequests = () =>
+const tooManyRequests = () =>
   new Refusal('too_many_requests', 'Too many requests. Wait a minute and try again.', { status: 429 });
 
 const limitEach = (keyGenerator, limit) =>

@@ -23,7 +23,7 @@ export const findEventDetails = async (db, action, subjectId) =>
   (await db.row(sql`select details from audit_events where subject_id = ${subjectId} and action = ${action}`))
     ?.details;
 
-export const EVENT = sql`
+const EVENT = sql`
   e.n as id, e.action, e.actor_id, ${nameOf('e.actor_id')} as actor_name, e.subject_type, e.subject_id, e.details, e.created_at,
   case e.subject_type when 'user' then ${nameOf('e.subject_id')} end as subject_name,
   case when e.subject_type in ('item', 'lot', 'register') then ${itemOf(`coalesce((e.details->>'item_id')::uuid, e.subject_id)`)} end as item`;

@@ -2,7 +2,7 @@
 import { REMOVED_USER, searchWords } from '@twinlatch/rules';
 import sql, { empty, join, raw } from 'sql-template-tag';
 
-export { join, raw, sql };
+export { raw, sql };
 
 /** A fragment that is left out unless `condition` holds. */
 export const when = (condition, fragment) => (condition ? fragment : empty);

@@ -1,7 +1,7 @@
 import { itemOf, patientOf, raw, sql } from './sql.js';
 
 /** A stored statement with the item, patient and compartment of each line filled in, ready to be read. */
-export const readable = (statement) => sql`(
+const readable = (statement) => sql`(
   select coalesce(jsonb_agg(line || jsonb_build_object(
     'item', ${itemOf(`(line->>'item_id')::uuid`)},
     'patient', ${patientOf(`(line->>'patient_id')::uuid`)},
