@@ -16,6 +16,7 @@ import { waitUntil } from '../support/waitUntil.js';
 import { startDatabaseProxy } from './cluster/databaseProxy.js';
 
 const UNAVAILABLE = { status: 503, code: 'unavailable' };
+const DIVISION_BY_ZERO = '22012';
 const SILENT_LOG = { error() {}, warn() {}, info() {} };
 
 const hospital = await openHospital();
@@ -123,6 +124,15 @@ describe('database outages', { concurrency: true }, () => {
     await assert.rejects(nurse.dispense(dose), UNAVAILABLE);
     await lock.release();
     assert.equal(await getBalance(), 10);
+  });
+
+  test('a transaction fails with the error that aborted it, not that of a later statement', async () => {
+    async function runPipelined(db) {
+      const statements = [sql`select 1 / 0`, sql`select 1`];
+      const [, later] = await Promise.allSettled(statements.map((statement) => db.rows(statement)));
+      throw later.reason;
+    }
+    await assert.rejects(hospital.db.transaction(runPipelined), { code: DIVISION_BY_ZERO });
   });
 
   test('the transaction of an import outlasts the idle timeout while its file is planned', async () => {
