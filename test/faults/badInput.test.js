@@ -11,7 +11,7 @@ import { toFieldPairs } from './badInput/sendRequest.js';
 import { installWriteLog } from './badInput/writeLog.js';
 
 // npm test sends a seeded subset of the mutations. npm run test:faults passes --all.
-const MUTATION_FRACTION = process.argv.includes('--all') ? 1 : 0.3;
+const MUTATION_FRACTION = process.argv.includes('--all') ? 1 : 0.2;
 
 const hospital = await openHospital();
 const samples = await createSamples(hospital);
