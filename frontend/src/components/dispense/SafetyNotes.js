@@ -1,14 +1,17 @@
 import { formatDose, formatQuantity, itemTitle, lookAlikes } from '@twinlatch/rules';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/clock';
 import { useLastDispense } from '../../hooks/lastDispense';
 import { useStock } from '../../hooks/stock';
 import { useTimeText } from '../../hooks/timeText';
 import { Notice } from '../common';
 
-export function LastDispenseNote({ patient, item }) {
+export const LastDispenseNote = memo(function LastDispenseNote({ patient, item }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'dispense.last' });
   const { ago } = useTimeText();
+  // Keeps the age of the last dose current while the form stays open.
+  useNow();
   const { last, checked, failed } = useLastDispense(patient.id, item.id);
   if (!last) {
     if (failed)
@@ -26,9 +29,9 @@ export function LastDispenseNote({ patient, item }) {
       {failed ? t('maybeMore', { last: words }) : words}
     </Notice>
   );
-}
+});
 
-export function LookAlikeNote({ item }) {
+export const LookAlikeNote = memo(function LookAlikeNote({ item }) {
   const { t } = useTranslation();
   const compartments = useStock({ refetchOnMount: false }).data?.compartments;
   const names = useMemo(() => {
@@ -41,4 +44,4 @@ export function LookAlikeNote({ item }) {
   return names.length ? (
     <Notice icon="eye">{t('dispense.lookAlike', { names: names.join(', ') })}</Notice>
   ) : null;
-}
+});

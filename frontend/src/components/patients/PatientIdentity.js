@@ -1,5 +1,5 @@
 import { formatDay, namesakeIds, notesAnAllergy } from '@twinlatch/rules';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePatients } from '../../hooks/patients';
 import { dotted, initialsOf } from '../../utils/wording';
@@ -61,7 +61,7 @@ export function PatientRow({ patient, namesake, pills, ...row }) {
 }
 
 /** A patient wherever one is confirmed. */
-export function PatientPanel({ patient, trailing }) {
+export const PatientPanel = memo(function PatientPanel({ patient, trailing }) {
   const { t } = useTranslation();
   const namesake = useNamesakes().has(patient.id);
   return (
@@ -82,4 +82,4 @@ export function PatientPanel({ patient, trailing }) {
       <AllergyNote patient={patient} />
     </Panel>
   );
-}
+});

@@ -78,7 +78,7 @@ export function useSaving({ onSaved, onRefused }) {
     // An identical unwitnessed call is retried under its client_id. A preview would treat it as a second operation.
     const isPlainRetry =
       !call.witnessed && JSON.stringify(call.body) === JSON.stringify(unansweredCall.current?.body);
-    if (!isPlainRetry && (await recoverUnansweredCall())) return;
+    if (unansweredCall.current && !isPlainRetry && (await recoverUnansweredCall())) return;
     await (call.witnessed ? openStep({ ...call, queueable: false }) : sendAlone(call));
   }
 
