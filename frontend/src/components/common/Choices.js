@@ -56,7 +56,7 @@ export function Choices({ label, unlabelled, options, value, onChange, multiple,
 }
 
 const useStyles = makeStyles(({ isNarrow, colors, tones, space, radius, size }) => ({
-  chips: { columnGap: space.sm },
+  chips: { columnGap: isNarrow ? space.xs : space.sm },
   target: { minHeight: size.touch, minWidth: size.touch, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minHeight: size.chip,

@@ -20,7 +20,7 @@ const Tile = memo(function Tile({ screen, icon, tone, count }) {
       gap="sm"
       label={`${label}: ${count ?? t('home.notKnown')}`}
       onPress={() => navigation.navigate(screen)}
-      style={styles.tile}
+      style={[styles.tile, { minWidth: PADDING_WIDTH + LONGEST_WORD_WIDTH * fontScale }]}
     >
       {width / fontScale >= LEAST_WIDTH_FOR_DISCS && <Disc icon={icon} tone={count ? tone : 'neutral'} />}
       <Stack grow gap="none">

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryList, RowGroup, Screen, Section } from '../../components/common';
+import { NotLoaded, QueryList, RowGroup, Screen, Section } from '../../components/common';
 import { CountRow } from '../../components/counts/CountRows';
 import { Handovers } from '../../components/counts/HandoverStatus';
 import { UnitToCount } from '../../components/counts/UnitToCount';
@@ -43,8 +43,17 @@ export function ChooseUnit({ navigation }) {
   return (
     <Screen scroll={false} title={t('counts.title')} subtitle={ward.name} actions={[report]}>
       <QueryList
-        // Until the stock has loaded, the list shows that query's state alone.
-        query={stock.data ? recent : stock}
+        // Counting needs only the stock, so a failed read of the recent counts stays within its own section.
+        query={stock.data && recent.data ? recent : stock}
+        rows={stock.data && recent.data ? recent.data : []}
+        footer={
+          units.length > 0 &&
+          !recent.data && (
+            <Section title={t('counts.recent')}>
+              <NotLoaded compact query={recent} />
+            </Section>
+          )
+        }
         header={header}
         empty={units.length ? undefined : empty}
         headingOf={() => t('counts.recent')}
