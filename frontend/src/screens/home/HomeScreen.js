@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isAdmin, isManager } from '@twinlatch/rules';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
@@ -24,6 +24,25 @@ import { useHome } from '../../hooks/home';
 import { useSessionActions, useUser, useWard } from '../../hooks/session';
 import { useShownStock } from '../../hooks/storage';
 
+// Memoized, because Home renders again during every dispense while it is covered.
+const Shortcuts = memo(function Shortcuts() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = (screen) => () => navigation.navigate(screen);
+  return (
+    <>
+      <ActionTiles
+        actions={[
+          { icon: 'arrow-undo', label: t('home.returnWaste'), onPress: open('ReturnWaste') },
+          { icon: 'water', label: t('home.startIv'), onPress: open('Administer') },
+          { icon: 'clipboard', label: t('home.count'), onPress: open('Count') },
+        ]}
+      />
+      <Handovers overdue={false} />
+    </>
+  );
+});
+
 function WardAtAGlance() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,14 +60,7 @@ function WardAtAGlance() {
       {home.data && <Banners home={home.data} />}
       {!home.data && home.isError && <Notice tone="warning">{t('home.notLoaded')}</Notice>}
       <CountTiles home={home.data} compartments={stock?.compartments} />
-      <ActionTiles
-        actions={[
-          { icon: 'arrow-undo', label: t('home.returnWaste'), onPress: open('ReturnWaste') },
-          { icon: 'water', label: t('home.startIv'), onPress: open('Administer') },
-          { icon: 'clipboard', label: t('home.count'), onPress: open('Count') },
-        ]}
-      />
-      <Handovers overdue={false} />
+      <Shortcuts />
       <Section title={t('home.recent')} action={{ label: t('common.viewAll'), onPress: open('Activity') }}>
         <LatestEntries query={latest} />
       </Section>
