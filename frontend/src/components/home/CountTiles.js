@@ -8,6 +8,9 @@ import { makeStyles } from '../../theme';
 import { Disc, Inline, Panel, Stack, Text } from '../common';
 
 const LEAST_WIDTH_FOR_DISCS = 375;
+// In points: a tile's padding and border, and "Discrepancies" at the default text size.
+const PADDING_WIDTH = 26;
+const LONGEST_WORD_WIDTH = 90;
 
 const Tile = memo(function Tile({ screen, icon, tone, count }) {
   const { t } = useTranslation();
