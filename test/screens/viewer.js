@@ -56,14 +56,21 @@ async function signIn(phone, user) {
 export function createViewer({ browser, records, getContextOptions, onDeviceReady, waitForData = true }) {
   let device;
 
-  async function getDevice(login) {
-    if (device?.login === login) return device;
-    await device?.phone.page.context().close();
-    const phone = await browser.phone(null, { reducedMotion: 'reduce', ...getContextOptions(login) });
-    device = { login, phone, pendingRequests: trackPendingRequests(phone.page) };
+  async function prepareDevice({ login, phone }) {
     if (login) await signIn(phone, getDemoUser(login));
     await waitUntilLoaded(device);
     await onDeviceReady?.(phone, login);
+  }
+
+  /** A failed sign-in is not repeated, so that the user's other views fail at once instead of timing out. */
+  async function getDevice(login) {
+    if (device?.login !== login) {
+      await device?.phone.page.context().close();
+      const phone = await browser.phone(null, { reducedMotion: 'reduce', ...getContextOptions(login) });
+      device = { login, phone, pendingRequests: trackPendingRequests(phone.page) };
+      device.ready = prepareDevice(device);
+    }
+    await device.ready;
     return device;
   }
 
