@@ -9,7 +9,8 @@ import { createViewer } from './viewer.js';
 import { VIEWS } from './views.js';
 
 // The narrowest supported phone, on which text overflows and touch targets shrink first.
-const VIEWPORT = { width: 320, height: 568 };
+// It is tall because some axe rules skip content that is scrolled out of view.
+const VIEWPORT = { width: 320, height: 1400 };
 
 const server = await startServer();
 // The daily rounds take most of the demo's load time, and only make lists longer.

@@ -26,9 +26,9 @@ const Tile = memo(function Tile({ screen, icon, tone, count }) {
       style={[styles.tile, { minWidth: PADDING_WIDTH + LONGEST_WORD_WIDTH * fontScale }]}
     >
       {width / fontScale >= LEAST_WIDTH_FOR_DISCS && <Disc icon={icon} tone={count ? tone : 'neutral'} />}
-      <Stack grow gap="none">
-        <Text variant="figure">{count ?? '–'}</Text>
+      <Stack grow gap="none" style={styles.text}>
         <Text variant="caption">{label}</Text>
+        <Text variant="figure">{count ?? '–'}</Text>
       </Stack>
     </Panel>
   );
@@ -69,4 +69,6 @@ const useStyles = makeStyles(({ space }) => ({
     padding: space.md,
     gap: space.md,
   },
+  // The count is drawn first, while the text keeps the order of the accessible name, for voice control.
+  text: { flexDirection: 'column-reverse' },
 }));
