@@ -4,6 +4,21 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { discardFile } from './discardFile';
 
 const QUALITY = 0.8;
+const CAPTURE_RETRY_DELAY_MS = 100;
+const MAX_CAPTURE_ATTEMPTS = 50;
+
+/** Returns the URI of a new photo. It retries, because `onCameraReady` can fire before the first frame arrives. */
+export async function capturePhoto(cameraView) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      // No shutter sound, since patients may be asleep.
+      return (await cameraView.takePictureAsync({ shutterSound: false })).uri;
+    } catch (error) {
+      if (error.code !== 'ERR_CAMERA_NOT_READY' || attemptCount === MAX_CAPTURE_ATTEMPTS) throw error;
+      await new Promise((resolve) => setTimeout(resolve, CAPTURE_RETRY_DELAY_MS));
+    }
+  }
+}
 
 /** Returns the URI of a JPEG whose long edge is at most PHOTO_EDGE, and deletes the app's full-size copy at `uri`. */
 export async function shrinkPhoto(uri) {

@@ -2,6 +2,7 @@ import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { capturePhoto } from '../../services/photos';
 import { makeStyles } from '../../theme';
 import { ActionButton, Notice, Sheet } from '../common';
 import { useCameraAccess } from '../scan/useCameraAccess';
@@ -40,10 +41,7 @@ function Camera({ onTake, busy }) {
         label={t('discrepancies.photo.shutter')}
         busy={busy}
         disabled={state !== 'ready'}
-        // Patients are asleep.
-        onPress={() =>
-          onTake(async () => (await camera.current.takePictureAsync({ shutterSound: false })).uri)
-        }
+        onPress={() => onTake(() => capturePhoto(camera.current))}
       />
     </>
   );
