@@ -17,7 +17,7 @@ const logged = [];
 const keep = (...entry) => logged.push(JSON.stringify(entry));
 const server = await startServer({ log: { error: keep, warn: keep, info: keep, debug: keep } });
 after(() => server.stop());
-await loadDemo(server);
+await loadDemo({ ...server, excludedStories: ['rounds.js'] });
 
 async function newUser(role, wardIds = []) {
   const user = { name: 'Olga Outsider', email: `${randomUUID()}@twinlatch.test`, role, ward_ids: wardIds };
