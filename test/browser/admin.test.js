@@ -135,7 +135,7 @@ test('an admin invites a colleague, clears a PIN, and reads both in the audit lo
   await tapAll('Back', 'Back');
   await phone.tab('More');
   await phone.tap('Audit log');
-  await phone.see('Cleared Jonas Berg’s PIN');
+  await phone.see("Cleared Jonas Berg's PIN");
   await phone.see('Invited Mei Tanaka');
   await phone.choose('Sign-ins');
   await phone.seeNo('Invited Mei Tanaka');

@@ -167,7 +167,7 @@ test('a refused offline dispense is put on the patient’s history', async () =>
   await rania.choose('Yes, it happened');
   await rania.fill('Note', 'A delivery had not been booked in.');
   await rania.tap('Resolve discrepancy');
-  await rania.see('Put on the patient’s history');
+  await rania.see("Put on the patient's history");
   const [latest] = await ward.nurse.get(`/transactions?patient_id=${ward.patient.id}`);
   assert.deepEqual([latest.item.name, latest.quantity], ['Senna', 3]);
 });
