@@ -8,6 +8,7 @@ import { createContexts } from './src/context.js';
 import { createApp } from './src/createApp.js';
 import { runCommand } from './src/lib/command.js';
 import { drain, listen } from './src/lib/listen.js';
+import { installMessageClasses } from './src/lib/messageClasses.js';
 import { openParts } from './src/openParts.js';
 import { forgetExpiredSignIns } from './src/services/sessions.js';
 
@@ -29,9 +30,10 @@ await runCommand(async () => {
   const sweeper = setInterval(sweep, SWEEP_EVERY_MS);
 
   const app = createApp(parts);
+  const messageClasses = installMessageClasses(app);
   const server = settings.certificate
-    ? https.createServer(settings.certificate, app)
-    : http.createServer(app);
+    ? https.createServer({ ...settings.certificate, ...messageClasses }, app)
+    : http.createServer(messageClasses, app);
   // The listeners stay, because npm passes on a signal that the terminal has already sent.
   const stopAsked = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   await listen(server, settings);

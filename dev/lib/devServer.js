@@ -7,6 +7,7 @@ import { SetupError } from '../../backend/src/lib/command.js';
 import { openDatabase } from '../../backend/src/lib/database.js';
 import { listen } from '../../backend/src/lib/listen.js';
 import { createLog } from '../../backend/src/lib/log.js';
+import { installMessageClasses } from '../../backend/src/lib/messageClasses.js';
 import { migrate } from '../../backend/src/lib/migrate.js';
 import { loadDemo } from '../demo/index.js';
 import { prepareDemoDatabase } from './demoDatabase.js';
@@ -51,7 +52,9 @@ export async function startDevServer({ host, logLevel, app = { origins: [], brow
   const real = createApp(parts);
   const dev = express().use('/dev', devRoutes(parts, app));
   await listen(
-    createServer((req, res) => (/^\/dev\b/.test(req.url) ? dev : real)(req, res)),
+    createServer(installMessageClasses(real), (req, res) =>
+      (/^\/dev\b/.test(req.url) ? dev : real)(req, res),
+    ),
     { port, host },
   );
   return settings.publicUrl;
