@@ -1,10 +1,12 @@
 // An invented hospital, made through the real API on a clock that starts some weeks ago.
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { createServer } from 'node:http';
 import { isTimeZone } from '@twinlatch/rules';
 import { createContexts } from '../../backend/src/context.js';
 import { createApp } from '../../backend/src/createApp.js';
 import { createLog } from '../../backend/src/lib/log.js';
+import { installMessageClasses } from '../../backend/src/lib/messageClasses.js';
 import { endSessionsOf, markSignedIn } from '../../backend/src/models/sessions.js';
 import { inviteUser } from '../../backend/src/services/users.js';
 import { actAs } from '../lib/actAs.js';
@@ -70,7 +72,8 @@ export async function loadDemo({
     clock: timeline.tick,
     mailer: { send: async () => {} },
   };
-  const http = createApp(parts).listen(0, '127.0.0.1');
+  const app = createApp(parts);
+  const http = createServer(installMessageClasses(app), app).listen(0, '127.0.0.1');
   await once(http, 'listening');
   try {
     const url = `http://127.0.0.1:${http.address().port}`;

@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import net from 'node:net';
 import { WEB_ROOT } from '../../backend/src/config/webRoot.js';
 import { createContexts } from '../../backend/src/context.js';
 import { createApp } from '../../backend/src/createApp.js';
 import { openDatabase } from '../../backend/src/lib/database.js';
 import { createLog } from '../../backend/src/lib/log.js';
+import { installMessageClasses } from '../../backend/src/lib/messageClasses.js';
 import { migrate } from '../../backend/src/lib/migrate.js';
 import { createDatabase, databaseUrl, dropDatabase } from '../../dev/lib/postgres.js';
 
@@ -40,9 +42,10 @@ export async function throwawayDatabase() {
 export async function startServer({ settings: overrides, log = createLog('error'), database } = {}) {
   database ??= await throwawayDatabase();
   const db = openDatabase({ connectionString: database.url, max: 10 }, log);
-  const http = createServer().listen(0, '127.0.0.1');
-  await once(http, 'listening');
-  const url = `http://127.0.0.1:${http.address().port}`;
+  // The app needs its URL before the HTTP server can be created, so the port is bound first.
+  const listener = net.createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const url = `http://127.0.0.1:${listener.address().port}`;
 
   const mail = [];
   const settings = {
@@ -61,7 +64,9 @@ export async function startServer({ settings: overrides, log = createLog('error'
     clock: movableClock(),
     mailer: { send: async (message) => mail.push(message) },
   };
-  http.on('request', createApp(parts));
+  const app = createApp(parts);
+  const http = createServer(installMessageClasses(app), app).listen(listener);
+  await once(http, 'listening');
 
   async function stop() {
     // Requests that are still in progress fail once the pool closes, which is not worth logging.
