@@ -53,7 +53,7 @@ test('a catalog is imported with a corrected column, and a proposal to restrict 
 });
 
 test('opening stock asks about its dates, names a bad row, and goes in once although the answer is lost', async () => {
-  const file = (second) =>
+  const createStockFile = (second) =>
     workbookOf({
       Stock: [
         ['Item', 'Bin', 'Lot', 'Expiry', 'Qty'],
@@ -62,12 +62,12 @@ test('opening stock asks about its dates, names a bad row, and goes in once alth
       ],
     });
   await phone.tap('Import stock');
-  await chooseFile('Choose file', 'stock.xlsx', file('Sena'));
+  await chooseFile('Choose file', 'stock.xlsx', createStockFile('Sena'));
   await phone.choose('2 January 2060');
   await phone.tap('Preview');
   await phone.see('Row 3');
   await phone.see('Sena is not in the catalog');
-  await chooseFile('Choose the mended file', 'stock.xlsx', file('Senna'));
+  await chooseFile('Choose the mended file', 'stock.xlsx', createStockFile('Senna'));
   await phone.tap('Preview');
 
   const wire = await phone.page.context().newCDPSession(phone.page);

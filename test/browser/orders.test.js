@@ -15,7 +15,7 @@ const ingrid = await browser.phone(await ward.hire('Ingrid Solberg', 'pharmacist
 
 const named = (name) => ({ ...PARACETAMOL, name });
 const read = (order) => ward.nurse.get(`/orders/${order.id}`);
-const balanceBecomes = (shelf, quantity) => waitUntil(async () => (await ward.balance(shelf)) === quantity);
+const waitForBalance = (shelf, quantity) => waitUntil(async () => (await ward.balance(shelf)) === quantity);
 
 async function typeArrival(phone, name, quantity) {
   await phone.tap(name);
@@ -92,7 +92,7 @@ test('170 for 17 asks first, and an answer lost on the way does not book it twic
 
   await rania.page.route('**/receive', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await rania.tap('Accept it all');
-  await balanceBecomes(shelf, 170);
+  await waitForBalance(shelf, 170);
   await rania.tap('Add to stock');
   await rania.see('The delivery is in stock.');
   assert.equal(await ward.balance(shelf), 170);
@@ -153,14 +153,14 @@ test('Take one is a single tap that can be undone, with or without a connection'
   await rania.open('consumables');
   await takeTwoAndUndoOne();
   await rania.see(/^9$/);
-  await balanceBecomes(shelf, 9);
+  await waitForBalance(shelf, 9);
 
   await rania.setOffline(true);
   await rania.see('Last updated');
   await takeTwoAndUndoOne();
   await rania.see(/^8$/);
   await rania.setOffline(false);
-  await balanceBecomes(shelf, 8);
+  await waitForBalance(shelf, 8);
   assert.deepEqual(
     (await ward.nurse.get(`/transactions?compartment_id=${shelf.id}`)).map((entry) => entry.type).reverse(),
     ['restock', 'dispense', 'dispense', 'reversal', 'dispense'],
@@ -192,5 +192,5 @@ test('a cart is topped up in one witnessed move, and a transfer takes some of it
   await rania.see('only 6 tablets');
   await rania.fill('Lot LOT1', '2');
   await rania.tap('Move stock');
-  await balanceBecomes(shelves[0], 47);
+  await waitForBalance(shelves[0], 47);
 });

@@ -22,21 +22,21 @@ const tablets = await ward.stock(PARACETAMOL, [
 const browser = await openBrowser(hospital);
 const phone = await browser.phone(nurse, { camera: false });
 
-const give = (shelf, more) =>
+const createDispense = (shelf, fields) =>
   nurse.dispense({
     compartment_id: shelf.id,
     patient_id: ward.patient.id,
     quantity: 1,
     witness: shelf.item.restricted ? colleague.witness : null,
-    ...more,
+    ...fields,
   });
 
-async function latest(shelf, ...fields) {
+async function getLatestEntryFields(shelf, ...fields) {
   const [entry] = await nurse.get(`/transactions?compartment_id=${shelf.id}&limit=1`);
   return fields.map((field) => entry[field]);
 }
 
-async function witness({ destroyed } = {}) {
+async function signAsWitness({ destroyed } = {}) {
   await phone.tap('Continue to witness');
   await phone.choose('Jonas Berg');
   if (destroyed) await phone.tap('Yes, I saw it');
@@ -45,15 +45,15 @@ async function witness({ destroyed } = {}) {
 
 test("a discharged patient's open dose is wasted from Home with nothing typed", async () => {
   const patient = await ward.admit({ name: 'Samuel Osei' });
-  await give(oxycodone, { patient_id: patient.id, dose: '4' });
+  await createDispense(oxycodone, { patient_id: patient.id, dose: '4' });
   await nurse.patch(`/patients/${patient.id}`, { discharged: true });
 
   await phone.tap(/\d open dose/);
   await phone.tap(/Samuel Osei.*6 mg open/);
-  await witness({ destroyed: true });
+  await signAsWitness({ destroyed: true });
   await phone.see('6 mg of oxyCODONE 10 mg/mL wasted');
   await phone.seeNo('6 mg open');
-  assert.deepEqual(await latest(oxycodone, 'type', 'dose', 'reason', 'witness_id'), [
+  assert.deepEqual(await getLatestEntryFields(oxycodone, 'type', 'dose', 'reason', 'witness_id'), [
     'waste',
     '6',
     'Rest of a part dose',
@@ -62,7 +62,7 @@ test("a discharged patient's open dose is wasted from Home with nothing typed", 
 });
 
 test('a poured dose is wasted in mL, only once it is confirmed as not given, and can be entered late', async () => {
-  const { id } = await give(bottle, {
+  const { id } = await createDispense(bottle, {
     quantity: 25,
     late: true,
     occurred_at: new Date(Date.now() - 3 * DAY).toISOString(),
@@ -80,24 +80,28 @@ test('a poured dose is wasted in mL, only once it is confirmed as not given, and
   await phone.tap('Entering this late');
   await phone.choose('Yesterday');
   await phone.fill('Time', '12:30');
-  await witness({ destroyed: true });
+  await signAsWitness({ destroyed: true });
   await phone.see('0.5 mL of Methadone');
-  assert.deepEqual(await latest(bottle, 'dose', 'not_given', 'late'), ['1', true, true]);
+  assert.deepEqual(await getLatestEntryFields(bottle, 'dose', 'not_given', 'late'), ['1', true, true]);
 });
 
 test('a sealed ampoule that is returned alone keeps its dose open until it is countersigned', async () => {
-  await give(oxycodone, { quantity: 2, dose: '10' });
+  await createDispense(oxycodone, { quantity: 2, dose: '10' });
   await phone.open('return-waste');
   await phone.choose('By patient');
   await phone.tap('Elena Horvat');
   await phone.tap('10 mg open');
   await phone.tap('Save alone');
   await phone.see('Return not countersigned');
-  assert.deepEqual(await latest(oxycodone, 'type', 'quantity', 'witness_id'), ['return', 1, null]);
+  assert.deepEqual(await getLatestEntryFields(oxycodone, 'type', 'quantity', 'witness_id'), [
+    'return',
+    1,
+    null,
+  ]);
 });
 
 test('offline, waste says at once that it needs a connection, and a return is queued and sent once', async () => {
-  await give(tablets, { quantity: 2 });
+  await createDispense(tablets, { quantity: 2 });
   await phone.open('return-waste');
   await phone.fill('Patient or medicine', 'para horvat');
   await phone.tap('Paracetamol');
@@ -116,7 +120,7 @@ test('offline, waste says at once that it needs a connection, and a return is qu
 
   await phone.setOffline(false);
   await phone.seeNo(/^Waiting to be sent$/);
-  assert.deepEqual(await latest(tablets, 'type', 'queued', 'balance'), ['return', true, 33]);
+  assert.deepEqual(await getLatestEntryFields(tablets, 'type', 'queued', 'balance'), ['return', true, 33]);
 });
 
 test('waste from the shelf offers the expired lot, whole, with its reason', async () => {
@@ -125,13 +129,13 @@ test('waste from the shelf offers the expired lot, whole, with its reason', asyn
   await phone.tap('Paracetamol');
   await phone.tap('Record the waste');
   await phone.see('4 tablets of Paracetamol 500 mg wasted');
-  assert.deepEqual(await latest(tablets, 'lot', 'delta', 'reason'), ['OLD', -4, 'Expired']);
+  assert.deepEqual(await getLatestEntryFields(tablets, 'lot', 'delta', 'reason'), ['OLD', -4, 'Expired']);
 });
 
 test("a nurse corrects their own restricted entry with a witness, and not a colleague's", async () => {
   const before = await ward.balance(oxycodone);
   await colleague.restock({ compartment_id: tablets.id, quantity: 5, lot: 'N', expiry: ward.day(99) });
-  await give(oxycodone);
+  await createDispense(oxycodone);
   await phone.open('activity');
   await phone.tap(/Paracetamol.*Restocked/);
   await phone.see('ask a pharmacist');
@@ -141,10 +145,10 @@ test("a nurse corrects their own restricted entry with a witness, and not a coll
   await phone.tap('oxyCODONE');
   await phone.tap('Correct this entry');
   await phone.choose('Wrong patient');
-  await witness();
+  await signAsWitness();
   await phone.tap('This entry was corrected');
   await phone.see('This undoes an earlier entry');
-  assert.deepEqual(await latest(oxycodone, 'type', 'reason', 'balance'), [
+  assert.deepEqual(await getLatestEntryFields(oxycodone, 'type', 'reason', 'balance'), [
     'reversal',
     'Wrong patient',
     before,
@@ -153,15 +157,15 @@ test("a nurse corrects their own restricted entry with a witness, and not a coll
 
 test('a dose corrected for its patient is entered again with its amount, and without a count', async () => {
   const rightPatient = await ward.admit({ name: 'Priya Nair' });
-  const { id } = await give(oxycodone, { quantity: 2, dose: '15' });
+  const { id } = await createDispense(oxycodone, { quantity: 2, dose: '15' });
   await nurse.operate(`/transactions/${id}/reverse`, { reason: 'Wrong patient', witness: colleague.witness });
 
   await phone.open(`entry?id=${id}`);
   await phone.tap('Enter it again');
   await phone.tap('Priya Nair');
-  await witness();
+  await signAsWitness();
   await phone.see('Add an item');
-  assert.deepEqual(await latest(oxycodone, 'patient_id', 'quantity', 'dose', 'counted'), [
+  assert.deepEqual(await getLatestEntryFields(oxycodone, 'patient_id', 'quantity', 'dose', 'counted'), [
     rightPatient.id,
     2,
     '15',

@@ -38,16 +38,16 @@ async function inTransaction(pool, begin, work) {
   let firstFailure;
   let broken;
   // Of several statements that are awaited together, one that only followed the failure can reject first.
-  function query(statement) {
+  function runQuery(statement) {
     const response = client.query(statement);
     response.catch((error) => (firstFailure ??= error));
     return response;
   }
   // A statement that fails aborts all behind it, COMMIT included, so nobody has to wait to hear that it worked.
-  const send = (statement) => void query(prepared(statement));
+  const send = (statement) => void runQuery(prepared(statement));
   try {
     send({ text: begin });
-    const result = await work({ ...queriesOn({ query }), send });
+    const result = await work({ ...queriesOn({ query: runQuery }), send });
     const { command } = await client.query('commit');
     if (firstFailure || command !== 'COMMIT') throw new Error('The database rolled the transaction back.');
     return result;

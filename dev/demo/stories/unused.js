@@ -1,15 +1,15 @@
-// What a real register also holds: a return, a dose that was not given, a correction and a late entry.
+// Adds a return, a dose that was not given, a reversal and a late entry to the register.
 import { HOUR } from '@twinlatch/rules';
 import { give } from '../give.js';
 
 export function plan(demo) {
   const { surgical: ward } = demo;
   const { amara, jonas, mei } = demo.people;
-  const morphine = (more) =>
-    give(demo, ward, ward.shelf('morphine'), { nurse: jonas, witness: mei, ...more });
+  const dispenseMorphine = (fields) =>
+    give(demo, ward, ward.shelf('morphine'), { nurse: jonas, witness: mei, ...fields });
 
   demo.on(6, '10:20', async () => {
-    const { id } = await morphine();
+    const { id } = await dispenseMorphine();
     demo.later(15, async () => {
       const returned = await jonas.giveBack({ dispense_id: id, quantity: 1, reason: 'Patient refused' });
       demo.later(25, () => amara.post(`/countersignatures/${returned.id}/sign`, { pin: amara.pin }));
@@ -17,7 +17,7 @@ export function plan(demo) {
   });
 
   demo.on(4, '11:05', async () => {
-    const { id } = await morphine({ dose: '5' });
+    const { id } = await dispenseMorphine({ dose: '5' });
     demo.later(4, () =>
       jonas.operate(`/transactions/${id}/reverse`, { reason: 'Wrong patient', witness: mei.witness }),
     );
@@ -28,16 +28,16 @@ export function plan(demo) {
       nurse: mei,
       witness: amara,
     });
-    const spilt = { quantity: entries[0].quantity, not_given: true, reason: 'Dropped or spilt' };
-    demo.later(6, () => mei.waste({ dispense_id: id, ...spilt, witness: amara.witness }));
+    const wasteFields = { quantity: entries[0].quantity, not_given: true, reason: 'Dropped or spilt' };
+    demo.later(6, () => mei.waste({ dispense_id: id, ...wasteFields, witness: amara.witness }));
   });
 
   demo.on(2, '12:10', () => {
-    const onPaper = {
+    const lateEntryFields = {
       late: true,
       occurred_at: new Date(demo.now() - HOUR).toISOString(),
       counted: undefined,
     };
-    return give(demo, ward, ward.shelf('oralMorphine'), onPaper);
+    return give(demo, ward, ward.shelf('oralMorphine'), lateEntryFields);
   });
 }

@@ -14,36 +14,36 @@ function wrongPin(left) {
 
 /** Checks a PIN with no connection, for 12 hours after the server last accepted it on this device. */
 export function createOfflinePins({ pinSecrets, cipher, newId }) {
-  /** By user id, whether a check is held. */
+  /** Maps a user id to whether a usable PIN hash is stored. */
   const store = createStore(() => ({}));
 
-  async function save(userId, record) {
+  async function saveRecord(userId, record) {
     await pinSecrets.setItem(nameOf(userId), JSON.stringify(record));
     store.setState({ [userId]: true });
   }
 
-  function forget(userId) {
+  function deleteRecord(userId) {
     store.setState({ [userId]: false });
     return pinSecrets.removeItem(nameOf(userId));
   }
 
   async function find(userId) {
     const record = JSON.parse(await pinSecrets.getItem(nameOf(userId)));
-    const isGood = record?.tries > 0 && currentTime() < record.until;
-    store.setState({ [userId]: isGood });
-    if (record && !isGood) await forget(userId);
-    return isGood ? record : null;
+    const isUsable = record?.tries > 0 && currentTime() < record.until;
+    store.setState({ [userId]: isUsable });
+    if (record && !isUsable) await deleteRecord(userId);
+    return isUsable ? record : null;
   }
 
   async function spendTry(userId) {
     const record = await find(userId);
-    if (record) await save(userId, { ...record, tries: record.tries - 1 });
+    if (record) await saveRecord(userId, { ...record, tries: record.tries - 1 });
     return record;
   }
 
   return {
     store,
-    forget,
+    deleteRecord,
     spendTry,
     /** Also erases a record whose time is up. */
     canCheck: async (userId) => Boolean(await find(userId)),
@@ -51,7 +51,7 @@ export function createOfflinePins({ pinSecrets, cipher, newId }) {
     async remember(userId, pin) {
       const salt = newId();
       const until = currentTime().getTime() + LIFE_MS;
-      await save(userId, { salt, hash: await cipher.digest(salt + pin), until, tries: PIN_TRIES });
+      await saveRecord(userId, { salt, hash: await cipher.digest(salt + pin), until, tries: PIN_TRIES });
     },
 
     async check(userId, pin) {
@@ -64,7 +64,7 @@ export function createOfflinePins({ pinSecrets, cipher, newId }) {
         );
       }
       if ((await cipher.digest(record.salt + pin)) !== record.hash) throw wrongPin(record.tries - 1);
-      await save(userId, { ...record, tries: PIN_TRIES });
+      await saveRecord(userId, { ...record, tries: PIN_TRIES });
     },
   };
 }

@@ -33,13 +33,13 @@ export function createSession({ services, roster, connection }) {
 
   async function drop(userId) {
     const shown = state().activeId === userId ? { activeId: null, locked: false, notice: 'ended' } : {};
-    await Promise.all([credentials.forget(userId), pins.forget(userId), roster.remove(userId, shown)]);
+    await Promise.all([credentials.forget(userId), pins.deleteRecord(userId), roster.remove(userId, shown)]);
   }
 
   async function leave(userId, changes) {
     await Promise.all([
       roster.update(userId, { leaving: true, lockOwed: true }, changes),
-      pins.forget(userId),
+      pins.deleteRecord(userId),
     ]);
   }
 
@@ -52,7 +52,7 @@ export function createSession({ services, roster, connection }) {
 
   async function forgetChangedPin(user) {
     if (!user.has_pin || user.pin_set_at !== roster.person(user.id)?.user.pin_set_at)
-      await pins.forget(user.id);
+      await pins.deleteRecord(user.id);
   }
 
   async function lock(notice = null) {
@@ -78,7 +78,7 @@ export function createSession({ services, roster, connection }) {
     } catch (error) {
       if (error.status === 401) roster.store.setState({ notice: 'ended' });
       if (error instanceof Refusal)
-        await (error.code === 'wrong_pin' ? pins.spendTry(userId) : pins.forget(userId));
+        await (error.code === 'wrong_pin' ? pins.spendTry(userId) : pins.deleteRecord(userId));
       if (!(error instanceof Unreachable)) throw error;
       await pins.check(userId, pin);
       owedPin = { userId, pin };
@@ -92,7 +92,7 @@ export function createSession({ services, roster, connection }) {
       if (owedPin === owed) owedPin = null;
     } catch (error) {
       if (error instanceof Refusal && error.status !== 401) {
-        await pins.forget(owed.userId);
+        await pins.deleteRecord(owed.userId);
         if (owedPin === owed) await lock('pinAgain');
       }
       throw error;

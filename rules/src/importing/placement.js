@@ -21,10 +21,12 @@ function likelyType({ name, compartments }) {
  * A compartment holds one item, so a second item in bin A1 gets A1-2. With no bin, labels are A1, A2 and so on:
  * a bare number beside a dose could be read as its quantity.
  */
-function freeLabel(unit, wanted = '') {
-  for (let number = unit.tried.get(wanted) ?? 1; ; number += 1) {
-    const label = wanted ? [wanted, number].slice(0, number > 1 ? 2 : 1).join('-') : `A${number}`;
-    unit.tried.set(wanted, number);
+function findFreeLabel(unit, requestedLabel = '') {
+  for (let number = unit.tried.get(requestedLabel) ?? 1; ; number += 1) {
+    const label = requestedLabel
+      ? [requestedLabel, number].slice(0, number > 1 ? 2 : 1).join('-')
+      : `A${number}`;
+    unit.tried.set(requestedLabel, number);
     if (!unit.compartments.has(foldText(label))) return label;
   }
 }
@@ -67,7 +69,7 @@ export function wardPlacement(known, newId) {
     const unit = units.get(foldText(name)) ?? withRoom({ id: newId(), name, isNew: true });
     units.set(foldText(name), unit);
     unitsById.set(unit.id, unit);
-    const label = freeLabel(unit, record.compartment);
+    const label = findFreeLabel(unit, record.compartment);
     if (record.compartment && label !== record.compartment)
       note('label_shared', `${record.compartment} holds another item, so this one goes in ${label}.`);
     const compartment = { id: newId(), unit_id: unit.id, label, item, total: 0, isNew: true };

@@ -17,7 +17,7 @@ const INSTALL_TRIGGERS = `
     end loop;
   end $$`;
 
-/** Logs every committed row change. Returns a function that gives the tables changed since its last call. */
+/** Logs every committed row change. Returns a function that lists the tables changed since its last call. */
 export async function installWriteLog({ db, database }) {
   await administer(INSTALL_TRIGGERS, database.name);
   return async function takeChangedTables() {

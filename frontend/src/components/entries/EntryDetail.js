@@ -11,7 +11,7 @@ import { useTimeText } from '../../hooks/timeText';
 import { dotted } from '../../utils/wording';
 import { Facts, Panel } from '../common';
 import { formatRecordLocation, ItemHeading } from '../stock/ItemIdentity';
-import { amountOf, countDiffered, doseOf } from './entryText';
+import { amountOf, countDiffered, formatEntryDose } from './entryText';
 
 const useWords = () => useTranslation(undefined, { keyPrefix: 'activity.facts' }).t;
 
@@ -40,8 +40,11 @@ function LinePanel({ line }) {
           delta
             ? [t('change'), changeOf(delta, item)]
             : [t(line.reverses ? 'wasteUndone' : 'wasted'), amountOf(line)],
-          line.type === 'dispense' && line.dose && [t('dose'), doseOf(line.dose, line)],
-          line.rest_wasted && [t(line.reverses ? 'wasteUndone' : 'wasted'), doseOf(line.rest_wasted, line)],
+          line.type === 'dispense' && line.dose && [t('dose'), formatEntryDose(line.dose, line)],
+          line.rest_wasted && [
+            t(line.reverses ? 'wasteUndone' : 'wasted'),
+            formatEntryDose(line.rest_wasted, line),
+          ],
           [t('lot'), lotsOf(line)],
           counted !== null && [
             t('counted'),

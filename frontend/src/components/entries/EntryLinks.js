@@ -7,7 +7,7 @@ import { dotted } from '../../utils/wording';
 import { Notice, Row, RowGroup, Section } from '../common';
 import { formatRecordLocation } from '../stock/ItemIdentity';
 import { EntryGroup } from './EntryList';
-import { doseOf } from './entryText';
+import { formatEntryDose } from './entryText';
 
 const REDONE_ON = { dispense: 'Dispense', restock: 'Restock' };
 
@@ -60,7 +60,8 @@ export function DoseSequel({ dispenseId, operationId }) {
             tone={isOpen ? 'restricted' : 'action'}
             title={t('unused')}
             caption={
-              isOpen && t('open', { dose: doseOf(dispense.open_dose, dispense), item: dispense.item.name })
+              isOpen &&
+              t('open', { dose: formatEntryDose(dispense.open_dose, dispense), item: dispense.item.name })
             }
             onPress={open('Unused', { dispenseId })}
           />

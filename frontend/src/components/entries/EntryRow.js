@@ -5,7 +5,7 @@ import { useTimeText } from '../../hooks/timeText';
 import { currentTime } from '../../services/clock';
 import { dotted } from '../../utils/wording';
 import { Figure, Inline, Pill, Row, Strong, Text } from '../common';
-import { actionOf, amountOf, countDiffered, doseOf, signersOf, signOf } from './entryText';
+import { actionOf, amountOf, countDiffered, formatEntryDose, signersOf, signOf } from './entryText';
 
 const FLAG_TONES = {
   damaged: 'danger',
@@ -45,9 +45,11 @@ function dosing(t, line) {
   if (line.type !== 'dispense' || !line.restricted || !line.dose) return null;
   const given = line.reversed_by || line.iv_id ? undefined : line.account?.given;
   const outcome = given === '0' ? 'notGiven' : 'given';
-  const dose = t(`activity.dose.${given ? outcome : 'planned'}`, { dose: doseOf(given ?? line.dose, line) });
+  const dose = t(`activity.dose.${given ? outcome : 'planned'}`, {
+    dose: formatEntryDose(given ?? line.dose, line),
+  });
   return line.rest_wasted
-    ? t('activity.dose.andWasted', { dose, rest: doseOf(line.rest_wasted, line) })
+    ? t('activity.dose.andWasted', { dose, rest: formatEntryDose(line.rest_wasted, line) })
     : dose;
 }
 
@@ -97,7 +99,7 @@ export function EntryRow({ line, about = 'ward', dated }) {
   const impliedDay = dayOf(dated ? currentTime() : line.created_at);
   const at = (dayOf(line.occurred_at) === impliedDay ? time : when)(line.occurred_at);
   const { what, who, ...row } = LAYOUTS[about](t, line, at);
-  const open = Number(line.account?.open) > 0 && doseOf(line.account.open, line);
+  const open = Number(line.account?.open) > 0 && formatEntryDose(line.account.open, line);
   return (
     <Row
       {...(open ? { icon: 'hourglass', tone: 'restricted' } : signOf(line))}

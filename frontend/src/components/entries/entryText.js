@@ -29,14 +29,14 @@ export const signOf = (line) => SIGNS[kindOf(line)];
 /** "Dispensed", "Received, order 118" */
 export const actionOf = (t, line) => t(`activity.actions.${kindOf(line)}`, { order: line.order_number });
 
-export const doseOf = (amount, { item }) => formatDose(amount, item.dose_unit);
+export const formatEntryDose = (amount, { item }) => formatDose(amount, item.dose_unit);
 
 /** What moved: stock units, or the dose where no stock did. */
 export const amountOf = (line) =>
-  line.delta === 0 && line.dose ? doseOf(line.dose, line) : formatQuantity(line.quantity, line.item);
+  line.delta === 0 && line.dose ? formatEntryDose(line.dose, line) : formatQuantity(line.quantity, line.item);
 
 /** "Paracetamol 500 mg × 2 tablets" */
-export const titleOf = (line) => `${itemTitle(line.item)} ×\u00a0${amountOf(line)}`;
+export const formatEntryTitle = (line) => `${itemTitle(line.item)} ×\u00a0${amountOf(line)}`;
 
 /** "A. Okafor, witness J. Berg" */
 export function signersOf(t, line) {

@@ -64,7 +64,7 @@ function IntegritySheet({ book, integrity, onClose }) {
   );
 }
 
-/** The balance, and how much of the record is known to be sound. The `lines` on screen were checked too. */
+/** Shows the balance and the verification state, including any problem found in `lines`. */
 export function RegisterSummary({ book, register, lines }) {
   const t = useWords();
   const [explaining, setExplaining] = useState(false);

@@ -5,24 +5,24 @@ import { useLacksOfflinePin, useUser } from '../../hooks/session';
 import { Notice, Sheet } from '../common';
 import { UnlockPad } from './UnlockPad';
 
-function Offer() {
+function PinPrompt() {
   const { t } = useTranslation(undefined, { keyPrefix: 'session.offlinePin' });
   const user = useUser();
-  const [asking, setAsking] = useState(false);
+  const [isSheetOpen, setSheetOpen] = useState(false);
   return (
     <>
-      <Notice icon="keypad" action={{ label: t('action'), onPress: () => setAsking(true) }}>
+      <Notice icon="keypad" action={{ label: t('action'), onPress: () => setSheetOpen(true) }}>
         {t('offer')}
       </Notice>
-      <Sheet visible={asking} title={t('title')} onClose={() => setAsking(false)}>
+      <Sheet visible={isSheetOpen} title={t('title')} onClose={() => setSheetOpen(false)}>
         <UnlockPad person={user} />
       </Sheet>
     </>
   );
 }
 
-/** After a sign-in by email the device has yet to see the PIN, and a lock in a dead spot would shut its owner out. */
+/** An email sign-in stores no PIN hash on the device, and without one the user cannot unlock offline. */
 export function OfflinePinBanner() {
   const online = useOnline();
-  return useLacksOfflinePin() && online ? <Offer /> : null;
+  return useLacksOfflinePin() && online ? <PinPrompt /> : null;
 }

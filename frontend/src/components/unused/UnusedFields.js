@@ -5,7 +5,7 @@ import { CheckRow, DoseField, Facts, Labelled, Notice, Panel, QuantityField, Rea
 export function UnusedFields({ form, account, showErrors }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'unused' });
   const { item, type, typed, change, after } = form;
-  const accounted = (amount) => formatAccounted(amount, item);
+  const formatAmount = (amount) => formatAccounted(amount, item);
   const amount = {
     label: t(`amount.${type}`),
     value: typed.amount,
@@ -16,9 +16,9 @@ export function UnusedFields({ form, account, showErrors }) {
   const caption =
     account.spare === '0'
       ? t('out', {
-          amount: form.takesDose ? accounted(account.out) : formatQuantity(account.returnable, item),
+          amount: form.takesDose ? formatAmount(account.out) : formatQuantity(account.returnable, item),
         })
-      : t('open', { amount: accounted(account.spare) });
+      : t('open', { amount: formatAmount(account.spare) });
   return (
     <Panel>
       {type === 'return' && measureOf(item).poured && <Notice tone="warning">{t('poured')}</Notice>}
@@ -30,8 +30,10 @@ export function UnusedFields({ form, account, showErrors }) {
       {form.mustConfirm && (
         <Labelled error={showErrors && !typed.notGiven && t('confirmNotGiven')}>
           <CheckRow
-            label={after.given === '0' ? t('noneGiven') : t('onlyGiven', { amount: accounted(after.given) })}
-            hint={t('recordedGiven', { amount: accounted(account.given) })}
+            label={
+              after.given === '0' ? t('noneGiven') : t('onlyGiven', { amount: formatAmount(after.given) })
+            }
+            hint={t('recordedGiven', { amount: formatAmount(account.given) })}
             value={typed.notGiven}
             onChange={(notGiven) => change({ notGiven })}
           />

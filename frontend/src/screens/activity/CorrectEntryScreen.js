@@ -14,7 +14,7 @@ import {
   toast,
 } from '../../components/common';
 import { changeOf } from '../../components/entries/EntryDetail';
-import { actionOf, amountOf, titleOf } from '../../components/entries/entryText';
+import { actionOf, amountOf, formatEntryTitle } from '../../components/entries/entryText';
 import { formatRecordLocation } from '../../components/stock/ItemIdentity';
 import { SaveButton } from '../../components/witness/SaveButton';
 import { useSaving } from '../../components/witness/useSaving';
@@ -42,7 +42,7 @@ function Undoing({ line }) {
   return (
     <Stack gap="sm">
       <Stack gap="xxs">
-        <Text variant="section">{titleOf(line)}</Text>
+        <Text variant="section">{formatEntryTitle(line)}</Text>
         <Text variant="caption">{dotted(actionOf(t, line), line.patient_name, when(line.occurred_at))}</Text>
       </Stack>
       <Facts bare facts={[effect]} />
@@ -71,7 +71,7 @@ export function CorrectEntryScreen({ route }) {
   function save() {
     setTried(true);
     if (!reason.trim()) return;
-    const label = t('label', { entry: titleOf(lines[0]) });
+    const label = t('label', { entry: formatEntryTitle(lines[0]) });
     saving.save({ path: `/transactions/${id}/reverse`, body: { reason: reason.trim() }, witnessed, label });
   }
 

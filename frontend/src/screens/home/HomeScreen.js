@@ -28,14 +28,14 @@ import { useShownStock } from '../../hooks/storage';
 const Shortcuts = memo(function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const open = (screen) => () => navigation.navigate(screen);
+  const createOpenHandler = (screen) => () => navigation.navigate(screen);
   return (
     <>
       <ActionTiles
         actions={[
-          { icon: 'arrow-undo', label: t('home.returnWaste'), onPress: open('ReturnWaste') },
-          { icon: 'water', label: t('home.startIv'), onPress: open('Administer') },
-          { icon: 'clipboard', label: t('home.count'), onPress: open('Count') },
+          { icon: 'arrow-undo', label: t('home.returnWaste'), onPress: createOpenHandler('ReturnWaste') },
+          { icon: 'water', label: t('home.startIv'), onPress: createOpenHandler('Administer') },
+          { icon: 'clipboard', label: t('home.count'), onPress: createOpenHandler('Count') },
         ]}
       />
       <Handovers overdue={false} />
@@ -50,18 +50,21 @@ function WardAtAGlance() {
   const home = useHome();
   const stock = useShownStock().data;
   const latest = useRecentEntries();
-  const open = (screen) => () => navigation.navigate(screen);
+  const createOpenHandler = (screen) => () => navigation.navigate(screen);
 
   if (isManager(user) && stock && latest.data?.length === 0) return <FirstSteps stock={stock} />;
   return (
     <>
-      <ActionButton icon="scan" label={t('home.dispense')} onPress={open('Dispense')} />
+      <ActionButton icon="scan" label={t('home.dispense')} onPress={createOpenHandler('Dispense')} />
       <Staleness query={home} />
       {home.data && <Banners home={home.data} />}
       {!home.data && home.isError && <Notice tone="warning">{t('home.notLoaded')}</Notice>}
       <CountTiles home={home.data} compartments={stock?.compartments} />
       <Shortcuts />
-      <Section title={t('home.recent')} action={{ label: t('common.viewAll'), onPress: open('Activity') }}>
+      <Section
+        title={t('home.recent')}
+        action={{ label: t('common.viewAll'), onPress: createOpenHandler('Activity') }}
+      >
         <LatestEntries query={latest} />
       </Section>
     </>
