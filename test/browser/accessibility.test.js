@@ -3,10 +3,10 @@ import { after, test } from 'node:test';
 import { loadDemo } from '../../dev/demo/index.js';
 import { openBrowser } from '../support/browser.js';
 import { startServer } from '../support/server.js';
-import { auditPage } from './audit.js';
-import { findDemoRecords } from './records.js';
-import { createViewer } from './viewer.js';
-import { VIEWS } from './views.js';
+import { auditPage } from '../screens/audit.js';
+import { findDemoRecords } from '../screens/records.js';
+import { createViewer } from '../screens/viewer.js';
+import { VIEWS } from '../screens/views.js';
 
 // The narrowest supported phone, on which text overflows and touch targets shrink first.
 // It is tall because some axe rules skip content that is scrolled out of view.
