@@ -11,9 +11,11 @@ export const findDispenseRows = (db, dispenseIds) =>
         as unsigned
     from transactions t ${ENTRY_JOINS} where t.dispense_id = any(${dispenseIds}) order by t.n`);
 
+// The subqueries return booleans. If their results were compared here, the planner would expect almost no row
+// to match, and read the ward's whole ledger instead of stopping at the limit.
 const isFirstStandingRow = sql`
-  t.type = 'dispense' and (select id from transactions where reverses_id = t.id) is null
-  and t.n = (select min(n + 0) from transactions where dispense_id = t.dispense_id)`;
+  t.type = 'dispense' and (select count(*) = 0 from transactions where reverses_id = t.id)
+  and (select bool_and(n >= t.n) from transactions where dispense_id = t.dispense_id)`;
 
 export const findRecentDispenseIds = (db, { wardId, patientId }, { after, limit }) =>
   db.rows(sql`

@@ -31,6 +31,10 @@ const catalog = (columns) =>
   listOf(sql`
     select i.id, i.name, i.form, i.strength, i.kind, i.restricted, i.unit, i.code, i.active, ${raw(columns)} from items i`);
 
+// The wristband index is partial, so `merged_into` must be tested inside the per-key query.
+const PATIENTS_BY_KEY = sql`
+  select * from patients where merged_into is null and (upper(mrn) = upper(k) or upper(wristband_code) = upper(k))`;
+
 const KNOWN = {
   items: () => sql`
     'items', ${catalog('dose_per_unit::text, dose_unit, unit_cost::text, exists (select from lots where item_id = i.id) as has_moved')},
@@ -56,8 +60,7 @@ const KNOWN = {
   patients: ({ keys }) => sql`
     'patients', ${listOf(sql`
       select distinct id, ward_id, mrn, name, birth_date, wristband_code, allergies, discharged_at
-      from ${forEach(keys, sql`select * from patients where upper(mrn) = upper(k) or upper(wristband_code) = upper(k)`)} p
-      where merged_into is null`)}`,
+      from ${forEach(keys, PATIENTS_BY_KEY)} p`)}`,
 };
 
 /** What an import is planned against, as JSON text. `keys` is a JSON list of the file's lots, or of its MRNs and wristbands. */
